@@ -1,0 +1,3 @@
+export type MessageFrame = never;
+
+export const messagesRoutes = {};

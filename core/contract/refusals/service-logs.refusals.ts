@@ -1,0 +1,3 @@
+import type { RefusalWordings } from './wording';
+
+export const serviceLogsRefusals = {} satisfies RefusalWordings;

@@ -1,0 +1,16 @@
+import { DAY_MS } from './durations';
+
+// Calendar dates (`2027-01-31`) have no time zone, so UTC arithmetic is exact.
+
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** 1 is Monday, 7 Sunday. */
+export function weekdayOf(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function firstDayOfWeek(date: string, weekStartsOn: number): string {
+  return addDays(date, -((weekdayOf(date) - weekStartsOn + 7) % 7));
+}

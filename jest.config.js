@@ -1,0 +1,40 @@
+const inNode = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+  },
+  // These two ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(.*/)?(content-disposition|cookie)/)'],
+};
+
+const serverOn = engine => ({
+  ...inNode,
+  displayName: engine,
+  roots: ['<rootDir>/server'],
+  globals: { TEST_ENGINE: engine },
+});
+
+const appOn = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.tsx'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'node',
+      roots: ['<rootDir>/core', '<rootDir>/src', '<rootDir>/e2e'],
+      testMatch: ['**/*.test.ts'],
+    },
+    serverOn('sqlite'),
+    ...(process.env.TEST_DATABASE_URL ? [serverOn('postgres')] : []),
+    appOn('ios'),
+    appOn('android'),
+  ],
+};
