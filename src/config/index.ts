@@ -1,0 +1,3 @@
+export { buildSettings } from './build-settings';
+
+export const APP_SCHEME = 'janitorialstaff://';
