@@ -1,0 +1,35 @@
+import { areasFeature } from '../features/areas';
+import { bidsFeature } from '../features/bids';
+import { checklistsFeature } from '../features/checklists';
+import { companyFeature } from '../features/company';
+import { inventoryFeature } from '../features/inventory';
+import { messagesFeature } from '../features/messages';
+import { outboxFeature } from '../features/outbox';
+import { peopleFeature } from '../features/people';
+import { scheduleFeature } from '../features/schedule';
+import { serviceLogsFeature } from '../features/service-logs';
+import { settingsFeature } from '../features/settings';
+import { sitesFeature } from '../features/sites';
+import { timeReviewFeature } from '../features/time-review';
+import { timeclockFeature } from '../features/timeclock';
+import { todayFeature } from '../features/today';
+import type { FeatureDescription } from '../services/navigation';
+
+/** Within a section of More, entries follow this order. */
+export const features: FeatureDescription[] = [
+  todayFeature,
+  timeclockFeature,
+  timeReviewFeature,
+  messagesFeature,
+  scheduleFeature,
+  peopleFeature,
+  sitesFeature,
+  areasFeature,
+  checklistsFeature,
+  serviceLogsFeature,
+  inventoryFeature,
+  bidsFeature,
+  companyFeature,
+  outboxFeature,
+  settingsFeature,
+];

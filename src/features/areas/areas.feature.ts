@@ -1,0 +1,5 @@
+import type { FeatureDescription } from '../../services/navigation';
+
+export const areasFeature: FeatureDescription = {
+  screens: [],
+};

@@ -1,0 +1,1 @@
+export { outboxFeature } from './outbox.feature';

@@ -1,0 +1,1 @@
+export { scheduleFeature } from './schedule.feature';

@@ -1,0 +1,5 @@
+import type { FeatureDescription } from '../../services/navigation';
+
+export const settingsFeature: FeatureDescription = {
+  screens: [],
+};

@@ -1,0 +1,1 @@
+export { sitesFeature } from './sites.feature';

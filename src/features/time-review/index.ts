@@ -1,0 +1,1 @@
+export { timeReviewFeature } from './time-review.feature';

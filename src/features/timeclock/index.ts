@@ -1,0 +1,1 @@
+export { timeclockFeature } from './timeclock.feature';
