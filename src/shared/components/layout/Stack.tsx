@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { contentWidths, space, type ContentWidth } from '../../../theme';
+
+interface ColumnProps extends ViewProps {
+  gap?: keyof typeof space;
+  align?: ViewStyle['alignItems'];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Column({
+  gap = 'md',
+  align,
+  grow,
+  style,
+  ...rest
+}: ColumnProps): ReactElement {
+  return (
+    <View
+      style={[
+        { gap: space[gap], alignItems: align },
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+interface RowProps extends ColumnProps {
+  wrap?: boolean;
+  /** Pushes the children to the two ends. */
+  spread?: boolean;
+}
+
+export function Row({ wrap, spread, style, ...rest }: RowProps): ReactElement {
+  return (
+    <Column
+      gap="sm"
+      align="center"
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      {...rest}
+    />
+  );
+}
+
+/** The style that centres content within the gutters. */
+export function centred(width: ContentWidth): ViewStyle {
+  return {
+    width: '100%',
+    maxWidth: contentWidths[width],
+    alignSelf: 'center',
+    paddingHorizontal: space.gutter,
+  };
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

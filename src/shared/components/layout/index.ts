@@ -1,0 +1,7 @@
+export { ActionBar } from './ActionBar';
+export { Hero, type HeroCount } from './Hero';
+export { KeyboardSafeView } from './KeyboardSafeView';
+export { Monogram, MonogramCard } from './MonogramCard';
+export { Page } from './Page';
+export { Section } from './Section';
+export { centred, Column, Row } from './Stack';

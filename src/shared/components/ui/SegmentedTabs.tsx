@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, corners, space } from '../../../theme';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import type { Choice } from './Pill';
+import { Tappable } from './Tappable';
+
+interface SegmentedTabsProps<Value extends string> {
+  tabs: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Shares the width, and scrolls when long labels or large text need more. */
+export function SegmentedTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: SegmentedTabsProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.track}
+      contentContainerStyle={styles.tabs}
+    >
+      {tabs.map(tab => {
+        const isActive = tab.value === value;
+        return (
+          <Tappable
+            key={tab.value}
+            role="tab"
+            aria-selected={isActive}
+            onPress={() => onChange(tab.value)}
+            pressedColor={isActive ? colors.brandPressed : colors.pressed}
+            style={[styles.tab, isActive && styles.active]}
+          >
+            <AppText variant="label" ink={isActive ? 'onSolid' : 'secondary'}>
+              {tab.label}
+            </AppText>
+            <Badge count={tab.count} inverted={isActive} />
+          </Tappable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: corners.card,
+    backgroundColor: colors.card,
+  },
+  tabs: { flexGrow: 1, padding: 2 },
+  tab: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.sm,
+    borderRadius: corners.input,
+    outlineOffset: -2,
+  },
+  active: { backgroundColor: colors.brand },
+});

@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageComponentProps,
+  type MessageOptions,
+} from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { describeRefusal } from '../../../i18n';
+import { colors, corners, shadows, space, type Tone } from '../../../theme';
+import { AppText } from './AppText';
+import { toneIcons } from './Callout';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Tappable } from './Tappable';
+
+interface ToastOptions {
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  onPress?: () => void;
+}
+
+export function toast(
+  message: string,
+  {
+    detail,
+    tone = 'green',
+    icon = toneIcons[tone],
+    onPress,
+  }: ToastOptions = {},
+): void {
+  showMessage({
+    message,
+    description: detail,
+    duration: tone === 'green' ? 3_000 : 6_000,
+    icon: () => <IconTile icon={icon} tone={tone} size={32} round />,
+    onPress,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function toastRefusal(error: unknown): void {
+  toast(describeRefusal(error), { tone: 'red' });
+}
+
+export function dismissToast(): void {
+  hideMessage();
+}
+
+function ToastCard(props: MessageComponentProps): ReactElement {
+  const {
+    message,
+    description,
+    icon: Mark,
+    onPress,
+  }: MessageOptions = props.message;
+  const press = (): void => {
+    hideMessage();
+    onPress?.();
+  };
+  return (
+    <View role="status">
+      <Tappable onPress={press} style={styles.toast}>
+        {typeof Mark === 'function' && <Mark />}
+        <View style={styles.words}>
+          <AppText variant="strong">{message}</AppText>
+          {!!description && (
+            <AppText variant="detail" ink="secondary" numberOfLines={3}>
+              {description}
+            </AppText>
+          )}
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+/** Mounted once, above the navigator. */
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.host, { top: top + space.sm }]}>
+      <View style={styles.column}>
+        <FlashMessage
+          position="top"
+          animated={Platform.OS !== 'web'}
+          MessageComponent={ToastCard}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: 0,
+    zIndex: 100,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  column: { flex: 1, width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: corners.feature,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  words: { flex: 1 },
+});

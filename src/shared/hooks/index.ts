@@ -1,0 +1,6 @@
+export { useBottomInset } from './useBottomInset';
+export { CalendarProvider, useCalendar, useFormat } from './useCalendar';
+export type { Calendar } from './useCalendar';
+export { useDebounced } from './useDebounced';
+export { useIsWide } from './useIsWide';
+export { useNow } from './useNow';
