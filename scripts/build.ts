@@ -1,0 +1,4 @@
+import { buildWhatIsStale } from './lib/build';
+import { runScript } from './lib/commands';
+
+runScript(buildWhatIsStale);
