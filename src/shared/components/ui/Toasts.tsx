@@ -55,7 +55,7 @@ function ToastCard(props: MessageComponentProps): ReactElement {
     description,
     icon: Mark,
     onPress,
-  }: MessageOptions = props.message;
+  } = props.message as MessageOptions;
   const press = (): void => {
     hideMessage();
     onPress?.();
