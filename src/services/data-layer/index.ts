@@ -1,0 +1,1 @@
+export { startDataLayer } from './start-data-layer';

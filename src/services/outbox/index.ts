@@ -1,0 +1,10 @@
+export type { Enqueued } from './create-outbox';
+export { isWaiting } from './outbox-item';
+export type { OutboxItem, Outcome } from './outbox-item';
+export {
+  defineQueuedWrite,
+  outbox,
+  useOutboxItems,
+  useUploadProgress,
+  useWaitingCount,
+} from './use-outbox';

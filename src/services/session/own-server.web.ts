@@ -1,0 +1,1 @@
+export const ownServerUrl: string | null = window.location.origin;

@@ -1,0 +1,3 @@
+import { createLoneTab, type Tabs } from './device-parts';
+
+export const tabs: Tabs = createLoneTab();
