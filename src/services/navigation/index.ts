@@ -1,3 +1,5 @@
+export * from './account-link';
+export { addressBar } from './address-bar';
 export * from './feature';
 export * from './navigate';
 export * from './paths';

@@ -5,11 +5,25 @@ import {
 } from '@react-navigation/native';
 import type { ScreenName, ScreenTarget } from './feature';
 import { destinationOf, pathOf, type Destination } from './paths';
-import { isTab, TABS_ROUTE } from './tabs';
+import { isTab, tabNames, TABS_ROUTE, type TabName } from './tabs';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 let awaitingNavigator: Destination | undefined;
+
+export function isShowing(path: string): boolean {
+  const current = navigationRef.isReady() && navigationRef.getCurrentRoute();
+  return !!current && pathOf(current) === pathOf(destinationOf(path));
+}
+
+/** The tab that is showing, or that lies beneath the screen which is. */
+export function currentTab(): TabName | undefined {
+  if (!navigationRef.isReady()) {
+    return undefined;
+  }
+  const tabs = navigationRef.getRootState()?.routes[0]?.state;
+  return tabNames.find(tab => tab === tabs?.routes[tabs.index ?? 0]?.name);
+}
 
 function go(
   { name, params }: Destination,
@@ -20,8 +34,7 @@ function go(
     return;
   }
   // A double tap must not open a screen twice.
-  const current = navigationRef.getCurrentRoute();
-  if (current && pathOf(current) === pathOf({ name, params })) {
+  if (isShowing(pathOf({ name, params }))) {
     return;
   }
   navigationRef.dispatch(

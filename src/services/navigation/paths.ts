@@ -34,7 +34,7 @@ function config(): LinkConfig {
 /** The screen at `messages/12`, `/messages/12` or `/app/messages/12`. */
 export function destinationOf(path: string): Destination {
   const inApp = path.replace(/^\/*(app(?=$|[/?]))?\/*/, '');
-  if (/^($|\?)/.test(inApp)) {
+  if (/^(sign-in|setup)?($|[?#])/.test(inApp)) {
     return { name: 'Today' };
   }
   try {
