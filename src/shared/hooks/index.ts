@@ -1,3 +1,4 @@
+export { useAction } from './useAction';
 export { useBottomInset } from './useBottomInset';
 export { CalendarProvider, useCalendar, useFormat } from './useCalendar';
 export type { Calendar } from './useCalendar';

@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { toIso } from '../../../../core/rules/durations';
+import { instantAt, wallTimeOf } from '../../../../core/rules/workdays';
+import { useKitTexts } from '../../../i18n/texts/kit.texts';
+import { useCalendar } from '../../hooks/useCalendar';
+import { SideBySide } from '../form/FormGroup';
+import { Labelled, type LabelProps } from '../form/Labelled';
+import { useFieldOf, type FieldProps } from '../form/useField';
+import { WallInput } from './WallInput';
+
+interface MomentInputProps extends LabelProps {
+  value: string | null;
+  onChange: (value: string) => void;
+}
+
+function LabelledWallInput({
+  mode,
+  value,
+  onChange,
+  ...label
+}: MomentInputProps & { mode: 'date' | 'time' }): ReactElement {
+  return (
+    <Labelled {...label}>
+      <WallInput
+        {...{ mode, onChange }}
+        label={label.label}
+        value={value ?? ''}
+        isRefused={!!label.error}
+      />
+    </Labelled>
+  );
+}
+
+export function DateInput(props: MomentInputProps): ReactElement {
+  return <LabelledWallInput mode="date" {...props} />;
+}
+
+export function TimeInput(props: MomentInputProps): ReactElement {
+  return <LabelledWallInput mode="time" {...props} />;
+}
+
+/** Edits an ISO instant as the company's date and time. It is empty until both are given. */
+export function DateTimeInput({
+  value,
+  onChange,
+  ...label
+}: MomentInputProps): ReactElement {
+  const t = useKitTexts();
+  const { timezone } = useCalendar();
+  // Half an answer is not an instant, so it is kept here.
+  const [typed, setTyped] = useState({ date: '', time: '', instant: '' });
+  const wall =
+    value && value !== typed.instant
+      ? wallTimeOf(Date.parse(value), timezone)
+      : typed;
+
+  function change(part: Partial<typeof wall>): void {
+    const { date, time } = { ...wall, ...part };
+    const instant = date && time ? toIso(instantAt(date, time, timezone)) : '';
+    setTyped({ date, time, instant });
+    onChange(instant);
+  }
+
+  return (
+    <Labelled {...label}>
+      <SideBySide>
+        <WallInput
+          mode="date"
+          label={t('dateOf', { label: label.label })}
+          value={wall.date}
+          isRefused={!!label.error}
+          onChange={date => change({ date })}
+        />
+        <WallInput
+          mode="time"
+          label={t('timeOf', { label: label.label })}
+          value={wall.time}
+          isRefused={!!label.error}
+          onChange={time => change({ time })}
+        />
+      </SideBySide>
+    </Labelled>
+  );
+}
+
+function MomentField<Values extends FieldValues>({
+  input: Input,
+  form,
+  name,
+  ...label
+}: FieldProps<Values> & { input: typeof DateInput }): ReactElement {
+  const { value, onChange, error } = useFieldOf<string | null, Values>(
+    form,
+    name,
+  );
+  return <Input {...label} {...{ value, onChange, error }} />;
+}
+
+export function DateField<Values extends FieldValues>(
+  props: FieldProps<Values>,
+): ReactElement {
+  return <MomentField input={DateInput} {...props} />;
+}
+
+export function TimeField<Values extends FieldValues>(
+  props: FieldProps<Values>,
+): ReactElement {
+  return <MomentField input={TimeInput} {...props} />;
+}
+
+export function DateTimeField<Values extends FieldValues>(
+  props: FieldProps<Values>,
+): ReactElement {
+  return <MomentField input={DateTimeInput} {...props} />;
+}
