@@ -1,0 +1,23 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { Refusal } from '../../core/contract/refusal';
+import { StartupError } from '../services/startup-error';
+import { addAccountCommands } from './account.commands';
+import { addServeCommands } from './serve.commands';
+
+const program = new Command('jsm')
+  .description(
+    'The Janitorial Staff Management server. Settings come from the environment.',
+  )
+  .option('--json', 'print one JSON value and nothing else on standard output');
+addServeCommands(program);
+addAccountCommands(program);
+
+program.parseAsync().catch((error: unknown) => {
+  if (error instanceof Refusal) {
+    console.error(error.toReply().message);
+  } else {
+    console.error(error instanceof StartupError ? error.message : error);
+  }
+  process.exitCode = 1;
+});

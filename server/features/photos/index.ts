@@ -1,0 +1,12 @@
+import type { ServerFeature } from '../../services/feature';
+import { photosEndpoints } from './photos.routes';
+
+export {
+  attachPhotos,
+  describePhoto,
+  detachPhotos,
+  readPhoto,
+  sharePhotos,
+} from './photos.service';
+
+export const photosFeature: ServerFeature = { endpoints: photosEndpoints };

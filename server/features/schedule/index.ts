@@ -1,0 +1,6 @@
+import type { ServerFeature } from '../../services/feature';
+import { scheduleEndpoints } from './schedule.routes';
+
+export type { ShiftRow } from './schedule.tables';
+
+export const scheduleFeature: ServerFeature = { endpoints: scheduleEndpoints };
