@@ -5,7 +5,7 @@ import {
   type Route,
 } from '../../../core/contract/route';
 import { isApiError, isUnreachable, signedOut, unreachable } from './api-error';
-import { exchange, type ApiRequest, type Credential } from './transport';
+import type { ApiRequest, Credential } from './transport';
 
 /** A call may be left out where the route requires no part of it. */
 export type CallArgs<R extends Route> =
@@ -30,7 +30,7 @@ export function requestOf(route: Route, call?: unknown): ApiRequest {
 }
 
 interface ClientDependencies {
-  timeoutMs: number;
+  exchange(credential: Credential, request: ApiRequest): Promise<unknown>;
   serverUrl(): string | null;
   /** The same object for as long as one sign-in lasts. */
   credential(): Credential | null;
@@ -51,7 +51,7 @@ export interface Client {
 export function createClient(dependencies: ClientDependencies): Client {
   const sendAs: Client['sendAs'] = async (credential, request) => {
     try {
-      const reply = await exchange(credential, request, dependencies.timeoutMs);
+      const reply = await dependencies.exchange(credential, request);
       dependencies.onReachability(true);
       return reply;
     } catch (error) {

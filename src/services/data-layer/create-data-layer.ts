@@ -2,7 +2,7 @@ import { authRoutes } from '../../../core/contract/auth.contract';
 import type { Topic } from '../../../core/contract/socket';
 import { isApiError } from '../api/api-error';
 import { createClient, type Client } from '../api/client';
-import type { ApiRequest } from '../api/transport';
+import type { ApiRequest, exchange } from '../api/transport';
 import { createCache, type Cache } from '../cache/create-cache';
 import {
   createNetwork,
@@ -32,6 +32,7 @@ export interface Device {
   keychain: Keychain;
   photoFiles: PhotoFiles;
   tabs: Tabs;
+  exchange: typeof exchange;
   openSocket(url: string): Socket;
 }
 
@@ -59,22 +60,27 @@ export function createDataLayer(
   device: Device,
   timing: Timing = standardTiming,
 ): DataLayer {
-  const { keychain, tabs, openSocket } = device;
+  const { keychain, tabs } = device;
   const faults = createEmitter<unknown>();
   const onFault = faults.emit;
   const deviceShelf = createShelf(device.openStore('device'));
   const accountShelf = createShelf(device.openStore('account'));
   const outboxShelf = createShelf(device.openStore('outbox'));
 
+  /** Set while the layer runs. */
+  let stopKeepingInStep: Unsubscribe | undefined;
+
   const cache = createCache(accountShelf, onFault);
   const drafts = createDraftStore(accountShelf, onFault);
   const photos = createPhotoStore(device.photoFiles);
 
   const client: Client = createClient({
-    timeoutMs: timing.timeoutMs,
+    exchange: (credential, request) =>
+      device.exchange(credential, request, timing.timeoutMs),
     serverUrl: () => session.getState().serverUrl,
     credential: () => session.credential(),
-    onReachability: isReachable => network.report(isReachable),
+    onReachability: isReachable =>
+      stopKeepingInStep && network.report(isReachable),
     onTokenRefused: () => session.handleTokenRefused(),
     onSubscriptionRequired: () => session.handleSubscriptionRequired(),
   });
@@ -141,7 +147,7 @@ export function createDataLayer(
 
   const realtime = createSocketClient({
     timing,
-    openSocket,
+    openSocket: url => device.openSocket(url),
     async fetchUrl() {
       const { token } = await client.call(authRoutes.createSocketToken);
       const origin = session.getState().serverUrl?.replace(/^http/, 'ws');
@@ -163,8 +169,6 @@ export function createDataLayer(
     }
   }
 
-  let stopKeepingInStep: Unsubscribe | undefined;
-
   const layer: DataLayer = {
     client,
     session,
@@ -183,6 +187,7 @@ export function createDataLayer(
     },
     stop() {
       stopKeepingInStep?.();
+      stopKeepingInStep = undefined;
       realtime.stop();
       network.stop();
       outbox.close();

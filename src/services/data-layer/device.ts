@@ -1,3 +1,4 @@
+import { exchange } from '../api/transport';
 import { keychain } from '../storage/keychain';
 import { openStore } from '../storage/open-store';
 import { photoFiles } from '../storage/photo-files';
@@ -9,5 +10,6 @@ export const device: Device = {
   keychain,
   photoFiles,
   tabs,
+  exchange,
   openSocket: url => new WebSocket(url),
 };

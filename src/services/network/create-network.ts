@@ -32,7 +32,6 @@ export function createNetwork(
   let nextProbe: Timer | undefined;
   let failures = 0;
   let lastFailureAt = 0;
-  let isStopped = false;
 
   async function check(): Promise<void> {
     await probe().catch(() => undefined);
@@ -64,14 +63,11 @@ export function createNetwork(
     report(isReachable) {
       if (isReachable) {
         cancelProbe();
-      } else if (!nextProbe && !isStopped) {
+      } else if (!nextProbe) {
         scheduleProbe();
       }
       offline.set(!isReachable);
     },
-    stop() {
-      isStopped = true;
-      cancelProbe();
-    },
+    stop: cancelProbe,
   };
 }

@@ -1,8 +1,8 @@
 import {
+  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
-  moveFile,
   readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
@@ -19,7 +19,8 @@ function pathOf(id: string): string {
 export const photoFiles: PhotoFiles = {
   async keep(id, sourceUri) {
     await mkdir(FOLDER);
-    await moveFile(decodeURI(sourceUri), pathOf(id));
+    // A form may still be showing the original, which is the system's to clear.
+    await copyFile(decodeURI(sourceUri), pathOf(id));
   },
   async read(id) {
     const path = pathOf(id);
