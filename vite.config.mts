@@ -1,18 +1,35 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig, normalizePath, type Plugin } from 'vite';
+import {
+  defineConfig,
+  normalizePath,
+  transformWithOxc,
+  type Plugin,
+} from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { iconSubset } from './web/build/icon-subset.mts';
-import { precompress } from './web/build/precompress.mts';
-import { standaloneScripts } from './web/build/standalone-scripts.mts';
+import { iconSubset } from './web/plugins/icon-subset.mts';
+import { precompress } from './web/plugins/precompress.mts';
+import { standaloneScripts } from './web/plugins/standalone-scripts.mts';
 
 const fromRoot = (path: string): string =>
   normalizePath(fileURLToPath(new URL(path, import.meta.url)));
 
 const sourceFolders = [fromRoot('src/'), fromRoot('core/')];
 
-// These two rewrite every file of every library, for faults that none of ours
-// has, and would take most of the build's time.
+// These two rewrite every file of every library, which would take most of the
+// build's time. The bundler reads CommonJS itself.
 const skippedPlugins = ['vite-plugin-commonjs', 'treat-js-files-as-jsx'];
+
+const jsxInLibraries: Plugin = {
+  name: 'jsx-in-libraries',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: /node_modules\/react-native-(?!web)[^/]+\/.*\.js$/,
+      code: /<\/|\/>/,
+    },
+    handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
+  },
+};
 
 const bundlingRules: Plugin = {
   name: 'bundling-rules',
@@ -38,6 +55,7 @@ export default defineConfig({
     rnw()
       .flat()
       .filter(plugin => !skippedPlugins.includes(plugin.name)),
+    jsxInLibraries,
     bundlingRules,
     iconSubset(sourceFolders),
     standaloneScripts(),
@@ -51,7 +69,6 @@ export default defineConfig({
     // The content policy allows no data: fonts or scripts.
     assetsInlineLimit: 0,
     rolldownOptions: {
-      moduleTypes: { '.js': 'jsx' },
       checks: { pluginTimings: false },
     },
   },
