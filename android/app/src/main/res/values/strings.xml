@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">JanitorialStaff</string>
+    <string name="app_name" translatable="false">Janitorial Staff</string>
 </resources>
