@@ -4,7 +4,9 @@ const inNode = {
     '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }],
   },
   // These two ship only as ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!(.*/)?(content-disposition|cookie)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*/)?(content-disposition|cookie)/)',
+  ],
 };
 
 const serverOn = engine => ({
@@ -21,6 +23,11 @@ const appOn = platform => ({
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/native-edge.ts'],
+  // React Native's libraries are published uncompiled.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@react-navigation|standard-navigation))',
+  ],
 });
 
 module.exports = {

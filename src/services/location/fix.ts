@@ -1,3 +1,5 @@
+import { qualityOfFix, type FixQuality } from '../../../core/rules/geofence';
+
 export interface Fix {
   lat: number;
   lng: number;
@@ -10,7 +12,7 @@ export interface Fix {
 export type LocationPermission = 'unknown' | 'unasked' | 'granted' | 'denied';
 
 export type LocationProblem =
-  'denied' | 'approximate' | 'unavailable' | 'weak' | 'stale';
+  'denied' | 'unavailable' | Exclude<FixQuality, 'usable'>;
 
 /** What phones and browsers both report. Only phones set `mocked`. */
 export interface Reading {
@@ -31,10 +33,6 @@ export interface LocationSource {
   ): () => void;
 }
 
-const OLDEST_USABLE_MS = 30_000;
-const WORST_USABLE_ACCURACY_M = 100;
-/** With precise location off, Android reports 2 km and iOS 1 to 20 km. */
-const APPROXIMATE_FROM_M = 1_000;
 const PERMISSION_DENIED = 1;
 
 export function fixOf({ coords, timestamp, mocked = false }: Reading): Fix {
@@ -53,11 +51,6 @@ export function failureOf({ code }: { code: number }): WatchFailure {
 
 /** Why a punch cannot be made with this fix, or null if it can. */
 export function problemWith(fix: Fix, now: number): LocationProblem | null {
-  if (fix.accuracyM >= APPROXIMATE_FROM_M) {
-    return 'approximate';
-  }
-  if (now - fix.takenAt >= OLDEST_USABLE_MS) {
-    return 'stale';
-  }
-  return fix.accuracyM > WORST_USABLE_ACCURACY_M ? 'weak' : null;
+  const quality = qualityOfFix(fix, now);
+  return quality === 'usable' ? null : quality;
 }

@@ -1,0 +1,3 @@
+export type { CameraProblem } from './camera.types';
+export { createCodeFilter } from './code-filter';
+export { CodeCamera, warmUpScanner } from './CodeCamera';

@@ -1,0 +1,2 @@
+export { FenceMap } from './FenceMap';
+export type { FenceMapProps, MapFence, MapPosition } from './map-layout';

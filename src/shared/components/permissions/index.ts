@@ -1,0 +1,1 @@
+export { PermissionHelp } from './PermissionHelp';

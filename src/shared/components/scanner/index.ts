@@ -1,0 +1,2 @@
+export { warmUpScanner } from '../../../services/camera';
+export { QrScanner } from './QrScanner';
