@@ -1,0 +1,2 @@
+export { saveServerFile, sharePng } from './files.service';
+export { copyText } from './hand-over';

@@ -1,0 +1,2 @@
+export type { PhotoChoice, PhotoOrigin } from './photo-choice';
+export { pickPhotos } from './pick-photos';

@@ -1,0 +1,7 @@
+export { pushService, usePushPermission } from './local-push';
+export type {
+  PushAlert,
+  PushPermission,
+  PushService,
+  Reminder,
+} from './push.types';
