@@ -102,7 +102,7 @@ module.exports = [
     },
   },
   {
-    ...reactNative.find(({ files }) => files?.includes('**/*.ts')),
+    ...reactNative.find(({ plugins }) => plugins?.['@typescript-eslint']),
     files: ['**/*.mts'],
   },
   {

@@ -70,16 +70,18 @@ jest.mock('react-native-encrypted-storage', () => {
 });
 jest.mock('@dr.pogodin/react-native-fs', () => {
   const files = new Map();
-  const copyFile = async (from, to) => files.set(to, files.get(from));
+  const namesIn = folder =>
+    [...files.keys()]
+      .filter(path => path.startsWith(`${folder}/`))
+      .map(path => path.slice(folder.length + 1));
   return {
     CachesDirectoryPath: '/caches',
     DocumentDirectoryPath: '/documents',
     mkdir: async () => {},
-    exists: async path => files.has(path),
+    exists: async path => files.has(path) || namesIn(path).length > 0,
+    readdir: async folder => namesIn(folder),
     writeFile: async (path, content) => files.set(path, content),
-    readFile: async path => files.get(path),
     unlink: async path => files.delete(path),
-    copyFile,
-    moveFile: (from, to) => copyFile(from, to).then(() => files.delete(from)),
+    copyFile: async (from, to) => files.set(to, files.get(from)),
   };
 });
