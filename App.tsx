@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AppProviders } from './src/app/providers/AppProviders';
+import { SessionSwitch } from './src/app/SessionSwitch';
+import { startApp } from './src/app/start-app';
+
+startApp();
 
 export function App(): ReactElement {
-  return <View />;
+  return (
+    <AppProviders>
+      <SessionSwitch />
+    </AppProviders>
+  );
 }

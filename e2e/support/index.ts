@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export type { Device, DeviceOptions, Position } from './browser-device';
+export { test } from './fixtures';
+export { expectAccessible, screenshot } from './inspect';
+export { metresFromSite } from './places';
+export { codeFor, signInOn } from './sign-in';

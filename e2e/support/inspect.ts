@@ -1,0 +1,26 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Fails on any serious or critical violation on the screen as it stands. */
+export async function expectAccessible(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`),
+    );
+  expect(serious).toEqual([]);
+}
+
+/** Saves a picture into the folder that SCREENSHOTS names. Without it, does nothing. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  const folder = process.env.SCREENSHOTS;
+  if (folder) {
+    await page.evaluate('document.fonts.ready.then(() => {})');
+    await page.screenshot({
+      path: path.join(folder, `${name}-${page.viewportSize()?.width}.png`),
+      animations: 'disabled',
+    });
+  }
+}

@@ -1,0 +1,76 @@
+import { defineTexts } from '../define-texts';
+
+export const { useTexts: useSettingsTexts } = defineTexts('settings', {
+  en: {
+    section_time: 'Time',
+    section_work: 'Work',
+    section_company: 'Company',
+    section_account: 'Account',
+    admin: 'Admin',
+    profile: 'You',
+    name: 'Name',
+    email: 'Email',
+    phone: 'Phone',
+    phoneHint: 'So that the people you work with can call you.',
+    savePhone: 'Save phone',
+    notifications: 'Notifications',
+    allowTitle: 'Notifications are not on for this device',
+    allowMessage:
+      'Turn them on to hear of news while the app is in the background.',
+    allow: 'Turn on notifications',
+    unsupported:
+      'This browser cannot show notifications. On an iPhone, add the app to your home screen first.',
+    messages: 'New messages',
+    messagesHint: 'While the app is open or was used a short while ago',
+    messageEmails: 'Email unread messages',
+    messageEmailsHint: 'When one is still unread after 10 minutes',
+    shiftReminders: 'Shift reminders',
+    shiftRemindersHint: '30 minutes before each shift',
+    scheduleChanges: 'Schedule changes',
+    scheduleChangesHint:
+      'When a shift in your next 7 days is added, moved or removed',
+    clockInPrompt: '“Clock in?” on arrival',
+    clockInPromptHint: 'When you reach your site with the app open',
+    missedShifts: 'Missed shifts',
+    missedShiftsHint: 'When nobody has clocked in 30 minutes after the start',
+    workUpdates: 'Work updates',
+    workUpdatesHint: 'News about hours, checklists and supply requests',
+  },
+  es: {
+    section_time: 'Tiempo',
+    section_work: 'Trabajo',
+    section_company: 'Empresa',
+    section_account: 'Cuenta',
+    admin: 'Administrador',
+    profile: 'Tú',
+    name: 'Nombre',
+    email: 'Correo',
+    phone: 'Teléfono',
+    phoneHint: 'Para que quienes trabajan contigo puedan llamarte.',
+    savePhone: 'Guardar teléfono',
+    notifications: 'Notificaciones',
+    allowTitle: 'Las notificaciones no están activadas en este dispositivo',
+    allowMessage:
+      'Actívalas para enterarte de las novedades con la app en segundo plano.',
+    allow: 'Activar notificaciones',
+    unsupported:
+      'Este navegador no puede mostrar notificaciones. En iPhone, primero agrega la app a tu pantalla de inicio.',
+    messages: 'Mensajes nuevos',
+    messagesHint: 'Mientras la app esté abierta o se haya usado hace poco',
+    messageEmails: 'Mensajes sin leer por correo',
+    messageEmailsHint: 'Cuando uno sigue sin leer después de 10 minutos',
+    shiftReminders: 'Recordatorios de turno',
+    shiftRemindersHint: '30 minutos antes de cada turno',
+    scheduleChanges: 'Cambios de horario',
+    scheduleChangesHint:
+      'Cuando se agrega, mueve o quita un turno de tus próximos 7 días',
+    clockInPrompt: '“¿Marcar entrada?” al llegar',
+    clockInPromptHint: 'Cuando llegas a tu sitio con la app abierta',
+    missedShifts: 'Turnos sin cubrir',
+    missedShiftsHint:
+      'Cuando nadie marcó entrada 30 minutos después del inicio',
+    workUpdates: 'Novedades del trabajo',
+    workUpdatesHint:
+      'Avisos sobre horas, listas de tareas y solicitudes de insumos',
+  },
+});
