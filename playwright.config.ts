@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+import './e2e/support/import-as-require';
 
 const chromiumOnPath = (process.env.PATH ?? '')
   .split(delimiter)
