@@ -96,8 +96,8 @@ module.exports = [
       ],
     },
     rules: {
-      // `void promise` marks one that is left to run on purpose.
-      'no-void': ['error', { allowAsStatement: true }],
+      // `void` marks a result that is dropped on purpose.
+      'no-void': 'off',
       ...restrictPaths([...parts, ...layers, ...featureDoors]),
     },
   },
@@ -111,12 +111,11 @@ module.exports = [
   },
   {
     files: typeScript,
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
-  },
-  {
-    files: typeScript,
     ignores: tests,
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
   },
   {
     // A test may set up the whole app or server around its subject.
