@@ -1,0 +1,4 @@
+export * from './message-rules';
+export * from './phrases';
+export * from './thread-rules';
+export * from './wording';

@@ -1,0 +1,39 @@
+import type { Role } from '../../contract/route';
+import type { ThreadClosure } from '../../contract/threads.contract';
+
+export interface Party {
+  role: Role;
+  customerId: string | null;
+}
+
+function lacksChaperone(people: readonly Pick<Party, 'role'>[]): boolean {
+  const has = (role: Role): boolean =>
+    people.some(person => person.role === role);
+  return has('staff') && has('client') && !has('manager');
+}
+
+/** Why these people cannot be together in one thread, if they cannot. */
+export function problemWith(
+  people: readonly Party[],
+  staffClientThreads: boolean,
+): 'two_customers' | 'needs_manager' | null {
+  const customerIds = people.flatMap(({ customerId }) => customerId ?? []);
+  if (new Set(customerIds).size > 1) {
+    return 'two_customers';
+  }
+  return !staffClientThreads && lacksChaperone(people) ? 'needs_manager' : null;
+}
+
+export function closureOf(
+  members: readonly Pick<Party, 'role'>[],
+  isCrew: boolean,
+  staffClientThreads: boolean,
+): ThreadClosure | null {
+  // A notice can be left for a crew that is not scheduled yet.
+  if (members.length < 2 && !isCrew) {
+    return 'nobody_else_here';
+  }
+  return !staffClientThreads && lacksChaperone(members)
+    ? 'needs_manager'
+    : null;
+}
