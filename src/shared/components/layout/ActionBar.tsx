@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space, type ContentWidth } from '../../../theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsWide } from '../../hooks/useIsWide';
 import { centred } from './Stack';
 
 interface ActionBarProps {
@@ -14,9 +15,14 @@ export function ActionBar({
   width = 'reading',
   children,
 }: ActionBarProps): ReactElement {
+  const keepsToRight = useIsWide() && width === 'wide';
   return (
     <View style={[styles.bar, { paddingBottom: useBottomInset() }]}>
-      <View style={[centred(width), styles.actions]}>{children}</View>
+      <View style={centred(width)}>
+        <View style={[styles.actions, keepsToRight && styles.right]}>
+          {children}
+        </View>
+      </View>
     </View>
   );
 }
@@ -27,5 +33,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  right: { alignSelf: 'flex-end', minWidth: 320, maxWidth: '100%' },
   actions: { gap: space.sm, paddingVertical: space.md },
 });

@@ -40,6 +40,8 @@ export function TimeInput(props: MomentInputProps): ReactElement {
   return <LabelledWallInput mode="time" {...props} />;
 }
 
+const UNTYPED = { date: '', time: '', instant: '' };
+
 /** Edits an ISO instant as the company's date and time. It is empty until both are given. */
 export function DateTimeInput({
   value,
@@ -49,11 +51,10 @@ export function DateTimeInput({
   const t = useKitTexts();
   const { timezone } = useCalendar();
   // Half an answer is not an instant, so it is kept here.
-  const [typed, setTyped] = useState({ date: '', time: '', instant: '' });
-  const wall =
-    value && value !== typed.instant
-      ? wallTimeOf(Date.parse(value), timezone)
-      : typed;
+  const [typed, setTyped] = useState(UNTYPED);
+  const given = value ? wallTimeOf(Date.parse(value), timezone) : UNTYPED;
+  const wall = (value ?? '') === typed.instant ? typed : given;
+  const isHalf = !wall.date !== !wall.time;
 
   function change(part: Partial<typeof wall>): void {
     const { date, time } = { ...wall, ...part };
@@ -63,7 +64,7 @@ export function DateTimeInput({
   }
 
   return (
-    <Labelled {...label}>
+    <Labelled {...label} hint={isHalf ? t('needsBoth') : label.hint}>
       <SideBySide>
         <WallInput
           mode="date"

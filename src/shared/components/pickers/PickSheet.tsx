@@ -78,7 +78,13 @@ export function PickSheet<Item>({
             </AppText>
           )}
         </View>
-        {isPicked && !multiple && <Icon name="check" ink="brand" />}
+        {!multiple && (
+          <Icon
+            name={isPicked ? 'radiobox-marked' : 'radiobox-blank'}
+            size={22}
+            ink={isPicked ? 'brand' : 'muted'}
+          />
+        )}
       </Tappable>
     );
   }

@@ -45,5 +45,5 @@ const bareInput: CSSProperties = {
   outline: 0,
   background: 'none',
   color: colors.text,
-  font: '16px system-ui, sans-serif',
+  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, corners, space } from '../../../theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import type { Choice } from './Pill';
@@ -18,12 +19,13 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
+  const isWide = useIsWide();
   return (
     <ScrollView
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
-      style={styles.track}
+      style={[styles.track, isWide && styles.atDesk]}
       contentContainerStyle={styles.tabs}
     >
       {tabs.map(tab => {
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
     backgroundColor: colors.card,
   },
+  atDesk: { width: '100%', maxWidth: 560 },
   tabs: { flexGrow: 1, padding: 2 },
   tab: {
     flexGrow: 1,
