@@ -85,3 +85,10 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     copyFile: async (from, to) => files.set(to, files.get(from)),
   };
 });
+
+// Android's pickers are dialogs. A test answers one through `open`'s `onValueChange`.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -12,5 +12,7 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   // iOS shows a second modal only from inside the first, so questions asked
   // while this one is open need a host here.
-  return open ? <DialogFrame {...frame} overlay={<DialogHost />} /> : null;
+  return open ? (
+    <DialogFrame {...frame} overlay={<DialogHost inDialog />} />
+  ) : null;
 }

@@ -9,11 +9,20 @@ import { DecisionDialog } from './DecisionDialog';
 import { DialogFrame } from './DialogFrame';
 import { hostQuestions, questionFor } from './questions';
 
+interface DialogHostProps {
+  inDialog?: boolean;
+}
+
 /** Shows what `confirm`, `askReason` and `chooseOne` ask. */
-export function DialogHost(): ReactElement | null {
+export function DialogHost({
+  inDialog = false,
+}: DialogHostProps): ReactElement | null {
   const host = useId();
   const question = useSyncExternalStore(
-    useCallback(listener => hostQuestions(host, listener), [host]),
+    useCallback(
+      listener => hostQuestions(host, inDialog, listener),
+      [host, inDialog],
+    ),
     () => questionFor(host),
   );
   if (!question) {

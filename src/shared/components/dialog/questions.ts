@@ -55,9 +55,13 @@ function announce(): void {
   listeners.forEach(listener => listener());
 }
 
-/** Registers a place where questions can show. The newest one shows them. */
-export function hostQuestions(host: string, listener: () => void): () => void {
-  hosts = [...hosts, host];
+/** Registers a place where questions can show. The newest one inside a dialog shows them. */
+export function hostQuestions(
+  host: string,
+  inDialog: boolean,
+  listener: () => void,
+): () => void {
+  hosts = inDialog ? [...hosts, host] : [host, ...hosts];
   listeners.add(listener);
   announce();
   return () => {

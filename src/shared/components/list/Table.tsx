@@ -28,6 +28,14 @@ function cellStyle({
   ];
 }
 
+function drawTitle({ title, align }: TableColumn<never>): ReactElement {
+  return (
+    <AppText variant="label" align={align}>
+      {title}
+    </AppText>
+  );
+}
+
 interface TableHeadProps<Item> {
   columns: readonly TableColumn<Item>[];
   hasSelector?: boolean;
@@ -40,14 +48,7 @@ export function TableHead<Item>({
   return (
     <View style={[styles.row, styles.head]}>
       {hasSelector && <View style={styles.selector} />}
-      <Cells
-        columns={columns}
-        draw={({ title, align }) => (
-          <AppText variant="label" align={align}>
-            {title}
-          </AppText>
-        )}
-      />
+      <Cells columns={columns} draw={drawTitle} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { renderScreen } from '../../testing/render-screen';
 import { DateTimeInput } from '.';
 
-const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+const { open } = DateTimePickerAndroid;
 
 /** Answers the system's picker, which the app runs in UTC. */
 function pick(name, wallTime) {
