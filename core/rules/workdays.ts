@@ -1,15 +1,51 @@
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 import type { CompanySettings } from '../contract/company.contract';
 import { limits } from '../contract/limits';
 import { Refusal } from '../contract/refusal';
-import { DAY_MS, type Span } from './durations';
+import { DAY_MS, MINUTE_MS, type Span } from './durations';
 import { addDays } from './dates';
 
 export type WorkdayRules = Pick<CompanySettings, 'timezone' | 'dayStartsAt'>;
 
+const MOST_REMEMBERED = 10_000;
+const remembered = new Map<string, number>();
+
+/** Asking `Intl` about a time zone is slow, and lists ask the same thing for every row. */
+function recall(key: string, work: () => number): number {
+  let answer = remembered.get(key);
+  if (answer === undefined) {
+    if (remembered.size >= MOST_REMEMBERED) {
+      remembered.clear();
+    }
+    answer = work();
+    remembered.set(key, answer);
+  }
+  return answer;
+}
+
+/** How far a zone's clocks are ahead of UTC, in milliseconds. */
+export function offsetAt(instant: number, zone: string): number {
+  const exact = (at: number): number =>
+    IANAZone.create(zone).offset(at) * MINUTE_MS;
+  const atStartOf = (day: number): number =>
+    recall(zone + day, () => exact(day * DAY_MS));
+  const day = Math.floor(instant / DAY_MS);
+  const offset = atStartOf(day);
+  return offset === atStartOf(day + 1) ? offset : exact(instant);
+}
+
+/** The local date and time of an instant, as `2027-01-31 18:00:00`. */
+export function localStampOf(instant: number, zone: string): string {
+  const local = new Date(instant + offsetAt(instant, zone)).toISOString();
+  return `${local.slice(0, 10)} ${local.slice(11, 19)}`;
+}
+
 /** The instant of a local date and `HH:mm`. A time that the clocks skip moves forward. */
 export function instantAt(date: string, time: string, zone: string): number {
-  return DateTime.fromISO(`${date}T${time}`, { zone }).toMillis();
+  const local = `${date}T${time}`;
+  return recall(local + zone, () =>
+    DateTime.fromISO(local, { zone }).toMillis(),
+  );
 }
 
 /** The local date and `HH:mm` of an instant. */
@@ -17,7 +53,7 @@ export function wallTimeOf(
   instant: number,
   zone: string,
 ): { date: string; time: string } {
-  const local = DateTime.fromMillis(instant, { zone }).toISO() ?? '';
+  const local = localStampOf(instant, zone);
   return { date: local.slice(0, 10), time: local.slice(11, 16) };
 }
 

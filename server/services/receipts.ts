@@ -3,7 +3,7 @@ import type { Route } from '../../core/contract/route';
 import { prepared } from './database/prepared';
 import type { Tables } from './database/tables';
 import { digestOf } from './secrets';
-import type { Caller } from './work';
+import type { Caller, Work } from './work';
 
 /** These describe one attempt to send a record, not the record. */
 const ATTEMPT_FIELDS = new Set(['id', 'queued', 'sentAt']);
@@ -89,4 +89,21 @@ export async function redirectId(
     .set({ recordId })
     .where('id', '=', id)
     .execute();
+}
+
+/** Takes several ids with one statement, which fails as a duplicate key if any is a resend. */
+export async function claimFreshIds(
+  { db }: Work,
+  route: Route,
+  claims: readonly { id: string; userId: string; request: Request }[],
+): Promise<void> {
+  const receipts = claims.map(({ id, userId, request }) => ({
+    id,
+    userId,
+    fingerprint: fingerprintOf(route, request),
+    recordId: null,
+  }));
+  if (receipts.length > 0) {
+    await db.insertInto('receipts').values(receipts).execute();
+  }
 }

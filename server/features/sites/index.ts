@@ -4,7 +4,7 @@ import { sitesEndpoints } from './sites.routes';
 import { archiveSitesOf } from './sites.service';
 
 export { selectSite, type SiteFacts } from './sites.queries';
-export { requireOpenSite } from './sites.service';
+export { getSite, requireOpenSite } from './sites.service';
 
 export const sitesFeature: ServerFeature = {
   endpoints: sitesEndpoints,

@@ -1,3 +1,67 @@
+import { MINUTE_MS } from '../../../core/rules/durations';
+import { forEachActiveCompany } from '../../services/company-scope';
 import type { ServerFeature } from '../../services/feature';
+import { when } from '../../services/happenings';
+import { flagOverdueEntries, rejoinShifts } from './entries.service';
+import { timeclockEndpoints } from './timeclock.routes';
 
-export const timeclockFeature: ServerFeature = { endpoints: [] };
+export {
+  answerClaim,
+  selectClaimsOn,
+  type ListedClaim,
+} from './claims.queries';
+export { toClaim } from './claims.service';
+export { joinedShift } from './decide-punch';
+export {
+  companyEntries,
+  filteredEntries,
+  isClockedInAt,
+  listed,
+  runningEntries,
+  selectVisibleEntry,
+  touching,
+  type EntryFilter,
+  type EntryQuery,
+  type ListedEntry,
+} from './entries.queries';
+export {
+  flagOverdueEntries,
+  rejudge,
+  toInterval,
+  toTimeEntry,
+} from './entries.service';
+export { breaksOf, lateForOf, toEntryRow, toMark } from './entry-rows';
+export { unpackFlags } from './flag-bits';
+export { newPunchRow, toPunch } from './punch-rows';
+export { lockPeople, selectPunchesOf } from './punches.queries';
+export type { EntryRow, PayPeriodRow, PunchRow } from './timeclock.tables';
+export {
+  instantSpan,
+  readTimeline,
+  revise,
+  saveRevisions,
+  settle,
+  widen,
+  type ClockEvent,
+  type Timeline,
+} from './timeline';
+export {
+  inStatements,
+  selectJoinableShifts,
+  selectLocks,
+  SHARED_PHONE_WITHIN_MS,
+} from './timeline.queries';
+export { checkTypedEnds, NO_ENDS, parseEnds, type Ends } from './typed-times';
+export { whoseTime } from './whose-time';
+
+export const timeclockFeature: ServerFeature = {
+  endpoints: timeclockEndpoints,
+  reactions: [when('shiftsChanged', rejoinShifts)],
+  dueJobs: [
+    {
+      name: 'flag-overdue-entries',
+      everyMs: MINUTE_MS,
+      run: work => forEachActiveCompany(work, flagOverdueEntries),
+    },
+  ],
+};

@@ -1,0 +1,178 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { HOUR_MS, type Span } from '../../../core/rules/durations';
+import type { JoinedShift } from '../../../core/rules/entries/entry';
+import type { Lock } from '../../../core/rules/hours/pay-calendar';
+import {
+  EARLIEST_ARRIVAL_MS,
+  type SiteSpan,
+} from '../../../core/rules/shift-match';
+import { LONGEST_SHIFT_MS } from '../../../core/rules/shift-status';
+import { prepared } from '../../services/database/prepared';
+import type { Tables } from '../../services/database/tables';
+import type { CompanyScope } from '../../services/work';
+import type { MarkedEntryRow } from './entry-rows';
+import type { EntryRow, PunchRow } from './timeclock.tables';
+
+export const TAIL_LENGTH = 3;
+export const SHARED_PHONE_WITHIN_MS = HOUR_MS;
+/** Keeps a statement under both engines' limits on parameters. */
+const ROWS_PER_STATEMENT = 500;
+
+export type OwnShift = JoinedShift & SiteSpan & { userId: string };
+
+const markColumns = sql.raw(
+  ['in', 'out']
+    .flatMap(end =>
+      ['origin', 'deviceId', 'lat', 'lng', 'flags'].map(
+        column => `"${end}"."${column}" as "${end}_${column}"`,
+      ),
+    )
+    .join(', '),
+);
+const markJoins = sql.raw(
+  'left join punches "in" on "in".id = e."inPunchId" left join punches "out" on "out".id = e."outPunchId"',
+);
+
+/** The entries of these people that are listed inside `span`. */
+export async function selectEntriesAround(
+  { db, companyId }: CompanyScope,
+  userIds: readonly string[],
+  span: Span,
+): Promise<MarkedEntryRow[]> {
+  const { rows } = await sql<MarkedEntryRow>`
+    select e.*, ${markColumns} from "timeEntries" e ${markJoins}
+    where e."companyId" = ${companyId} and e."userId" in (${sql.join(userIds)})
+      and e."listedAt" >= ${span.start} and e."listedAt" <= ${span.end}`.execute(
+    db,
+  );
+  return rows;
+}
+
+/** The last few entries of each of these people. */
+export async function selectLastEntries(
+  { db, companyId }: CompanyScope,
+  userIds: readonly string[],
+): Promise<MarkedEntryRow[]> {
+  // A cross join fixes the order of the loops on SQLite.
+  const { rows } = await sql<MarkedEntryRow>`
+    select e.*, ${markColumns} from users u cross join "timeEntries" e ${markJoins}
+    where u.id in (${sql.join(userIds)}) and e."companyId" = ${companyId} and e."userId" = u.id
+      and e."listedAt" >= coalesce((
+        select "listedAt" from "timeEntries" where "companyId" = ${companyId} and "userId" = u.id
+        order by "listedAt" desc limit 1 offset ${sql.lit(TAIL_LENGTH - 1)}), 0)`.execute(
+    db,
+  );
+  return rows;
+}
+
+const locksOverlapping = prepared(
+  (db, { companyId, start, end }: Span & { companyId: string }) =>
+    db
+      .selectFrom('payPeriods')
+      .select([
+        'id',
+        'fromDate as from',
+        'toDate as to',
+        'startAt as start',
+        'endAt as end',
+      ])
+      .select(['timezone', 'dayStartsAt', 'weekStartsOn', 'overtimeRule'])
+      .where('companyId', '=', companyId)
+      .where('endAt', '>=', start)
+      .where('startAt', '<=', end)
+      .where('reopenedAt', 'is', null)
+      .orderBy('endAt'),
+);
+
+/** Locked periods that overlap or touch `span`. */
+export function selectLocks(
+  scope: CompanyScope,
+  { start, end }: Span,
+): Promise<Lock[]> {
+  return locksOverlapping(scope, { companyId: scope.companyId, start, end });
+}
+
+/** The shifts that an "in" made during `span` could join. */
+export function selectJoinableShifts(
+  { db }: CompanyScope,
+  userIds: readonly string[],
+  span: Span,
+): Promise<OwnShift[]> {
+  return db
+    .selectFrom('shifts')
+    .select(['id', 'userId', 'siteId', 'startAt as start', 'endAt as end'])
+    .where('userId', 'in', userIds)
+    .where('startAt', '>', span.start - LONGEST_SHIFT_MS)
+    .where('startAt', '<=', span.end + EARLIEST_ARRIVAL_MS)
+    .execute();
+}
+
+/** Punches made with these phones within an hour of `span`. */
+export function punchesByPhone(
+  { db, companyId }: CompanyScope,
+  deviceIds: readonly string[],
+  span: Span,
+): SelectQueryBuilder<Tables, 'punches', object> {
+  return db
+    .selectFrom('punches')
+    .where('punches.companyId', '=', companyId)
+    .where('punches.deviceId', 'in', deviceIds)
+    .where('punches.at', '>=', span.start - SHARED_PHONE_WITHIN_MS)
+    .where('punches.at', '<=', span.end + SHARED_PHONE_WITHIN_MS);
+}
+
+export async function inStatements<Row>(
+  rows: readonly Row[],
+  run: (some: Row[]) => Promise<unknown>,
+): Promise<void> {
+  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
+    await run(rows.slice(at, at + ROWS_PER_STATEMENT));
+  }
+}
+
+export function insertPunches(
+  { db }: CompanyScope,
+  rows: readonly PunchRow[],
+): Promise<void> {
+  return inStatements(rows, some =>
+    db.insertInto('punches').values(some).execute(),
+  );
+}
+
+export async function movePunch(
+  { db }: CompanyScope,
+  id: string,
+  entryId: string,
+): Promise<void> {
+  await db
+    .updateTable('punches')
+    .set({ entryId })
+    .where('id', '=', id)
+    .execute();
+}
+
+export function upsertEntries(
+  { db }: CompanyScope,
+  rows: readonly EntryRow[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {}).filter(column => column !== 'id');
+  const incoming = Object.fromEntries(
+    columns.map(column => [column, sql.raw(`excluded."${column}"`)]),
+  );
+  return inStatements(rows, some =>
+    db
+      .insertInto('timeEntries')
+      .values(some)
+      .onConflict(conflict => conflict.column('id').doUpdateSet(incoming))
+      .execute(),
+  );
+}
+
+export function deleteEntries(
+  { db }: CompanyScope,
+  ids: readonly string[],
+): Promise<void> {
+  return inStatements(ids, some =>
+    db.deleteFrom('timeEntries').where('id', 'in', some).execute(),
+  );
+}
