@@ -112,10 +112,11 @@ module.exports = [
   {
     files: typeScript,
     ignores: tests,
-    rules: {
-      '@typescript-eslint/explicit-module-boundary-types': 'error',
-      '@typescript-eslint/no-explicit-any': 'error',
-    },
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: typeScript,
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
     // A test may set up the whole app or server around its subject.
