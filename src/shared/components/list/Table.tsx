@@ -176,7 +176,11 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: corners.card,
     borderBottomRightRadius: corners.card,
   },
-  selector: { width: sizes.touch, justifyContent: 'center' },
+  selector: {
+    width: sizes.touch + space.xs,
+    paddingLeft: space.xs,
+    justifyContent: 'center',
+  },
   opening: { flexDirection: 'row', outlineOffset: -2 },
   cell: {
     justifyContent: 'center',
