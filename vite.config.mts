@@ -9,6 +9,7 @@ import { rnw } from 'vite-plugin-rnw';
 import { iconSubset } from './web/plugins/icon-subset.mts';
 import { precompress } from './web/plugins/precompress.mts';
 import { standaloneScripts } from './web/plugins/standalone-scripts.mts';
+import { unusedParts } from './web/plugins/unused-parts.mts';
 
 const fromRoot = (path: string): string =>
   normalizePath(fileURLToPath(new URL(path, import.meta.url)));
@@ -57,6 +58,7 @@ export default defineConfig({
       .filter(plugin => !skippedPlugins.includes(plugin.name)),
     jsxInLibraries,
     bundlingRules,
+    unusedParts(),
     iconSubset(sourceFolders),
     standaloneScripts(),
     precompress(),

@@ -18,7 +18,7 @@ body {
   min-height: 0;
 }
 
-:focus-visible {
+:where(:focus-visible) {
   outline: 2px solid #2563eb;
   outline-offset: 1px;
 }

@@ -14,7 +14,7 @@ const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const moreTab = page => page.getByRole('tab', { name: 'More' });
 
 async function lastMail(server, person) {
-  const { text } = (await server.mailTo(person.email)).at(-1);
+  const { body: text } = (await server.mailTo(person.email)).at(-1);
   return {
     code: text.match(/\b\d{6}\b/)[0],
     link: text.match(/http\S+#token=\S+/)[0],

@@ -36,7 +36,8 @@ export interface Device extends Page {
 const WIDE_FROM = 900;
 
 // Chromium logs each refused or cut request, which is no fault of the app's.
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_NOISE =
+  /^(Failed to load resource|WebSocket (connection to|is already in CLOS))/;
 
 const coordinatesOf = ({ lat, lng, accuracyM = 10 }: Position) => ({
   latitude: lat,

@@ -8,6 +8,10 @@ declare global {
   }
 }
 
+function useItemCount(): number {
+  return useOutboxItems().length;
+}
+
 export const outboxFeature: FeatureDescription = {
   screens: [
     {
@@ -19,9 +23,7 @@ export const outboxFeature: FeatureDescription = {
       menu: {
         icon: 'cloud-upload-outline',
         section: 'account',
-        useBadge: function useItemCount() {
-          return useOutboxItems().length;
-        },
+        useBadge: useItemCount,
       },
     },
   ],

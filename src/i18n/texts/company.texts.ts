@@ -25,6 +25,7 @@ export const { useTexts: useCompanyTexts } = defineTexts('company', {
       'The app is paused for this company. Ask its admin to renew the subscription.',
     gateWaiting:
       'They will be sent, with their own times, once the subscription is active.',
+    retry: 'Retry',
     stillInactive: 'The subscription is still not active.',
     manageOnWeb: 'Manage on web',
     manageNote:
@@ -79,6 +80,7 @@ export const { useTexts: useCompanyTexts } = defineTexts('company', {
       'La app está en pausa para esta empresa. Pide a su administrador que renueve la suscripción.',
     gateWaiting:
       'Se enviarán, con sus propias horas, cuando la suscripción esté activa.',
+    retry: 'Reintentar',
     stillInactive: 'La suscripción todavía no está activa.',
     manageOnWeb: 'Administrar en la web',
     manageNote:

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { describeRefusal } from '../../../i18n';
@@ -14,7 +13,7 @@ import {
   toastRefusal,
 } from '../../../shared/components/ui';
 import type { LinkScreenProps } from '../hooks/useOpenedLink';
-import { moveToServerOf, signInWith } from '../sign-in';
+import { useLinkSignIn } from '../hooks/useLinkSignIn';
 
 /** Mail scanners open links, so nothing is spent until a button is pressed. */
 export function LinkScreen({ link, onDone }: LinkScreenProps): ReactElement {
@@ -22,14 +21,7 @@ export function LinkScreen({ link, onDone }: LinkScreenProps): ReactElement {
   const { me } = useSession();
   const isInBrowser = !canChooseServer;
 
-  const signIn = useMutation({
-    async mutationFn() {
-      if (await moveToServerOf(link)) {
-        await signInWith({ linkToken: link.token });
-        onDone();
-      }
-    },
-  });
+  const signIn = useLinkSignIn(link, onDone);
 
   const copy = (): Promise<void> =>
     copyText(webLinkOf(link)).then(() => toast(t('copied')), toastRefusal);

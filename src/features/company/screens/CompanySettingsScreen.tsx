@@ -1,25 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
-import {
-  companyRoutes,
-  overtimeRules,
-} from '../../../../core/contract/company.contract';
+import { overtimeRules } from '../../../../core/contract/company.contract';
 import { useCommonTexts } from '../../../i18n';
 import { useCompanyTexts } from '../../../i18n/texts/company.texts';
-import { companyApi } from '../../../services/api/endpoints/company.api';
-import { goBack } from '../../../services/navigation';
-import { useCompany } from '../../../services/session';
 import {
   ChoiceField,
   FormGroup,
   FormPage,
   SwitchField,
   TextField,
-  useRouteForm,
 } from '../../../shared/components/form';
 import { SelectField, TimeField } from '../../../shared/components/pickers';
-import { toast } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
-import { zoneOption, zoneOptions } from '../time-zones';
+import { zoneOptions } from '../time-zones';
+import { useCompanyForm } from '../hooks/useCompanyForm';
 
 const weekdays = [1, 2, 3, 4, 5, 6, 7];
 
@@ -27,21 +20,8 @@ export function CompanySettingsScreen(): ReactElement {
   const t = useCompanyTexts();
   const common = useCommonTexts();
   const format = useFormat();
-  const company = useCompany();
   const zones = useMemo(zoneOptions, []);
-  const form = useRouteForm({
-    schema: companyRoutes.editCompany.body,
-    values: {
-      ...company,
-      timezone: zoneOption(company.timezone),
-      graceMinutes: String(company.graceMinutes),
-    },
-    onSubmit: body => companyApi.edit({ body }),
-    onSaved() {
-      toast(common('saved'));
-      goBack();
-    },
-  });
+  const form = useCompanyForm();
   return (
     <FormPage form={form} submitLabel={common('save')}>
       <FormGroup title={t('company')}>

@@ -1,24 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { describeRefusal, useCommonTexts } from '../../../i18n';
+import { describeRefusal } from '../../../i18n';
 import { useCompanyTexts } from '../../../i18n/texts/company.texts';
 import { useMe } from '../../../services/session';
-import { subscriptionService } from '../../../services/subscription';
 import { Column, MonogramCard } from '../../../shared/components/layout';
 import { Button, Callout, Card } from '../../../shared/components/ui';
 import { useSignOut } from '../../auth';
 import { WaitingNotice } from '../../outbox';
 import { SubscriptionState } from '../components/SubscriptionState';
+import { useSubscriptionRetry } from '../hooks/useSubscriptionRetry';
 
 export function GateScreen(): ReactElement {
   const t = useCompanyTexts();
-  const common = useCommonTexts();
   const { isAdmin } = useMe();
   const signOut = useSignOut();
-  // A retry that finds the subscription active takes this screen away.
-  const retry = useMutation({
-    mutationFn: () => subscriptionService.refresh(),
-  });
+  const retry = useSubscriptionRetry();
   return (
     <MonogramCard
       icon="lock-outline"
@@ -40,7 +35,7 @@ export function GateScreen(): ReactElement {
       <Column gap="sm">
         <Button
           icon="refresh"
-          label={common('retry')}
+          label={t('retry')}
           busy={retry.isPending}
           onPress={retry.mutate}
         />

@@ -1,49 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
-import { companyRoutes } from '../../../../core/contract/company.contract';
-import { currentLanguage } from '../../../i18n';
 import { useCompanyTexts } from '../../../i18n/texts/company.texts';
-import { companyApi } from '../../../services/api/endpoints/company.api';
-import {
-  SubmitButton,
-  TextField,
-  useRouteForm,
-} from '../../../shared/components/form';
+import { SubmitButton, TextField } from '../../../shared/components/form';
 import { Column, MonogramCard } from '../../../shared/components/layout';
 import { SelectField } from '../../../shared/components/pickers';
 import { Button } from '../../../shared/components/ui';
 import {
   chooseLanguageBeforeSignIn,
-  enterWithToken,
   LanguageChoice,
-  moveToServerOf,
   type LinkScreenProps,
 } from '../../auth';
-import { deviceZone, zoneOption, zoneOptions } from '../time-zones';
+import { zoneOptions } from '../time-zones';
+import { useSetupForm } from '../hooks/useSetupForm';
 
 export function SetupScreen({ link, onDone }: LinkScreenProps): ReactElement {
   const t = useCompanyTexts();
   const zones = useMemo(zoneOptions, []);
-  const form = useRouteForm({
-    schema: companyRoutes.setUpCompany.body,
-    values: {
-      name: '',
-      timezone: zoneOption(deviceZone()),
-      adminName: '',
-      adminEmail: '',
-    },
-    toBody: values => ({
-      ...values,
-      language: currentLanguage(),
-      setupToken: link.token,
-    }),
-    async onSubmit(body) {
-      if (await moveToServerOf(link)) {
-        const { token } = await companyApi.setUp({ body });
-        await enterWithToken(token);
-        onDone();
-      }
-    },
-  });
+  const form = useSetupForm({ link, onDone });
   return (
     <MonogramCard
       title={t('setupTitle')}

@@ -1,13 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useOutboxTexts } from '../../../i18n/texts/outbox.texts';
-import { network } from '../../../services/network';
-import { outbox, useOutboxItems } from '../../../services/outbox';
+import { useOutboxItems } from '../../../services/outbox';
 import { useIsStorageAtRisk } from '../../../services/storage';
 import { Page, Section } from '../../../shared/components/layout';
-import { BlankState, Button, toast } from '../../../shared/components/ui';
+import { BlankState, Button } from '../../../shared/components/ui';
 import { InstallHint } from '../components/InstallHint';
 import { OutboxCard } from '../components/OutboxCard';
+import { useSendNow } from '../hooks/useSendNow';
 
 export function OutboxScreen(): ReactElement {
   const t = useOutboxTexts();
@@ -16,16 +15,7 @@ export function OutboxScreen(): ReactElement {
   const refused = items.filter(item => item.refusal);
   const waiting = items.filter(item => !item.refusal);
 
-  const sendNow = useMutation({
-    async mutationFn() {
-      await network.check();
-      if (network.isOffline()) {
-        toast(t('stillOffline'), { tone: 'amber' });
-      } else {
-        await outbox.sendNow();
-      }
-    },
-  });
+  const sendNow = useSendNow();
 
   return (
     <Page width="form">
