@@ -8,7 +8,7 @@ const state = () => rig.phone.session.getState();
 
 async function mailFor({ email }) {
   await rig.phone.client.call(authRoutes.requestCode, { body: { email } });
-  return (await rig.server.mailTo(email)).at(-1).text;
+  return (await rig.server.mailTo(email)).at(-1).body;
 }
 
 test('a wrong code ends no session, and the right one signs in', async () => {

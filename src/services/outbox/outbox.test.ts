@@ -22,7 +22,10 @@ const note = (id, placement = {}, from = app) =>
     { lane: 'a', display: null, ...placement },
   );
 const ids = (from = app) => from.outbox.items.get().map(item => item.id);
-const accept = ({ body }) => (received.push(body), { id: body.id });
+const accept = ({ body }) => {
+  received.push(body);
+  return { id: body.id };
+};
 const keepPhoto = () =>
   app.photos.keep({
     uri: URL.createObjectURL(new Blob(['jpeg'])),
@@ -158,9 +161,8 @@ test('a stuck photo holds up its own lane and its dependants only', async () => 
 
 test('a photo is uploaded once across retries, and deleted with its item', async () => {
   const uploads = [];
-  server.answer(
-    photosRoutes.uploadPhoto,
-    ({ body }) => (uploads.push([...body.keys()]), {}),
+  server.answer(photosRoutes.uploadPhoto, ({ body }) =>
+    uploads.push([...body.keys()]),
   );
   server.answer(noteRoute, () => Promise.reject(unreachable()));
   await note('log', { photos: [await keepPhoto()] });
