@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { closePlatform, openPlatform } from '../app/open-platform';
+import type { Platform } from '../services/platform';
 import {
   readSettings,
   type Environment,
@@ -14,14 +15,16 @@ export function settingsFrom(environment: Environment = process.env): Settings {
   return readSettings(environment, WEB_ROOT);
 }
 
-/** Runs one command's work in a transaction, beside any running server. */
-export async function withDatabase<Result>(
-  run: (work: Work) => Promise<Result>,
+export async function withPlatform<Result>(
+  run: (platform: Platform) => Promise<Result>,
 ): Promise<Result> {
   const platform = await openPlatform(settingsFrom());
-  try {
-    return await inTransaction(beginWork(platform), run);
-  } finally {
-    await closePlatform(platform);
-  }
+  return run(platform).finally(() => closePlatform(platform));
+}
+
+/** Runs one command's work in a transaction, beside any running server. */
+export function withDatabase<Result>(
+  run: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  return withPlatform(platform => inTransaction(beginWork(platform), run));
 }

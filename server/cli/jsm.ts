@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { Refusal } from '../../core/contract/refusal';
 import { StartupError } from '../services/startup-error';
 import { addAccountCommands } from './account.commands';
+import { addBackupCommands } from './backup.commands';
 import { addServeCommands } from './serve.commands';
 
 const program = new Command('jsm')
@@ -12,12 +13,15 @@ const program = new Command('jsm')
   .option('--json', 'print one JSON value and nothing else on standard output');
 addServeCommands(program);
 addAccountCommands(program);
+addBackupCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
   if (error instanceof Refusal) {
     console.error(error.toReply().message);
   } else {
-    console.error(error instanceof StartupError ? error.message : error);
+    // The system's own complaints, such as a full disk, also need no stack.
+    const isPlain = error instanceof StartupError || 'syscall' in Object(error);
+    console.error(isPlain ? (error as Error).message : error);
   }
   process.exitCode = 1;
 });

@@ -3,18 +3,28 @@ import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Settings } from './settings';
 
-export type PhotoSize = 'full' | 'thumbnail';
+export const photoSizes = ['full', 'thumbnail'] as const;
+export type PhotoSize = (typeof photoSizes)[number];
 
 export function photoFolderOf({ dataDir }: Settings): string {
   return path.join(dataDir, 'photos');
 }
 
-/** Relative to the photo folder. */
-export function photoFileName(key: string, size: PhotoSize): string {
-  return `${key.slice(0, 2)}/${key}-${size}.jpg`;
+function pathOf(settings: Settings, key: string, size: PhotoSize): string {
+  return path.join(
+    photoFolderOf(settings),
+    key.slice(0, 2),
+    `${key}-${size}.jpg`,
+  );
 }
 
-async function writeDurably(file: string, content: Buffer): Promise<void> {
+export async function writePhotoFile(
+  settings: Settings,
+  key: string,
+  size: PhotoSize,
+  content: Buffer,
+): Promise<void> {
+  const file = pathOf(settings, key, size);
   const folder = path.dirname(file);
   const partial = `${file}.${randomUUID()}.partial`;
   await mkdir(folder, { recursive: true });
@@ -37,11 +47,8 @@ export async function storePhotoFiles(
   images: Record<PhotoSize, Buffer>,
 ): Promise<string> {
   const key = createHash('sha256').update(images.full).digest('hex');
-  for (const size of ['full', 'thumbnail'] as const) {
-    await writeDurably(
-      path.join(photoFolderOf(settings), photoFileName(key, size)),
-      images[size],
-    );
+  for (const size of photoSizes) {
+    await writePhotoFile(settings, key, size, images[size]);
   }
   return key;
 }
@@ -51,5 +58,5 @@ export function readPhotoFile(
   key: string,
   size: PhotoSize,
 ): Promise<Buffer> {
-  return readFile(path.join(photoFolderOf(settings), photoFileName(key, size)));
+  return readFile(pathOf(settings, key, size));
 }

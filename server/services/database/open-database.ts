@@ -1,10 +1,10 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { Kysely, Migrator, sql, type Dialect } from 'kysely';
+import { Kysely, sql, type Dialect } from 'kysely';
 import type { Logger } from 'pino';
-import { migrations } from '../../migrations';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
+import { migrate } from './migrate';
 import type { Db, Tables } from './tables';
 
 export interface DatabaseOptions {
@@ -40,21 +40,6 @@ async function dialectFor(
   }
   const { sqliteDialect } = await import('./sqlite');
   return sqliteDialect(inMemory ? ':memory:' : sqliteFileOf(settings));
-}
-
-async function migrate(db: Db): Promise<void> {
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: async () => migrations },
-  }).migrateToLatest();
-  if (/previously executed migration/.test(String(error))) {
-    throw new StartupError(
-      'The database was written by a newer version of this program: install that version or a later one.',
-    );
-  }
-  if (error) {
-    throw error;
-  }
 }
 
 /** Connects and brings the schema up to date. */
