@@ -14,6 +14,7 @@ const serverOn = engine => ({
   displayName: engine,
   roots: ['<rootDir>/server'],
   globals: { TEST_ENGINE: engine },
+  testPathIgnorePatterns: engine === 'postgres' ? [] : ['\\.postgres\\.test'],
 });
 
 const appOn = platform => ({

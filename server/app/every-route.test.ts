@@ -8,7 +8,7 @@ import { features } from './features';
 const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const nameOf = route => `${route.method} ${route.path}`;
 const namesOf = routes => [...new Set(routes.map(nameOf))].sort();
-const routes = Object.values<any>(allRoutes);
+const routes = Object.values(allRoutes);
 
 const turnedAway = {
   signedIn: [],
@@ -30,7 +30,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 async function recordsOf(companyId) {
-  const db: any = server.platform.db;
+  const { db } = server.platform;
   const rows = [];
   for (const table of tablesWithCompany) {
     rows.push(
@@ -66,7 +66,7 @@ test('only signing in and first-run set-up need no token', () => {
 
 describe.each(allProbes.map(probe => [nameOf(probe.route), probe]))(
   '%s',
-  (name, { route, prepare }: any) => {
+  (name, { route, prepare }) => {
     test('answers only the right role, of the right company, with a subscription', async () => {
       server.clock.set(PROBE_TIME);
       const company = await server.newCompany();

@@ -64,6 +64,10 @@ export async function startServer(
 ): Promise<RunningServer> {
   requireEncryptedTransport(settings);
   const platform = await openPlatform(settings, options);
+  if (settings.databaseUrl) {
+    const { openPostgresBus } = await import('../services/events/postgres-bus');
+    platform.events = await openPostgresBus(settings.databaseUrl, platform.log);
+  }
   const transport =
     options.mailTransport ?? (await openMailTransport(settings));
   const app = await buildApp(platform, options.addDemoRoutes !== undefined);

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
+import { createSecureContext } from 'node:tls';
 import { StartupError } from './startup-error';
 
 export interface Settings {
@@ -62,9 +63,21 @@ function readPem(name: string, file: string): Buffer {
 
 function readTls({ TLS_CERT, TLS_KEY }: Environment): Settings['tls'] {
   insist(!TLS_CERT === !TLS_KEY, 'Set both TLS_CERT and TLS_KEY, or neither.');
-  return TLS_CERT && TLS_KEY
-    ? { cert: readPem('TLS_CERT', TLS_CERT), key: readPem('TLS_KEY', TLS_KEY) }
-    : undefined;
+  if (!TLS_CERT || !TLS_KEY) {
+    return undefined;
+  }
+  const tls = {
+    cert: readPem('TLS_CERT', TLS_CERT),
+    key: readPem('TLS_KEY', TLS_KEY),
+  };
+  try {
+    createSecureContext(tls);
+  } catch {
+    throw new StartupError(
+      'TLS_CERT and TLS_KEY are not a matching certificate and key in PEM form.',
+    );
+  }
+  return tls;
 }
 
 function readPublicUrl(env: Environment): string | undefined {

@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -51,4 +51,31 @@ export async function spawnServer(
       return (await exited)[0];
     },
   };
+}
+
+export interface CommandResult {
+  code: number;
+  stdout: string;
+  stderr: string;
+}
+
+/** Any `jsm` command that ends by itself. */
+export function runJsm(
+  environment: Record<string, string>,
+  words: string[],
+  jsm: string[] = jsmAsBuilt,
+): Promise<CommandResult> {
+  return new Promise(resolve => {
+    const options = {
+      cwd: ROOT,
+      env: { PATH: process.env.PATH, ...environment },
+    };
+    execFile(
+      process.execPath,
+      [...jsm, ...words],
+      options,
+      (error, stdout, stderr) =>
+        resolve({ code: Number(error?.code ?? 0), stdout, stderr }),
+    );
+  });
 }
