@@ -14,3 +14,12 @@ export function weekdayOf(date: string): number {
 export function firstDayOfWeek(date: string, weekStartsOn: number): string {
   return addDays(date, -((weekdayOf(date) - weekStartsOn + 7) % 7));
 }
+
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** The seven dates that begin at `first`. */
+export function daysOfWeek(first: string): string[] {
+  return Array.from({ length: 7 }, (_, offset) => addDays(first, offset));
+}

@@ -1,0 +1,147 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Span } from '../../../core/rules/durations';
+import type { Tables } from '../../services/database/tables';
+import type { Caller, CompanyScope, Work } from '../../services/work';
+import type { ShiftAlertRow, ShiftRow } from './schedule.tables';
+import { inBatches } from './shift-writes.queries';
+import {
+  listedShifts,
+  ofCompany,
+  onRecord,
+  type ListedShift,
+} from './shifts.queries';
+
+type AlertName = ShiftAlertRow['kind'];
+
+function awaitingAlert(
+  { db, companyId }: CompanyScope,
+  kind: AlertName,
+  { start, end }: Span,
+): SelectQueryBuilder<Tables, 'shifts', ListedShift> {
+  return listedShifts(db)
+    .where('companyId', '=', companyId)
+    .where('startAt', '>=', start)
+    .where('startAt', '<', end)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('shiftAlerts')
+            .select('shiftId')
+            .whereRef('shiftId', '=', 'shifts.id')
+            .where('kind', '=', kind)
+            .whereRef('shiftAlerts.userId', '=', 'shifts.userId')
+            .whereRef('shiftAlerts.startAt', '=', 'shifts.startAt'),
+        ),
+      ),
+    )
+    .where(onRecord, '=', 0)
+    .orderBy('startAt');
+}
+
+export function selectUnreportedNoShows(
+  scope: CompanyScope,
+  starting: Span,
+): Promise<ListedShift[]> {
+  return awaitingAlert(scope, 'missed', starting).execute();
+}
+
+/** A phone's promise lapses when it signs out, or when the shift moves without its knowing. */
+export function selectUnremindedShifts(
+  scope: CompanyScope,
+  starting: Span,
+): Promise<ListedShift[]> {
+  return awaitingAlert(scope, 'reminder', starting)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('phoneReminders')
+            .innerJoin('sessions', 'sessions.id', 'phoneReminders.sessionId')
+            .select('shiftId')
+            .whereRef('shiftId', '=', 'shifts.id')
+            .whereRef('phoneReminders.startAt', '=', 'shifts.startAt')
+            .whereRef('sessions.userId', '=', 'shifts.userId'),
+        ),
+      ),
+    )
+    .execute();
+}
+
+/** Notes the alerts as done with, and gives back the shifts whose alert was not already. */
+export async function claimAlerts<Row extends ShiftRow>(
+  { db }: CompanyScope,
+  kind: AlertName,
+  shifts: readonly Row[],
+): Promise<Row[]> {
+  const claimedIds = new Set<string>();
+  for (const batch of inBatches(shifts)) {
+    const claimed = await db
+      .insertInto('shiftAlerts')
+      .values(
+        batch.map(({ id, userId, startAt }) => ({
+          shiftId: id,
+          kind,
+          userId,
+          startAt,
+        })),
+      )
+      .onConflict(conflict => conflict.doNothing())
+      .returning('shiftId')
+      .execute();
+    claimed.forEach(({ shiftId }) => claimedIds.add(shiftId));
+  }
+  return shifts.filter(({ id }) => claimedIds.has(id));
+}
+
+export async function replacePhoneReminders(
+  { db, sessionId }: Caller,
+  shifts: readonly ShiftRow[],
+): Promise<void> {
+  await db
+    .deleteFrom('phoneReminders')
+    .where('sessionId', '=', sessionId)
+    .execute();
+  if (shifts.length > 0) {
+    await db
+      .insertInto('phoneReminders')
+      .values(
+        shifts.map(({ id, startAt }) => ({ sessionId, shiftId: id, startAt })),
+      )
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}
+
+export function selectShiftsById(
+  { db, companyId }: CompanyScope,
+  ids: readonly string[],
+): Promise<ShiftRow[]> {
+  return db
+    .selectFrom('shifts')
+    .selectAll()
+    .where('id', 'in', ids.length ? ids : [''])
+    .where(ofCompany(companyId))
+    .execute();
+}
+
+export async function deleteAlertsBefore(
+  { db }: Work,
+  instant: number,
+): Promise<void> {
+  await db.deleteFrom('shiftAlerts').where('startAt', '<', instant).execute();
+  await db
+    .deleteFrom('phoneReminders')
+    .where('startAt', '<', instant)
+    .execute();
+}
+
+export async function selectSiteNames(
+  { db }: CompanyScope,
+  ids: readonly string[],
+): Promise<Map<string, string>> {
+  const sites = await db
+    .selectFrom('sites')
+    .select(['id', 'name'])
+    .where('id', 'in', [...new Set(ids)])
+    .execute();
+  return new Map(sites.map(({ id, name }) => [id, name]));
+}
