@@ -1,1 +1,8 @@
 export { peopleFeature } from './people.feature';
+export {
+  CustomerField,
+  EmployeeField,
+  EmployeeFilter,
+  employeeSource,
+} from './components/PeoplePickers';
+export { useCustomers, usePeople, usePerson } from './hooks/usePeople';

@@ -1,1 +1,8 @@
 export { sitesFeature } from './sites.feature';
+export {
+  SiteField,
+  SiteFilter,
+  siteOption,
+  siteSource,
+} from './components/SitePickers';
+export { useSite, useSites } from './hooks/useSites';
