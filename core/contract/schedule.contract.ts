@@ -29,6 +29,7 @@ export interface Shift {
 
 export interface ShiftDetail extends Shift {
   siteAddress: string;
+  templateName: string | null;
   /** The days that it repeats on, from 1 for Monday to 7 for Sunday. */
   weekdays: number[];
   /** The shift of whoever was sent instead. */

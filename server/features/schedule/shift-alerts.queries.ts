@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Span } from '../../../core/rules/durations';
+import { REMINDER_LEAD_MS } from '../../../core/rules/shift-status';
 import type { Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope, Work } from '../../services/work';
 import type { ShiftAlertRow, ShiftRow } from './schedule.tables';
@@ -92,13 +93,15 @@ export async function claimAlerts<Row extends ShiftRow>(
   return shifts.filter(({ id }) => claimedIds.has(id));
 }
 
+/** Those that the phone has already shown are kept. */
 export async function replacePhoneReminders(
-  { db, sessionId }: Caller,
+  { db, sessionId, now }: Caller,
   shifts: readonly ShiftRow[],
 ): Promise<void> {
   await db
     .deleteFrom('phoneReminders')
     .where('sessionId', '=', sessionId)
+    .where('startAt', '>', now + REMINDER_LEAD_MS)
     .execute();
   if (shifts.length > 0) {
     await db
@@ -106,7 +109,11 @@ export async function replacePhoneReminders(
       .values(
         shifts.map(({ id, startAt }) => ({ sessionId, shiftId: id, startAt })),
       )
-      .onConflict(conflict => conflict.doNothing())
+      .onConflict(conflict =>
+        conflict
+          .columns(['shiftId', 'sessionId'])
+          .doUpdateSet(({ ref }) => ({ startAt: ref('excluded.startAt') })),
+      )
       .execute();
   }
 }

@@ -89,6 +89,14 @@ describe('the emailed reminder', () => {
     expect(await reminders()).toHaveLength(2);
   });
 
+  test('is not sent after a phone has shown it and dropped it from its list', async () => {
+    await report(co.staff, await tonight());
+    await dueAt('17:31');
+    await co.staff.call(routes.reportPhoneReminders, { body: { shifts: [] } });
+    await dueAt('17:32');
+    expect(await reminders()).toEqual([]);
+  });
+
   test.each([
     ['a phone has scheduled it', 0, shift => report(co.staff, shift)],
     [

@@ -6,3 +6,5 @@ export {
   employeeSource,
 } from './components/PeoplePickers';
 export { useCustomers, usePeople, usePerson } from './hooks/usePeople';
+export { WithCustomer } from './components/WithCustomer';
+export { dial } from './contact-links';

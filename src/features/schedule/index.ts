@@ -1,1 +1,2 @@
 export { scheduleFeature } from './schedule.feature';
+export { GettingStartedCard } from './components/GettingStartedCard';

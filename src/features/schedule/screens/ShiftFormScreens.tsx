@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import {
+  repeatScopes,
+  type ShiftDetail,
+} from '../../../../core/contract/schedule.contract';
+import { useScheduleTexts } from '../../../i18n/texts/schedule.texts';
+import { useScreenParams } from '../../../services/navigation';
+import { ChoiceField, FormPage } from '../../../shared/components/form';
+import { Loaded } from '../../../shared/components/list';
+import { Callout } from '../../../shared/components/ui';
+import { useCalendar } from '../../../shared/hooks';
+import { ShiftFields } from '../components/ShiftFields';
+import { useEditShiftForm, useNewShiftForm } from '../hooks/useShiftForms';
+import { useShift } from '../hooks/useShifts';
+import { useShiftSuggestion } from '../hooks/useShiftSuggestion';
+import {
+  changesRepeat,
+  valuesOfShift,
+  type ShiftValues,
+} from '../shift-values';
+
+function NewShiftForm({ values }: { values: ShiftValues }): ReactElement {
+  const form = useNewShiftForm(values);
+  return (
+    <FormPage form={form}>
+      <ShiftFields form={form} />
+    </FormPage>
+  );
+}
+
+export function NewShiftScreen(): ReactElement {
+  return (
+    <Loaded query={useShiftSuggestion()}>
+      {values => <NewShiftForm values={values} />}
+    </Loaded>
+  );
+}
+
+function EditShiftForm({ shift }: { shift: ShiftDetail }): ReactElement {
+  const t = useScheduleTexts();
+  const { timezone } = useCalendar();
+  const [opened] = useState(() => valuesOfShift(shift, timezone));
+  const form = useEditShiftForm(shift.id, opened);
+  const reach = changesRepeat(form.watch(), opened) ? (
+    <Callout message={t('repeatChanges')} />
+  ) : (
+    <ChoiceField
+      form={form}
+      name="scope"
+      label={t('applyTo')}
+      choices={repeatScopes.map(value => ({
+        value,
+        label: t(`scope_${value}`),
+      }))}
+    />
+  );
+  return (
+    <FormPage form={form} summary={opened.repeatWeekly && reach}>
+      <ShiftFields form={form} />
+    </FormPage>
+  );
+}
+
+export function EditShiftScreen(): ReactElement {
+  const { shiftId } = useScreenParams<'EditShift'>();
+  return (
+    <Loaded query={useShift(shiftId)}>
+      {shift => <EditShiftForm shift={shift} />}
+    </Loaded>
+  );
+}
