@@ -49,7 +49,7 @@ export async function getShift(
   return {
     ...toShift(caller, row),
     siteAddress: row.siteAddress,
-    templateName: row.templateName,
+    templateName: null,
     weekdays: weekdaysOf(row),
     cover:
       coverShiftId && coverName

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { languages } from '../../../../core/contract/language';
+import { languageNames, languages } from '../../../../core/contract/language';
 import type { User } from '../../../../core/contract/people.contract';
-import { currentLanguage, languageNames, useCommonTexts } from '../../../i18n';
+import { currentLanguage, useCommonTexts } from '../../../i18n';
 import { usePeopleTexts } from '../../../i18n/texts/people.texts';
 import { useScreenParams } from '../../../services/navigation';
 import {
