@@ -21,7 +21,7 @@ export interface Stint extends Span {
   breaks: readonly Span[];
 }
 
-function lockOn(date: string, locks: readonly Lock[]): Lock | undefined {
+export function lockOn(date: string, locks: readonly Lock[]): Lock | undefined {
   return locks.find(({ from, to }) => from <= date && date <= to);
 }
 

@@ -15,6 +15,12 @@ import {
   CLOCK_TOLERANCE_MS,
   timeOfPunch,
 } from '../../../core/rules/entries/punch-time';
+import {
+  checkTypedEnds,
+  NO_ENDS,
+  parseEnds,
+  type Ends,
+} from '../../../core/rules/entries/typed-ends';
 import { mapPage } from '../../services/database/paging';
 import { managers, markChanged } from '../../services/events/audience';
 import { found, type Caller } from '../../services/work';
@@ -41,7 +47,6 @@ import {
   type Timeline,
 } from './timeline';
 import { selectJoinableShifts } from './timeline.queries';
-import { checkTypedEnds, NO_ENDS, parseEnds, type Ends } from './typed-times';
 
 type ClaimRequest = BodyOf<typeof timeclockRoutes.createTimeClaim> & {
   id: string;

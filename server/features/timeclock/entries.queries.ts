@@ -89,14 +89,14 @@ export function filteredEntries(
 ): EntryQuery {
   const { start, end } = spanOfWorkdays(filter, caller.company);
   const wanted = {
-    userId: whoseTime(caller, filter.userId),
-    siteId: filter.siteId,
-    status: filter.status,
+    'timeEntries.userId': whoseTime(caller, filter.userId),
+    'timeEntries.siteId': filter.siteId,
+    'timeEntries.status': filter.status,
   };
   return companyEntries(caller)
     .where(eb => eb.and(wanted))
-    .where('listedAt', '>=', start)
-    .where('listedAt', '<', end);
+    .where('timeEntries.listedAt', '>=', start)
+    .where('timeEntries.listedAt', '<', end);
 }
 
 /** Entries with any part inside `span`, wherever they start. */

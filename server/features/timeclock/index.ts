@@ -51,7 +51,6 @@ export {
   selectLocks,
   SHARED_PHONE_WITHIN_MS,
 } from './timeline.queries';
-export { checkTypedEnds, NO_ENDS, parseEnds, type Ends } from './typed-times';
 export { whoseTime } from './whose-time';
 
 export const timeclockFeature: ServerFeature = {

@@ -8,6 +8,7 @@ const afterClockingIn: Probe['prepare'] = async ({ staff, site }, server) => {
 };
 
 export const timeclockProbes: Probe[] = [
+  probe(routes.getClockState),
   probe(routes.createPunch, ({ staff, site }) => ({
     as: staff,
     body: punchBody('in', site, PROBE_TIME),

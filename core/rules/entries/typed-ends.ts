@@ -1,5 +1,5 @@
-import { Refusal } from '../../../core/contract/refusal';
-import { LONGEST_TYPED_MS } from '../../../core/rules/entries/entry';
+import { Refusal } from '../../contract/refusal';
+import { LONGEST_TYPED_MS } from './entry';
 
 export interface Ends {
   start: number | null;

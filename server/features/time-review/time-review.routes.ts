@@ -1,0 +1,112 @@
+import { timeReviewRoutes as routes } from '../../../core/contract/time-review.contract';
+import { serve, serveCreate, serveUnwrapped } from '../../services/endpoint';
+import { approveTimeEntries } from './bulk-approval.service';
+import {
+  exportTimeEntriesCsv,
+  exportTimesheetsCsv,
+} from './csv-exports.service';
+import {
+  addTimeEntry,
+  approveTimeEntry,
+  correctTimeEntry,
+  voidTimeEntry,
+} from './decisions.service';
+import {
+  getEntryTotals,
+  getTimeEntry,
+  listTimeChanges,
+  viewTimeEntry,
+} from './entry-detail.service';
+import { listOvertimeWarnings, listSiteHours } from './forecasts.service';
+import {
+  getPayPeriod,
+  listPayPeriods,
+  lockPayPeriod,
+  reopenPayPeriod,
+} from './pay-periods.service';
+import {
+  dismissMissedShift,
+  getManagerToday,
+  getReviewCounts,
+  listReviewQueue,
+} from './queue.service';
+import { exportTimesheetsPdf } from './timesheet-pdf.service';
+import { listTimesheets } from './timesheets.service';
+import { decideTravel, listTravelOffers } from './travel.service';
+
+export const timeReviewEndpoints = [
+  serve(routes.getManagerToday, getManagerToday),
+  serve(routes.listReviewQueue, (caller, { query }) =>
+    listReviewQueue(caller, query),
+  ),
+  serve(routes.getReviewCounts, (caller, { query }) =>
+    getReviewCounts(caller, query),
+  ),
+  serve(routes.dismissMissedShift, (caller, { params, body }) =>
+    dismissMissedShift(caller, params.id, body.reason),
+  ),
+
+  serve(routes.getEntryTotals, (caller, { query }) =>
+    getEntryTotals(caller, query),
+  ),
+  serve(routes.getTimeEntry, (caller, { params }) =>
+    viewTimeEntry(caller, params.id),
+  ),
+  serveCreate(
+    routes.addTimeEntry,
+    (caller, { id, body }) => addTimeEntry(caller, id, body),
+    getTimeEntry,
+  ),
+  serve(routes.correctTimeEntry, (caller, { params, body }) =>
+    correctTimeEntry(caller, params.id, body),
+  ),
+  serve(routes.approveTimeEntry, (caller, { params, body }) =>
+    approveTimeEntry(caller, params.id, body),
+  ),
+  serve(routes.voidTimeEntry, (caller, { params, body }) =>
+    voidTimeEntry(caller, params.id, body),
+  ),
+  serveUnwrapped(routes.approveTimeEntries, async (caller, { body }) => ({
+    value: await approveTimeEntries(caller, body),
+  })),
+  serve(routes.listTimeChanges, (caller, { query }) =>
+    listTimeChanges(caller, query),
+  ),
+  serve(routes.listTravelOffers, (caller, { query }) =>
+    listTravelOffers(caller, query),
+  ),
+  serve(routes.decideTravel, (caller, { params, body }) =>
+    decideTravel(caller, params.id, body),
+  ),
+
+  serve(routes.listTimesheets, (caller, { query }) =>
+    listTimesheets(caller, query),
+  ),
+  serve(routes.listSiteHours, (caller, { query }) =>
+    listSiteHours(caller, query),
+  ),
+  serve(routes.listOvertimeWarnings, (caller, { query }) =>
+    listOvertimeWarnings(caller, query),
+  ),
+  serve(routes.exportTimesheetsCsv, (caller, { query }) =>
+    exportTimesheetsCsv(caller, query),
+  ),
+  serve(routes.exportTimesheetsPdf, (caller, { query }) =>
+    exportTimesheetsPdf(caller, query),
+  ),
+  serve(routes.exportTimeEntriesCsv, (caller, { query }) =>
+    exportTimeEntriesCsv(caller, query),
+  ),
+
+  serve(routes.listPayPeriods, (caller, { query }) =>
+    listPayPeriods(caller, query),
+  ),
+  serveCreate(
+    routes.lockPayPeriod,
+    (caller, { id, body }) => lockPayPeriod(caller, id, body),
+    getPayPeriod,
+  ),
+  serve(routes.reopenPayPeriod, (caller, { params, body }) =>
+    reopenPayPeriod(caller, params.id, body.reason),
+  ),
+];
