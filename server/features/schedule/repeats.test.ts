@@ -88,6 +88,13 @@ test('a repeat on several weekdays always reaches a year ahead', async () => {
   expect(await starts('2028-02-07', '2028-08-06')).toHaveLength(26 * 3);
 });
 
+test('naming weekdays is enough to make a repeat', async () => {
+  const shift = await add('2027-02-10 18:00', '2027-02-10 20:00', {
+    weekdays: [5],
+  });
+  expect(shift).toMatchObject({ repeatWeekly: true, weekdays: [3, 5] });
+});
+
 test('a repeat cannot begin years ago', async () => {
   await expect(weekly('2020-02-10 18:00', '2020-02-10 20:00')).rejects.toThrow(
     'at most a year ago',

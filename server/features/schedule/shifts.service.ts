@@ -31,6 +31,11 @@ import {
 } from './shifts.queries';
 
 type ShiftEdit = BodyOf<typeof scheduleRoutes.editShift>;
+type Repeat = Pick<ShiftEdit, 'repeatWeekly' | 'weekdays'>;
+
+function asksToRepeat({ repeatWeekly, weekdays = [] }: Repeat): boolean {
+  return repeatWeekly ?? weekdays.length > 0;
+}
 
 /** Reads a shift once its person's punches and its repeat can no longer change it. */
 export async function lockShift(
@@ -67,13 +72,13 @@ async function requireWorkable(caller: Caller, shift: ShiftRow): Promise<void> {
 export async function addShift(
   caller: Caller,
   shift: ShiftRow,
-  repeat?: Pick<ShiftEdit, 'repeatWeekly' | 'weekdays'>,
+  repeat: Repeat = {},
 ): Promise<void> {
   if (await shiftIdIsTaken(caller, shift.id)) {
     throw new Refusal('id_taken');
   }
   await requireWorkable(caller, shift);
-  const added = repeat?.repeatWeekly
+  const added = asksToRepeat(repeat)
     ? startRepeat(caller, shift, repeat.weekdays)
     : { after: [shift], series: [] };
   await applyPlan(caller, { before: [], ...added }, caller.userId);
@@ -111,7 +116,7 @@ async function planEdit(
   const { seriesId, repeatDate } = shift;
   const alone = { before: [shift], after: [edited], series: [] };
   if (!seriesId || !repeatDate) {
-    return edit.repeatWeekly
+    return asksToRepeat(edit)
       ? { ...alone, ...startRepeat(caller, edited, edit.weekdays) }
       : alone;
   }

@@ -38,7 +38,12 @@ export function ShiftChip({ shift, isWide }: ShiftChipProps): ReactElement {
         ', ',
       )}
       pressedColor={border}
-      onPress={() => openScreen('Shift', { shiftId: shift.id })}
+      // A shift that was worked or missed has a story to show first.
+      onPress={() =>
+        openScreen(shift.status === 'scheduled' ? 'EditShift' : 'Shift', {
+          shiftId: shift.id,
+        })
+      }
       style={[
         styles.chip,
         isWide ? styles.wide : styles.narrow,

@@ -18,7 +18,10 @@ import { wasWorked } from '../shift-look';
 const ARRIVAL_MINUTES = [0, 30, 60];
 
 /** Asks what to delete, and deletes it. Of a worked or covered shift, only the following can go. */
-export function useDeleteShift(shift: ShiftDetail): () => void {
+export function useDeleteShift(
+  shift: ShiftDetail,
+  beforeLeaving?: () => void,
+): () => void {
   const t = useScheduleTexts();
   const common = useCommonTexts();
   const format = useFormat();
@@ -73,6 +76,7 @@ export function useDeleteShift(shift: ShiftDetail): () => void {
         query: { scope },
       });
       toast(t('deleted', { count }));
+      beforeLeaving?.();
       goBack();
     }
   });

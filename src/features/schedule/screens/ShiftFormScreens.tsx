@@ -3,13 +3,15 @@ import {
   repeatScopes,
   type ShiftDetail,
 } from '../../../../core/contract/schedule.contract';
+import { useCommonTexts } from '../../../i18n';
 import { useScheduleTexts } from '../../../i18n/texts/schedule.texts';
 import { useScreenParams } from '../../../services/navigation';
 import { ChoiceField, FormPage } from '../../../shared/components/form';
 import { Loaded } from '../../../shared/components/list';
-import { Callout } from '../../../shared/components/ui';
+import { Button, Callout } from '../../../shared/components/ui';
 import { useCalendar } from '../../../shared/hooks';
 import { ShiftFields } from '../components/ShiftFields';
+import { useDeleteShift } from '../hooks/useShiftActions';
 import { useEditShiftForm, useNewShiftForm } from '../hooks/useShiftForms';
 import { useShift } from '../hooks/useShifts';
 import { useShiftSuggestion } from '../hooks/useShiftSuggestion';
@@ -38,9 +40,11 @@ export function NewShiftScreen(): ReactElement {
 
 function EditShiftForm({ shift }: { shift: ShiftDetail }): ReactElement {
   const t = useScheduleTexts();
+  const common = useCommonTexts();
   const { timezone } = useCalendar();
   const [opened] = useState(() => valuesOfShift(shift, timezone));
   const form = useEditShiftForm(shift.id, opened);
+  const remove = useDeleteShift(shift, () => form.reset());
   const reach = changesRepeat(form.watch(), opened) ? (
     <Callout message={t('repeatChanges')} />
   ) : (
@@ -57,6 +61,12 @@ function EditShiftForm({ shift }: { shift: ShiftDetail }): ReactElement {
   return (
     <FormPage form={form} summary={opened.repeatWeekly && reach}>
       <ShiftFields form={form} />
+      <Button
+        variant="danger"
+        icon="trash-can-outline"
+        label={common('delete')}
+        onPress={remove}
+      />
     </FormPage>
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import type { ShiftDetail } from '../../../../core/contract/schedule.contract';
 import { useCommonTexts } from '../../../i18n';
-import { useScheduleTitles } from '../../../i18n/texts/schedule-titles.texts';
 import { useScheduleTexts } from '../../../i18n/texts/schedule.texts';
-import { openScreen, useScreenParams } from '../../../services/navigation';
+import {
+  openScreen,
+  replaceScreen,
+  useScreenParams,
+} from '../../../services/navigation';
 import { useMe } from '../../../services/session';
 import { Page, Row } from '../../../shared/components/layout';
 import { Loaded } from '../../../shared/components/list';
@@ -27,11 +30,9 @@ interface ShiftProps {
 function ManagerActions({ shift }: ShiftProps): ReactElement {
   const t = useScheduleTexts();
   const common = useCommonTexts();
-  const titles = useScheduleTitles();
-  const format = useFormat();
   const remove = useDeleteShift(shift);
   const needsCover = awaitsCover(shift, useNow());
-  const { id: shiftId, cover, userId, siteId } = shift;
+  const { id: shiftId, cover } = shift;
   const isOnRecord = wasWorked(shift) || !!cover;
   return (
     <>
@@ -74,22 +75,10 @@ function ManagerActions({ shift }: ShiftProps): ReactElement {
             variant={needsCover ? 'secondary' : 'primary'}
             icon="pencil-outline"
             label={common('edit')}
-            onPress={() => openScreen('EditShift', { shiftId })}
+            onPress={() => replaceScreen('EditShift', { shiftId })}
           />
         </Row>
       )}
-      <Button
-        variant="plain"
-        icon="plus"
-        label={titles('addShift')}
-        onPress={() =>
-          openScreen('NewShift', {
-            userId,
-            siteId,
-            date: format.dateOf(shift.start),
-          })
-        }
-      />
     </>
   );
 }
