@@ -24,7 +24,7 @@ interface RelatedRowsProps<Item> {
   query: ListQuery<Item>;
   none: string;
   action?: ReactNode;
-  row: (item: Item) => ReactElement;
+  renderRow: (item: Item) => ReactElement;
 }
 
 /** A short list inside a detail page. */
@@ -33,14 +33,14 @@ export function RelatedRows<Item>({
   query,
   none,
   action,
-  row,
+  renderRow,
 }: RelatedRowsProps<Item>): ReactElement {
   return (
     <Section title={title} action={action}>
       <Loaded inline query={query}>
         {data =>
           rowsOf(data).length > 0 ? (
-            <RowGroup>{rowsOf(data).map(row)}</RowGroup>
+            <RowGroup>{rowsOf(data).map(renderRow)}</RowGroup>
           ) : (
             <Card>
               <AppText ink="muted">{none}</AppText>
@@ -69,7 +69,7 @@ export function RelatedSites({
       query={useSitesOf(filter)}
       none={t('noSites')}
       action={action}
-      row={({ id, name, address }) => (
+      renderRow={({ id, name, address }) => (
         <MenuRow
           key={id}
           icon="office-building-outline"

@@ -84,7 +84,7 @@ function CustomerPage({ customer }: { customer: Customer }): ReactElement {
             />
           )
         }
-        row={({ id, name, phone, email }) => (
+        renderRow={({ id, name, phone, email }) => (
           <MenuRow
             key={id}
             leading={<Avatar name={name} size={36} />}
