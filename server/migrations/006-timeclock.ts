@@ -29,13 +29,13 @@ async function createPunches(db: Schema): Promise<void> {
     .addColumn('reason', 'text')
     .execute();
   await index(db, 'punches', ['companyId', 'at']);
-  await index(db, 'punches', ['companyId', 'userId', 'at']);
-  await index(db, 'punches', ['companyId', 'siteId', 'at']);
+  await index(db, 'punches', ['userId', 'at']);
+  await index(db, 'punches', ['siteId', 'at']);
   await index(db, 'punches', ['entryId']);
   await db.schema
     .createIndex('punches_by_phone')
     .on('punches')
-    .columns(['companyId', 'deviceId', 'at'])
+    .columns(['deviceId', 'at'])
     .where('deviceId', 'is not', null)
     .execute();
 }
@@ -71,9 +71,11 @@ async function createEntries(db: Schema): Promise<void> {
     .addColumn('version', 'integer', required)
     .execute();
   await index(db, 'timeEntries', ['companyId', 'listedAt', 'id']);
-  await index(db, 'timeEntries', ['companyId', 'userId', 'listedAt', 'id']);
-  await index(db, 'timeEntries', ['companyId', 'siteId', 'listedAt', 'id']);
-  await index(db, 'timeEntries', ['companyId', 'status', 'listedAt', 'id']);
+  await index(db, 'timeEntries', ['userId', 'listedAt', 'id']);
+  await index(db, 'timeEntries', ['siteId', 'listedAt', 'id']);
+  await sql`create index "timeEntries_by_status" on "timeEntries" (("companyId" || status), "listedAt", id)`.execute(
+    db,
+  );
   await index(db, 'timeEntries', ['shiftId']);
   await db.schema
     .createIndex('timeEntries_running')

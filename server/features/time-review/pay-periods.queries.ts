@@ -6,7 +6,7 @@ import { readPage } from '../../services/database/paging';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 import {
-  companyEntries,
+  entriesWithStatus,
   inStatements,
   touching,
   type EntryRow,
@@ -71,11 +71,10 @@ export function selectUnsettledEntries(
   scope: CompanyScope,
   span: Span,
 ): Promise<Pick<EntryRow, 'userId' | 'listedAt'>[]> {
-  return companyEntries(scope)
+  return entriesWithStatus(scope, 'open', 'needs_review', 'ready')
     .select(['userId', 'listedAt'])
-    .where('status', 'in', ['open', 'needs_review', 'ready'])
+
     .where(touching(span))
-    .orderBy('listedAt')
     .execute();
 }
 

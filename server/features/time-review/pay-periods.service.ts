@@ -77,10 +77,14 @@ async function requireLockable(
     throw new Refusal('period_not_ended', { field: 'to' });
   }
   const unsettled = await selectUnsettledEntries(caller, calendar);
-  if (unsettled[0]) {
+  if (unsettled.length > 0) {
+    const first = unsettled.reduce(
+      (earliest, { listedAt }) => Math.min(earliest, listedAt),
+      Infinity,
+    );
     throw new Refusal('period_unsettled', {
       count: unsettled.length,
-      date: workdayOf(unsettled[0].listedAt, caller.company),
+      date: workdayOf(first, caller.company),
     });
   }
 }

@@ -10,6 +10,7 @@ import {
   companyEntries,
   filteredEntries,
   listed,
+  punchedIn,
   runningEntries,
   SHARED_PHONE_WITHIN_MS,
   touching,
@@ -74,15 +75,13 @@ export function sumByStatus(
   caller: Caller,
   filter: EntryFilter,
 ): Promise<{ status: EntryStatus; count: number; seconds: number }[]> {
-  // Grouped by an expression, so that SQLite does not walk the status index through all of history.
-  const status = sql<EntryStatus>`status || ''`;
   return filteredEntries(caller, filter)
     .select([
-      status.as('status'),
+      'status',
       sql<number>`count(*)`.as('count'),
       sql<number>`sum(seconds)`.as('seconds'),
     ])
-    .groupBy(status)
+    .groupBy('status')
     .execute();
 }
 
@@ -124,22 +123,18 @@ export async function selectPeopleWithReadyEntries(
   return [...new Set(rows.map(({ userId }) => userId))];
 }
 
-export async function selectReadyTargets(
+export function selectReadyTargets(
   caller: Caller,
   filter: EntryFilter,
 ): Promise<ApprovalTarget[]> {
-  const rows = await filteredEntries(caller, { ...filter, siteId: undefined })
-    .select([...TARGET, 'status', 'siteId'])
+  return filteredEntries(caller, { ...filter, status: 'ready' })
+    .select(TARGET)
     .execute();
-  return rows.filter(
-    ({ status, siteId }) =>
-      status === 'ready' && siteId === (filter.siteId ?? siteId),
-  );
 }
 
 /** The entries, void ones aside, that lie in any of these stretches. */
 export async function selectEntriesIn(
-  { db, companyId }: CompanyScope,
+  { db }: CompanyScope,
   stretches: readonly Stretch[],
 ): Promise<ListedEntry[]> {
   const entries = db
@@ -148,10 +143,7 @@ export async function selectEntriesIn(
     .where(eb =>
       eb.or(
         stretches.map(stretch =>
-          eb.and([
-            eb.and({ companyId, userId: stretch.userId }),
-            touching(stretch)(eb),
-          ]),
+          eb.and([eb('userId', '=', stretch.userId), touching(stretch)(eb)]),
         ),
       ),
     );
@@ -190,11 +182,11 @@ export async function selectPhoneUses(
     .selectFrom('punches')
     .innerJoin('users', 'users.id', 'punches.userId')
     .select(['deviceId', 'userId', 'at', 'users.name'])
+    .where(punchedIn(companyId))
     .where(eb =>
       eb.or(
         punches.map(({ deviceId, at }) =>
-          eb('punches.companyId', '=', companyId)
-            .and('deviceId', '=', deviceId)
+          eb('deviceId', '=', deviceId)
             .and('at', '>=', at - SHARED_PHONE_WITHIN_MS)
             .and('at', '<=', at + SHARED_PHONE_WITHIN_MS),
         ),

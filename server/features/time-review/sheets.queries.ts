@@ -7,12 +7,7 @@ import { LONGEST_SHIFT_MS } from '../../../core/rules/shift-status';
 import { readPage } from '../../services/database/paging';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
-import {
-  companyEntries,
-  touching,
-  type EntryQuery,
-  type EntryRow,
-} from '../timeclock';
+import { touching, type EntryQuery, type EntryRow } from '../timeclock';
 import type { AdjustmentRow } from './time-review.tables';
 
 const SHEET = [
@@ -65,8 +60,9 @@ function people({
   return db.selectFrom('users').select(['id', 'name', 'sortName', 'payrollId']);
 }
 
-function entriesInside(scope: CompanyScope, span: Span): EntryQuery {
-  return companyEntries(scope).where(touching(span));
+/** For people and sites already known to be the company's. */
+function entriesInside({ db }: CompanyScope, span: Span): EntryQuery {
+  return db.selectFrom('timeEntries').where(touching(span));
 }
 
 /** By name: that one person, or everyone with an entry or an adjustment in the range. */

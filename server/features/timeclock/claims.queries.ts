@@ -80,9 +80,8 @@ export function selectUnendedEntry(
   caller: Caller,
   before: number,
 ): Promise<{ id: string; listedAt: number } | undefined> {
-  return companyEntries(caller)
+  return companyEntries(caller, { userId: caller.userId })
     .select(['id', 'listedAt'])
-    .where('userId', '=', caller.userId)
     .where('listedAt', '<', before)
     .where('endAt', 'is', null)
     .where('decision', 'is', null)

@@ -19,6 +19,7 @@ import { prepared } from '../../services/database/prepared';
 import type { Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope } from '../../services/work';
 import type { EntryRow } from './timeclock.tables';
+import { timeWithin, type TimeScope } from './time-scope';
 import { whoseTime } from './whose-time';
 
 const LISTED = [
@@ -70,10 +71,25 @@ const namesAndColumns = sql.raw(
   ].join(', '),
 );
 
-export function companyEntries({ db, companyId }: CompanyScope): EntryQuery {
+export function companyEntries(
+  { db, companyId }: CompanyScope,
+  only: TimeScope = {},
+): EntryQuery {
   return db
     .selectFrom('timeEntries')
-    .where('timeEntries.companyId', '=', companyId);
+    .where(timeWithin('timeEntries', companyId, only));
+}
+
+/** The company's entries of these statuses. Its index is on this very expression, so no other can be preferred. */
+export function entriesWithStatus(
+  { db, companyId }: CompanyScope,
+  ...statuses: EntryStatus[]
+): EntryQuery {
+  return db.selectFrom('timeEntries').where(
+    sql`("companyId" || status)`,
+    'in',
+    statuses.map(status => companyId + status),
+  );
 }
 
 /** Selects what `toTimeEntry` needs. The columns are written out once, as this is on every list's path. */
@@ -88,13 +104,16 @@ export function filteredEntries(
   filter: EntryFilter,
 ): EntryQuery {
   const { start, end } = spanOfWorkdays(filter, caller.company);
-  const wanted = {
-    'timeEntries.userId': whoseTime(caller, filter.userId),
-    'timeEntries.siteId': filter.siteId,
-    'timeEntries.status': filter.status,
-  };
-  return companyEntries(caller)
-    .where(eb => eb.and(wanted))
+  const { siteId, status } = filter;
+  const userId = whoseTime(caller, filter.userId);
+  let entries = companyEntries(caller, { userId, siteId });
+  if (status) {
+    entries =
+      userId || siteId
+        ? entries.where('status', '=', status)
+        : entriesWithStatus(caller, status);
+  }
+  return entries
     .where('timeEntries.listedAt', '>=', start)
     .where('timeEntries.listedAt', '<', end);
 }
@@ -133,7 +152,7 @@ export function selectLatestEntries(
   caller: Caller,
   count: number,
 ): Promise<(ListedEntry & Pick<EntryRow, 'abandoned'>)[]> {
-  return listed(companyEntries(caller).where('userId', '=', caller.userId))
+  return listed(companyEntries(caller, { userId: caller.userId }))
     .select('abandoned')
     .where(eb => eb('decision', 'is', null).or('decision', '=', 'approved'))
     .where('listedAt', '<', caller.now + LONGEST_ORDINARY_MS)
@@ -182,9 +201,8 @@ export async function isClockedInAt(
   scope: CompanyScope,
   { userId, siteId, at }: { userId: string; siteId: string; at: number },
 ): Promise<boolean> {
-  const entries = await companyEntries(scope)
+  const entries = await companyEntries(scope, { userId })
     .select(['siteId', 'startAt', 'endAt', 'status', 'running'])
-    .where('userId', '=', userId)
     .where('listedAt', '>', at - LONGEST_ORDINARY_MS)
     .where('listedAt', '<=', at)
     .execute();

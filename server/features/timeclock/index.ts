@@ -14,6 +14,7 @@ export { toClaim } from './claims.service';
 export { joinedShift } from './decide-punch';
 export {
   companyEntries,
+  entriesWithStatus,
   filteredEntries,
   isClockedInAt,
   listed,
@@ -47,6 +48,7 @@ export {
 } from './timeline';
 export {
   inStatements,
+  punchedIn,
   selectJoinableShifts,
   selectLocks,
   SHARED_PHONE_WITHIN_MS,

@@ -8,6 +8,7 @@ import type { Caller, CompanyScope } from '../../services/work';
 import type { FencedSite } from './decide-punch';
 import type { Holder } from './punch-rows';
 import type { PunchRow } from './timeclock.tables';
+import { timeWithin } from './time-scope';
 import { whoseTime } from './whose-time';
 
 type HeldPunch = PunchRow & Holder;
@@ -59,16 +60,15 @@ export function selectPunchPage(
 ): Promise<Page<HeldPunch>> {
   const { start, end } = spanOfWorkdays(filter, caller.company);
   const userId = whoseTime(caller, filter.userId);
-  let listed = punches(caller)
-    .where('punches.companyId', '=', caller.companyId)
+  const listed = punches(caller)
+    .where(
+      timeWithin('punches', caller.companyId, {
+        userId,
+        siteId: filter.siteId,
+      }),
+    )
     .where('punches.at', '>=', start)
     .where('punches.at', '<', end);
-  if (userId) {
-    listed = listed.where('punches.userId', '=', userId);
-  }
-  if (filter.siteId) {
-    listed = listed.where('punches.siteId', '=', filter.siteId);
-  }
   return readPage(listed, filter, {
     by: { 'punches.at': 'integer', 'punches.id': 'text' },
     direction: 'desc',

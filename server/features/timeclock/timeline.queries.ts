@@ -1,4 +1,9 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import { HOUR_MS, type Span } from '../../../core/rules/durations';
 import type { JoinedShift } from '../../../core/rules/entries/entry';
 import type { Lock } from '../../../core/rules/hours/pay-calendar';
@@ -33,32 +38,32 @@ const markJoins = sql.raw(
   'left join punches "in" on "in".id = e."inPunchId" left join punches "out" on "out".id = e."outPunchId"',
 );
 
-/** The entries of these people that are listed inside `span`. */
+/** One person's entries that are listed inside `span`. */
 export async function selectEntriesAround(
   { db, companyId }: CompanyScope,
-  userIds: readonly string[],
+  userId: string,
   span: Span,
 ): Promise<MarkedEntryRow[]> {
   const { rows } = await sql<MarkedEntryRow>`
     select e.*, ${markColumns} from "timeEntries" e ${markJoins}
-    where e."companyId" = ${companyId} and e."userId" in (${sql.join(userIds)})
+    where e."userId" = (select id from users where id = ${userId} and "companyId" = ${companyId})
       and e."listedAt" >= ${span.start} and e."listedAt" <= ${span.end}`.execute(
     db,
   );
   return rows;
 }
 
-/** The last few entries of each of these people. */
+/** The last few entries of each of these callers. */
 export async function selectLastEntries(
-  { db, companyId }: CompanyScope,
+  { db }: CompanyScope,
   userIds: readonly string[],
 ): Promise<MarkedEntryRow[]> {
   // A cross join fixes the order of the loops on SQLite.
   const { rows } = await sql<MarkedEntryRow>`
     select e.*, ${markColumns} from users u cross join "timeEntries" e ${markJoins}
-    where u.id in (${sql.join(userIds)}) and e."companyId" = ${companyId} and e."userId" = u.id
+    where u.id in (${sql.join(userIds)}) and e."userId" = u.id
       and e."listedAt" >= coalesce((
-        select "listedAt" from "timeEntries" where "companyId" = ${companyId} and "userId" = u.id
+        select "listedAt" from "timeEntries" where "userId" = u.id
         order by "listedAt" desc limit 1 offset ${sql.lit(TAIL_LENGTH - 1)}), 0)`.execute(
     db,
   );
@@ -107,6 +112,11 @@ export function selectJoinableShifts(
     .execute();
 }
 
+/** Written so that it cannot lead SQLite away from the index by phone. */
+export function punchedIn(companyId: string): Expression<SqlBool> {
+  return sql`punches."companyId" || '' = ${companyId}`;
+}
+
 /** Punches made with these phones within an hour of `span`. */
 export function punchesByPhone(
   { db, companyId }: CompanyScope,
@@ -115,7 +125,7 @@ export function punchesByPhone(
 ): SelectQueryBuilder<Tables, 'punches', object> {
   return db
     .selectFrom('punches')
-    .where('punches.companyId', '=', companyId)
+    .where(punchedIn(companyId))
     .where('punches.deviceId', 'in', deviceIds)
     .where('punches.at', '>=', span.start - SHARED_PHONE_WITHIN_MS)
     .where('punches.at', '<=', span.end + SHARED_PHONE_WITHIN_MS);

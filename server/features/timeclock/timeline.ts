@@ -88,7 +88,7 @@ export async function readTimeline(
   const relevant = widen(affected, LONGEST_ENTRY_MS);
   return timelineOf(
     userId,
-    await selectEntriesAround(scope, [userId], relevant),
+    await selectEntriesAround(scope, userId, relevant),
     await selectLocks(scope, relevant),
     ({ listedAt }) => listedAt < affected.start || listedAt > affected.end,
   );
