@@ -1,8 +1,12 @@
 import type { Shift } from '../../contract/schedule.contract';
+import { HOUR_MS } from '../durations';
 import { LONGEST_ORDINARY_MS } from '../entries/entry';
 import { shiftStatusOf } from '../shift-status';
 import { applyMove, isOverdue, shiftJoinedAt, type ClockMove } from './moves';
 import type { ClockSnapshot } from './snapshot';
+
+const OVERSTAY_MS = 2 * HOUR_MS;
+const LONGEST_UNSCHEDULED_MS = 10 * HOUR_MS;
 
 /** Where a person stands with the clock, as their phone shows it. */
 export interface ClockStanding extends Omit<ClockSnapshot, 'correctionMs'> {
@@ -14,6 +18,8 @@ export interface ClockStanding extends Omit<ClockSnapshot, 'correctionMs'> {
   due: Shift[];
   /** Not yet begun, and not `shift`. */
   later: Shift[];
+  /** Clocked in for so long that the clock-out may have been forgotten. */
+  overstays: boolean;
 }
 
 function asOf(shift: Shift, now: number): Shift {
@@ -44,6 +50,9 @@ export function standingOf(
     ? shifts.find(({ id }) => id === open.shiftId)
     : (due[0] ?? ahead[0]);
   const endedAt = Date.parse(state.last?.end ?? '');
+  const overstayFrom = shift
+    ? Date.parse(shift.end) + OVERSTAY_MS
+    : Date.parse(open?.start ?? '') + LONGEST_UNSCHEDULED_MS;
   return {
     now,
     open,
@@ -52,6 +61,7 @@ export function standingOf(
     sites: state.sites,
     shift: shift ?? null,
     later: ahead.filter(other => other !== shift),
+    overstays: open !== null && now > overstayFrom,
     forgotten: overdue ?? state.forgotten,
     last: now - endedAt <= LONGEST_ORDINARY_MS ? state.last : null,
   };

@@ -5,7 +5,7 @@ import { ClockBackground } from './components/ClockBackground';
 
 declare global {
   interface AppScreens {
-    MyHours: { week?: string } | undefined;
+    MyHours: { week?: string; view?: string } | undefined;
     TimeClaim: {
       kind: string;
       entryId?: string;
@@ -17,7 +17,28 @@ declare global {
 }
 
 export const timeclockFeature: FeatureDescription = {
-  screens: [],
+  screens: [
+    {
+      name: 'MyHours',
+      path: 'hours',
+      access: 'employee',
+      title: () => clockTitle('myHours'),
+      load: async () => (await import('./screens/MyHoursScreen')).MyHoursScreen,
+      menu: {
+        icon: 'clock-outline',
+        section: 'time',
+        hint: () => clockTitle('myHoursHint'),
+      },
+    },
+    {
+      name: 'TimeClaim',
+      path: 'hours/report',
+      access: 'employee',
+      title: () => clockTitle('claim'),
+      load: async () =>
+        (await import('./screens/TimeClaimScreen')).TimeClaimScreen,
+    },
+  ],
   Background: ClockBackground,
   queuedKinds: {
     punch: {

@@ -67,6 +67,9 @@ export const { useTexts: useClockTexts, translate: clockText } = defineTexts(
       forgottenTitle: 'You never clocked out',
       forgotten:
         'You clocked in at {{site}} on {{time}}. Say when you left, so that you are paid for it.',
+      overstayTitle: 'Still working?',
+      overstay:
+        'You have been clocked in at {{site}} since {{time}}. If you already left, say when.',
       heldTitle: 'Waiting for a manager',
       held: 'Your time at {{site}} is saved. It counts once a manager approves it.',
       refusedTitle: 'The server refused a punch or report',
@@ -141,7 +144,10 @@ export const { useTexts: useClockTexts, translate: clockText } = defineTexts(
       claim_dispute: 'Esto está mal',
       forgottenTitle: 'No marcaste tu salida',
       forgotten:
-        'Marcaste tu entrada en {{site}} el {{time}}. Avisa a qué hora te fuiste para que te lo paguen.',
+        'Marcaste tu entrada en {{site}} ({{time}}). Avisa a qué hora te fuiste para que te lo paguen.',
+      overstayTitle: '¿Sigues trabajando?',
+      overstay:
+        'Tu entrada en {{site}} sigue abierta ({{time}}). Si ya te fuiste, avisa a qué hora.',
       heldTitle: 'Pendiente de un supervisor',
       held: 'Tu tiempo en {{site}} está guardado. Contará cuando un supervisor lo apruebe.',
       refusedTitle: 'El servidor rechazó un registro o aviso',

@@ -14,7 +14,7 @@ interface ClockNoticesProps {
 
 /** Time that will not be paid until someone acts. */
 export function ClockNotices({
-  standing: { open, last, forgotten },
+  standing: { open, last, forgotten, overstays },
 }: ClockNoticesProps): ReactElement {
   const t = useClockTexts();
   const format = useFormat();
@@ -22,6 +22,8 @@ export function ClockNotices({
   // A live refusal is shown by the button, and discarded at once.
   const refusalLingers = useDebounced(!!refusal);
   const held = [open, last].find(stint => stint?.held);
+  const unended = forgotten ?? (overstays ? open : null);
+  const doubt = forgotten ? 'forgotten' : 'overstay';
   return (
     <>
       {refusal && refusalLingers && (
@@ -37,20 +39,20 @@ export function ClockNotices({
           />
         </Callout>
       )}
-      {forgotten && (
+      {unended && (
         <Callout
           tone="amber"
           icon="clock-alert-outline"
-          title={t('forgottenTitle')}
-          message={t('forgotten', {
-            site: forgotten.siteName,
-            time: format.dayTime(forgotten.start),
+          title={t(`${doubt}Title`)}
+          message={t(doubt, {
+            site: unended.siteName,
+            time: format.dayTime(unended.start),
           })}
         >
           <Button
             variant="secondary"
             label={t('claim_forgot_out')}
-            onPress={() => openClaim('forgot_out', forgotten)}
+            onPress={() => openClaim('forgot_out', unended)}
           />
         </Callout>
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { ShiftStatus } from '../../../../core/contract/schedule.contract';
 import { siteNamed } from '../../../../core/rules/clock/place';
 import type { ClockStanding } from '../../../../core/rules/clock/standing';
@@ -30,6 +30,8 @@ const statusTones: Record<ShiftStatus | 'due', Tone> = {
 
 interface ShiftCardProps {
   standing: ClockStanding;
+  /** The work of the open entry. It comes before the map, which matters less by then. */
+  children?: ReactNode;
 }
 
 function ShiftTags({ standing }: ShiftCardProps): ReactElement {
@@ -71,7 +73,10 @@ function ShiftTags({ standing }: ShiftCardProps): ReactElement {
 }
 
 /** The shift that is running or comes next, with its fence and the person's place. */
-export function ShiftCard({ standing }: ShiftCardProps): ReactElement {
+export function ShiftCard({
+  standing,
+  children,
+}: ShiftCardProps): ReactElement {
   const t = useClockTexts();
   const format = useFormat();
   const isWide = useIsWide();
@@ -91,40 +96,45 @@ export function ShiftCard({ standing }: ShiftCardProps): ReactElement {
     );
   }
   const site = siteNamed(subject.siteId, standing, fences);
+  const map = site && (
+    <SiteMap
+      site={site}
+      fix={problem === 'stale' ? null : fix}
+      height={isWide ? 220 : 170}
+    />
+  );
   return (
-    <Card>
-      <Row gap="md" align="flex-start">
-        <IconTile
-          icon="office-building-outline"
-          tone={open ? 'green' : 'red'}
-        />
-        <Column gap="xs" grow>
-          <AppText variant="heading" level={2}>
-            {subject.siteName}
-          </AppText>
-          {shift && (
-            <AppText variant="strong" ink="secondary">
-              {joinDetails(
-                format.relativeDay(shift.start, now),
-                format.timeRange(shift.start, shift.end),
-              )}
+    <>
+      <Card>
+        <Row gap="md" align="flex-start">
+          <IconTile
+            icon="office-building-outline"
+            tone={open ? 'green' : 'red'}
+          />
+          <Column gap="xs" grow>
+            <AppText variant="heading" level={2}>
+              {subject.siteName}
             </AppText>
-          )}
-          {site && (
-            <AppText variant="detail" ink="secondary" selectable>
-              {site.address}
-            </AppText>
-          )}
-        </Column>
-      </Row>
-      <ShiftTags standing={standing} />
-      {site && (
-        <SiteMap
-          site={site}
-          fix={problem === 'stale' ? null : fix}
-          height={isWide ? 240 : open ? 130 : 170}
-        />
-      )}
-    </Card>
+            {shift && (
+              <AppText variant="strong" ink="secondary">
+                {joinDetails(
+                  format.relativeDay(shift.start, now),
+                  format.timeRange(shift.start, shift.end),
+                )}
+              </AppText>
+            )}
+            {site && (
+              <AppText variant="detail" ink="secondary" selectable>
+                {site.address}
+              </AppText>
+            )}
+          </Column>
+        </Row>
+        <ShiftTags standing={standing} />
+        {!open && map}
+      </Card>
+      {children}
+      {open && map}
+    </>
   );
 }

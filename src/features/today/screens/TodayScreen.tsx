@@ -1,19 +1,17 @@
-import type { ReactElement } from 'react';
-import { useShellTexts } from '../../../i18n/texts/shell.texts';
-import { useCompany, useMe } from '../../../services/session';
-import { Hero, Page } from '../../../shared/components/layout';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useMe } from '../../../services/session';
 import { CleanerToday } from '../components/CleanerToday';
 
-/** Composed from the cards that other features export. */
+const ManagerToday = lazy(async () => ({
+  default: (await import('../components/ManagerToday')).ManagerToday,
+}));
+
 export function TodayScreen(): ReactElement {
-  const t = useShellTexts();
-  const company = useCompany();
-  if (useMe().role === 'staff') {
-    return <CleanerToday />;
-  }
-  return (
-    <Page hero={<Hero title={t('tab_Today')} subtitle={company.name} />}>
-      {null}
-    </Page>
+  return useMe().role === 'staff' ? (
+    <CleanerToday />
+  ) : (
+    <Suspense>
+      <ManagerToday />
+    </Suspense>
   );
 }
