@@ -48,7 +48,7 @@ export interface Timesheet extends Hours {
   /** Only days that have entries. */
   days: TimesheetDay[];
   adjustments: Adjustment[];
-  /** Entries that are neither approved nor void. */
+  /** Entries on open days that are neither approved nor void. */
   unapprovedCount: number;
 }
 

@@ -7,31 +7,44 @@ import { addDays } from './dates';
 
 export type WorkdayRules = Pick<CompanySettings, 'timezone' | 'dayStartsAt'>;
 
-const MOST_REMEMBERED = 10_000;
-const remembered = new Map<string, number>();
+const MOST_REMEMBERED = 5_000;
 
 /** Asking `Intl` about a time zone is slow, and lists ask the same thing for every row. */
-function recall(key: string, work: () => number): number {
-  let answer = remembered.get(key);
-  if (answer === undefined) {
-    if (remembered.size >= MOST_REMEMBERED) {
-      remembered.clear();
+function remembering<Key>(
+  work: (key: Key, zone: string) => number,
+): (key: Key, zone: string) => number {
+  const zones = new Map<string, Map<Key, number>>();
+  return (key, zone) => {
+    let answers = zones.get(zone);
+    if (!answers || answers.size >= MOST_REMEMBERED) {
+      zones.set(zone, (answers = new Map()));
     }
-    answer = work();
-    remembered.set(key, answer);
-  }
-  return answer;
+    let answer = answers.get(key);
+    if (answer === undefined) {
+      answers.set(key, (answer = work(key, zone)));
+    }
+    return answer;
+  };
 }
+
+function exactOffset(instant: number, zone: string): number {
+  return IANAZone.create(zone).offset(instant) * MINUTE_MS;
+}
+
+const offsetAtStartOfDay = remembering((day: number, zone) =>
+  exactOffset(day * DAY_MS, zone),
+);
+const instantOfLocal = remembering((local: string, zone) =>
+  DateTime.fromISO(local, { zone }).toMillis(),
+);
 
 /** How far a zone's clocks are ahead of UTC, in milliseconds. */
 export function offsetAt(instant: number, zone: string): number {
-  const exact = (at: number): number =>
-    IANAZone.create(zone).offset(at) * MINUTE_MS;
-  const atStartOf = (day: number): number =>
-    recall(zone + day, () => exact(day * DAY_MS));
   const day = Math.floor(instant / DAY_MS);
-  const offset = atStartOf(day);
-  return offset === atStartOf(day + 1) ? offset : exact(instant);
+  const offset = offsetAtStartOfDay(day, zone);
+  return offset === offsetAtStartOfDay(day + 1, zone)
+    ? offset
+    : exactOffset(instant, zone);
 }
 
 /** The local date and time of an instant, as `2027-01-31 18:00:00`. */
@@ -42,10 +55,7 @@ export function localStampOf(instant: number, zone: string): string {
 
 /** The instant of a local date and `HH:mm`. A time that the clocks skip moves forward. */
 export function instantAt(date: string, time: string, zone: string): number {
-  const local = `${date}T${time}`;
-  return recall(local + zone, () =>
-    DateTime.fromISO(local, { zone }).toMillis(),
-  );
+  return instantOfLocal(`${date}T${time}`, zone);
 }
 
 /** The local date and `HH:mm` of an instant. */

@@ -12,6 +12,7 @@ import { unpackFlags } from '../timeclock';
 import { changeActions, selectEventsOf } from './history.queries';
 import { selectSiteNames, type ListedAdjustment } from './sheets.queries';
 import {
+  hasTime,
   streamSheets,
   type Sheet,
   type SheetFilter,
@@ -85,7 +86,9 @@ export async function exportTimesheetsCsv(
   const sheets = await streamSheets(caller, filter);
   async function* rows(): AsyncGenerator<CsvRow[]> {
     for await (const { timesheet } of sheets) {
-      yield [summaryRow(timesheet, filter)];
+      if (filter.userId || hasTime(timesheet)) {
+        yield [summaryRow(timesheet, filter)];
+      }
     }
   }
   return {

@@ -6,7 +6,7 @@ import { readPage } from '../../services/database/paging';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 import {
-  entriesWithStatus,
+  unsettledEntries,
   inStatements,
   touching,
   type EntryRow,
@@ -71,11 +71,7 @@ export function selectUnsettledEntries(
   scope: CompanyScope,
   span: Span,
 ): Promise<Pick<EntryRow, 'userId' | 'listedAt'>[]> {
-  return entriesWithStatus(scope, 'open', 'needs_review', 'ready')
-    .select(['userId', 'listedAt'])
-
-    .where(touching(span))
-    .execute();
+  return unsettledEntries(scope).where(touching(span)).execute();
 }
 
 export async function insertPeriod(

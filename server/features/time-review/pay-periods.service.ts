@@ -16,7 +16,7 @@ import { mapPage } from '../../services/database/paging';
 import type { Tables } from '../../services/database/tables';
 import { employees, markChanged } from '../../services/events/audience';
 import { found, type Caller } from '../../services/work';
-import { instantSpan, rejudge, toInterval } from '../timeclock';
+import { rejudge, toInterval } from '../timeclock';
 import { selectLocksFrom } from './adjustments.service';
 import {
   deleteAdjustments,
@@ -31,7 +31,7 @@ import {
 } from './pay-periods.queries';
 import { readCalendar, type SheetCalendar } from './sheet-calendar';
 import type { DateRange } from './sheets.queries';
-import { allSheets } from './timesheets.service';
+import { allSheets, hasTime } from './timesheets.service';
 
 function toPayPeriod(row: ListedPeriod): PayPeriod {
   return {
@@ -104,7 +104,7 @@ export async function lockPayPeriod(
   const sheets: Tables['lockedSheets'][] = [];
   let totals: Hours = sumHours([]);
   for await (const { timesheet } of allSheets(caller, calendar)) {
-    if (timesheet.days.length + timesheet.adjustments.length > 0) {
+    if (hasTime(timesheet)) {
       sheets.push({
         periodId: id,
         userId: timesheet.userId,
@@ -170,12 +170,13 @@ export async function reopenPayPeriod(
     reopenedBy: caller.userId,
     reopenReason: reason,
   });
-  for (const { userId, listedAt } of await selectUnsettledEntries(caller, {
-    start: period.startAt,
-    end: period.endAt + 1,
-  })) {
-    await rejudge(caller, userId, instantSpan(listedAt));
-  }
+  await rejudge(
+    caller,
+    await selectUnsettledEntries(caller, {
+      start: period.startAt,
+      end: period.endAt + 1,
+    }),
+  );
   await audit(caller, 'pay period reopened', id);
   markChanged(caller, employees, 'time');
   return getPayPeriod(caller, id);

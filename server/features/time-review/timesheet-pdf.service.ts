@@ -13,7 +13,7 @@ import type { Caller } from '../../services/work';
 import { selectSiteNames } from './sheets.queries';
 import { sheetWording, type SheetWording } from './timesheet-pdf.wording';
 import { timesheetTable } from './timesheet-table';
-import { streamSheets, type SheetFilter } from './timesheets.service';
+import { hasTime, streamSheets, type SheetFilter } from './timesheets.service';
 
 const COLUMN_WIDTHS = [62, 104, 46, 46, 48, 54, 54, 52, 50];
 const TABLE_WIDTH = COLUMN_WIDTHS.reduce((sum, width) => sum + width);
@@ -95,6 +95,9 @@ export async function exportTimesheetsPdf(
   async function* chunks(): AsyncGenerator<Buffer | string> {
     const rest = createPacer();
     for await (const sheet of sheets) {
+      if (!hasTime(sheet.timesheet)) {
+        continue;
+      }
       const { userName, payrollId, unapprovedCount } = sheet.timesheet;
       const subtitle = [
         words.title,

@@ -24,6 +24,7 @@ import {
   breaksOf,
   flagOverdueEntries,
   lateForOf,
+  unpackFlags,
   whoseTime,
 } from '../timeclock';
 import { extentOfRow } from './entry-cases';
@@ -73,7 +74,10 @@ function linesOf(entry: SheetEntry, days: readonly PayDay[]): SheetLine[] {
   const lateFor = lateForOf(entry);
   // What turned up after a lock is not part of it: it is paid as an adjustment.
   const belongsOn = ({ lock }: PayDay): boolean =>
-    !lock || (lateFor ? !lateFor.includes(lock.id) : entry.status === 'void');
+    !lock ||
+    (lateFor
+      ? !lateFor.includes(lock.id)
+      : !unpackFlags(entry.flags).includes('locked_period'));
   return daysUnder(extent, days)
     .filter(belongsOn)
     .map(day => {
@@ -128,10 +132,10 @@ function toSheet(
       : [];
   });
   const totals = sumHours([...days, ...adjustments]);
-  const isUnapproved = (entry: SheetEntry): boolean =>
-    entry.status !== 'approved' &&
-    entry.status !== 'void' &&
-    daysUnder(extentOfRow(entry), calendar.days).length > 0;
+  const unapproved = lines.filter(
+    ({ day, entry }) =>
+      !day.lock && entry.status !== 'approved' && entry.status !== 'void',
+  );
   const timesheet = {
     userId: employee.id,
     userName: employee.name,
@@ -143,9 +147,14 @@ function toSheet(
       const { id, date, entryId, periodFrom, periodTo } = row;
       return { id, date, entryId, periodFrom, periodTo, ...sumHours([row]) };
     }),
-    unapprovedCount: entries.filter(isUnapproved).length,
+    unapprovedCount: new Set(unapproved.map(({ entry }) => entry)).size,
   };
   return { timesheet, lines, adjustments };
+}
+
+/** False for someone whose only entries are void, or came too late for a lock. */
+export function hasTime({ days, adjustments }: Timesheet): boolean {
+  return days.length + adjustments.length > 0;
 }
 
 /** A few people at a time, so that memory stays flat however long the range. */
@@ -234,7 +243,9 @@ export async function listTimesheets(
   );
   const items: Timesheet[] = [];
   for await (const { timesheet } of sheetsOf(caller, calendar, employees)) {
-    items.push(timesheet);
+    if (userId || hasTime(timesheet)) {
+      items.push(timesheet);
+    }
   }
   return { items, nextCursor };
 }

@@ -290,7 +290,9 @@ describe('a pay period', () => {
   test('pays late time, with its overtime, as an adjustment in the next open period', async () => {
     await workDays(2, [10, 10, 10, 8]);
     await lock(WEEK_1);
-    const exported = () => download(routes.exportTimeEntriesCsv, WEEK_1);
+    const exported = async () =>
+      (await download(routes.exportTimeEntriesCsv, WEEK_1)) +
+      (await download(routes.exportTimesheetsCsv, WEEK_1));
     const before = await exported();
     const { entryId, held, flags } = await punchLate(
       '02-01 18:00',
@@ -301,6 +303,12 @@ describe('a pay period', () => {
       'locked_period',
       [0, 0, 0],
     ]);
+
+    await work('02-03 18:00', 1, {
+      userId: company.manager.id,
+      asAdjustment: true,
+    });
+    expect(await exported()).toBe(before);
 
     await decide(routes.approveTimeEntry, entryId);
     expect([await hoursIn(WEEK_1), await hoursIn(WEEK_2)]).toEqual([

@@ -81,7 +81,7 @@ export function companyEntries(
 }
 
 /** The company's entries of these statuses. Its index is on this very expression, so no other can be preferred. */
-export function entriesWithStatus(
+function entriesWithStatus(
   { db, companyId }: CompanyScope,
   ...statuses: EntryStatus[]
 ): EntryQuery {
@@ -131,6 +131,16 @@ export function touching({
       eb('listedAt', '<', end),
       eb.or([eb('listedAt', '>=', start), eb('timeEntries.endAt', '>', start)]),
     ]);
+}
+
+/** Entries that are neither approved nor void. */
+export function unsettledEntries(
+  scope: CompanyScope,
+): EntryQuery<Pick<EntryRow, 'userId' | 'listedAt'>> {
+  return entriesWithStatus(scope, 'open', 'needs_review', 'ready').select([
+    'userId',
+    'listedAt',
+  ]);
 }
 
 export function runningEntries(scope: CompanyScope): EntryQuery {

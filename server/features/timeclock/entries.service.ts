@@ -12,6 +12,7 @@ import { mapPage } from '../../services/database/paging';
 import {
   inTransaction,
   type Caller,
+  type CompanyFacts,
   type CompanyScope,
 } from '../../services/work';
 import { lockUser } from '../people';
@@ -20,11 +21,13 @@ import { joinedShift } from './decide-punch';
 import {
   selectEntryPage,
   selectOverdueEntries,
+  unsettledEntries,
   type EntryFilter,
   type ListedEntry,
 } from './entries.queries';
 import { breaksOf } from './entry-rows';
 import { unpackFlags } from './flag-bits';
+import type { EntryRow } from './timeclock.tables';
 import { instantSpan, readTimeline, revise } from './timeline';
 import { selectJoinableShifts } from './timeline.queries';
 
@@ -68,22 +71,39 @@ export function toTimeEntry(
   };
 }
 
-/** Judges a person's entries around `span` again, after the clock or a lock has moved. */
-export function rejudge(
+/** Judges these entries again, after the clock, a lock or a setting has moved. */
+export async function rejudge(
   scope: CompanyScope,
-  userId: string,
-  span: Span,
+  entries: readonly Pick<EntryRow, 'userId' | 'listedAt'>[],
 ): Promise<void> {
-  return inTransaction(scope, async writing => {
-    await lockUser(writing, userId);
-    await revise(writing, await readTimeline(writing, userId, span));
-  });
+  const spans = new Map<string, Span>();
+  for (const { userId, listedAt } of entries) {
+    const { start, end } = spans.get(userId) ?? instantSpan(listedAt);
+    spans.set(userId, {
+      start: Math.min(start, listedAt),
+      end: Math.max(end, listedAt),
+    });
+  }
+  for (const [userId, span] of spans) {
+    await inTransaction(scope, async writing => {
+      await lockUser(writing, userId);
+      await revise(writing, await readTimeline(writing, userId, span));
+    });
+  }
 }
 
 /** Flags entries that have been open for 16 hours. Every read calls it first, so none waits for due work. */
 export async function flagOverdueEntries(scope: CompanyScope): Promise<void> {
-  for (const { userId, listedAt } of await selectOverdueEntries(scope)) {
-    await rejudge(scope, userId, instantSpan(listedAt));
+  await rejudge(scope, await selectOverdueEntries(scope));
+}
+
+/** A new grace period applies to all time that is not yet approved. */
+export async function applyGracePeriod(
+  scope: CompanyScope,
+  { before }: { before: CompanyFacts },
+): Promise<void> {
+  if (before.graceMinutes !== scope.company.graceMinutes) {
+    await rejudge(scope, await unsettledEntries(scope).execute());
   }
 }
 

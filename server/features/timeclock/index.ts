@@ -2,7 +2,11 @@ import { MINUTE_MS } from '../../../core/rules/durations';
 import { forEachActiveCompany } from '../../services/company-scope';
 import type { ServerFeature } from '../../services/feature';
 import { when } from '../../services/happenings';
-import { flagOverdueEntries, rejoinShifts } from './entries.service';
+import {
+  applyGracePeriod,
+  flagOverdueEntries,
+  rejoinShifts,
+} from './entries.service';
 import { timeclockEndpoints } from './timeclock.routes';
 
 export {
@@ -14,7 +18,7 @@ export { toClaim } from './claims.service';
 export { joinedShift } from './decide-punch';
 export {
   companyEntries,
-  entriesWithStatus,
+  unsettledEntries,
   filteredEntries,
   isClockedInAt,
   listed,
@@ -34,7 +38,7 @@ export {
 export { breaksOf, lateForOf, toEntryRow, toMark } from './entry-rows';
 export { unpackFlags } from './flag-bits';
 export { newPunchRow, toPunch } from './punch-rows';
-export { lockPeople, selectPunchesOf } from './punches.queries';
+export { selectPunchesOf } from './punches.queries';
 export type { EntryRow, PayPeriodRow, PunchRow } from './timeclock.tables';
 export {
   instantSpan,
@@ -57,7 +61,10 @@ export { whoseTime } from './whose-time';
 
 export const timeclockFeature: ServerFeature = {
   endpoints: timeclockEndpoints,
-  reactions: [when('shiftsChanged', rejoinShifts)],
+  reactions: [
+    when('shiftsChanged', rejoinShifts),
+    when('companyChanged', applyGracePeriod),
+  ],
   dueJobs: [
     {
       name: 'flag-overdue-entries',

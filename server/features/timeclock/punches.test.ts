@@ -282,6 +282,10 @@ describe('flags that do not stop the hours', () => {
     await workAt(server, staff, site, '02-08 18:05', '02-08 21:55');
     await workAt(server, staff, site, '02-09 18:06', '02-09 21:54');
     expect(await flagsOfEntries()).toEqual([[], ['late_in', 'early_out']]);
+    await company.admin.call(companyRoutes.editCompany, {
+      body: { graceMinutes: 6 },
+    });
+    expect(await flagsOfEntries()).toEqual([[], []]);
   });
 
   test('a mocked location and a trip that nobody could make', async () => {

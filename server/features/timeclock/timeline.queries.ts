@@ -53,20 +53,24 @@ export async function selectEntriesAround(
   return rows;
 }
 
+// One index probe for each place from the end, as SQLite has no lateral join.
+const lastEntryIds = sql.raw(
+  Array.from(
+    { length: TAIL_LENGTH },
+    (_, place) =>
+      `select (select id from "timeEntries" where "userId" = crew.id order by "listedAt" desc, id desc limit 1 offset ${place}) from crew`,
+  ).join(' union all '),
+);
+
 /** The last few entries of each of these callers. */
 export async function selectLastEntries(
   { db }: CompanyScope,
   userIds: readonly string[],
 ): Promise<MarkedEntryRow[]> {
-  // A cross join fixes the order of the loops on SQLite.
   const { rows } = await sql<MarkedEntryRow>`
-    select e.*, ${markColumns} from users u cross join "timeEntries" e ${markJoins}
-    where u.id in (${sql.join(userIds)}) and e."userId" = u.id
-      and e."listedAt" >= coalesce((
-        select "listedAt" from "timeEntries" where "userId" = u.id
-        order by "listedAt" desc limit 1 offset ${sql.lit(TAIL_LENGTH - 1)}), 0)`.execute(
-    db,
-  );
+    with crew as (select id from users where id in (${sql.join(userIds)}))
+    select e.*, ${markColumns} from "timeEntries" e ${markJoins}
+    where e.id in (${lastEntryIds})`.execute(db);
   return rows;
 }
 
