@@ -5,12 +5,8 @@ import {
   exportTimeEntriesCsv,
   exportTimesheetsCsv,
 } from './csv-exports.service';
-import {
-  addTimeEntry,
-  approveTimeEntry,
-  correctTimeEntry,
-  voidTimeEntry,
-} from './decisions.service';
+import { addTimeEntry, correctTimeEntry } from './corrections.service';
+import { approveTimeEntry, voidTimeEntry } from './decisions.service';
 import {
   getEntryTotals,
   getTimeEntry,

@@ -20,6 +20,8 @@ const TABLE_WIDTH = COLUMN_WIDTHS.reduce((sum, width) => sum + width);
 const TEXT_COLUMNS = 2;
 const ROW_HEIGHT = 16;
 const FOOTER_HEIGHT = 90;
+/** Kept on one page with the signatures, so that nobody signs a bare total. */
+const CLOSING_ROWS = 4;
 
 function drawRow(pdf: Pdf, cells: readonly string[], isHeading: boolean): void {
   const top = pdf.y;
@@ -110,15 +112,16 @@ export async function exportTimesheetsPdf(
         .join(' · ');
       const rows = timesheetTable(sheet, context);
       for (const [at, cells] of rows.entries()) {
-        const isTotal = at === rows.length - 1;
-        if (
-          at === 0 ||
-          pdf.y + ROW_HEIGHT + (isTotal ? FOOTER_HEIGHT : 0) > pdf.page.maxY()
-        ) {
+        const rowsLeft = rows.length - at;
+        const needed =
+          rowsLeft <= CLOSING_ROWS
+            ? rowsLeft * ROW_HEIGHT + FOOTER_HEIGHT
+            : ROW_HEIGHT;
+        if (at === 0 || pdf.y + needed > pdf.page.maxY()) {
           addTitledPage(pdf, userName, subtitle);
           drawRow(pdf, words.columns, true);
         }
-        drawRow(pdf, cells, isTotal);
+        drawRow(pdf, cells, rowsLeft === 1);
         await rest();
       }
       drawFooter(pdf, words, unapprovedCount > 0);

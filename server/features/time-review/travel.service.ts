@@ -22,7 +22,8 @@ import {
   selectLocks,
   toInterval,
 } from '../timeclock';
-import { decideOnEntry, enterByHand } from './decisions.service';
+import { enterByHand } from './corrections.service';
+import { decideOnEntry } from './decisions.service';
 import { getTimeEntry } from './entry-detail.service';
 import { gapsBefore, type Gap } from './travel.queries';
 
