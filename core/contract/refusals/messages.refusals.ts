@@ -16,6 +16,11 @@ export const messagesRefusals = {
     en: 'Write to people, to a crew or to the company, but to only one of these.',
     es: 'Escribe a personas, a un equipo o a la empresa, pero solo a uno de ellos.',
   },
+  one_direction_only: {
+    status: 422,
+    en: 'Give only one of after, before and changedAfter.',
+    es: 'Indica solo uno de after, before y changedAfter.',
+  },
   two_customers: {
     status: 422,
     en: 'A conversation cannot include contacts of two different customers.',

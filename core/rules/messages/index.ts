@@ -1,3 +1,4 @@
+export * from './content';
 export * from './message-rules';
 export * from './phrases';
 export * from './thread-rules';

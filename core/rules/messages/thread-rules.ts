@@ -1,5 +1,8 @@
 import type { Role } from '../../contract/route';
-import type { ThreadClosure } from '../../contract/threads.contract';
+import type {
+  ThreadClosure,
+  ThreadKind,
+} from '../../contract/threads.contract';
 
 export interface Party {
   role: Role;
@@ -26,11 +29,11 @@ export function problemWith(
 
 export function closureOf(
   members: readonly Pick<Party, 'role'>[],
-  isCrew: boolean,
+  kind: ThreadKind,
   staffClientThreads: boolean,
 ): ThreadClosure | null {
   // A notice can be left for a crew that is not scheduled yet.
-  if (members.length < 2 && !isCrew) {
+  if (members.length < 2 && kind !== 'crew') {
     return 'nobody_else_here';
   }
   return !staffClientThreads && lacksChaperone(members)

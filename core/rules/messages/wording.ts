@@ -1,5 +1,9 @@
 import type { InEachLanguage, Language } from '../../contract/language';
-import type { Message, WorkUpdate } from '../../contract/messages.contract';
+import type {
+  Message,
+  Quote,
+  WorkUpdate,
+} from '../../contract/messages.contract';
 import type { Role } from '../../contract/route';
 import type { Thread } from '../../contract/threads.contract';
 import { wordsOfPhrase } from './phrases';
@@ -95,4 +99,18 @@ export function titleOf(
     ([...others, ...thread.formerNames].join(', ') ||
       standIns.onlyYou[viewer.language])
   );
+}
+
+export function quoteOf(message: Message): Quote {
+  const { id, seq, senderId, senderName, text, phrase } = message;
+  return {
+    id,
+    seq,
+    senderId,
+    senderName,
+    text: excerptOf(text),
+    phrase,
+    hasPhoto: message.photoUrl !== null,
+    isDeleted: message.deletedAt !== null,
+  };
 }

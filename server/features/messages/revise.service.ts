@@ -1,0 +1,174 @@
+import type {
+  Message,
+  messagesRoutes,
+} from '../../../core/contract/messages.contract';
+import { Refusal } from '../../../core/contract/refusal';
+import type { BodyOf } from '../../../core/contract/route';
+import { toIso } from '../../../core/rules/durations';
+import {
+  isWithinChangeWindow,
+  mayDelete,
+  mayEdit,
+  plainMessage,
+  quoteOf,
+} from '../../../core/rules/messages';
+import { emit, markChanged } from '../../services/events/audience';
+import { found, type Caller } from '../../services/work';
+import { detachPhotos } from '../photos';
+import { toMessage, toMessageRow } from './message-row';
+import {
+  selectMessage,
+  selectReplies,
+  updateMessage,
+} from './messages.queries';
+import type { ThreadRow } from './messages.tables';
+import { deleteStems, insertStems } from './search.queries';
+import { idsOf } from './seating.service';
+import { selectAudience } from './seats.queries';
+import { PHOTO_HOLDER } from './send.service';
+import { enterThread } from './thread-view.service';
+import { updateThread } from './threads.queries';
+
+interface Held {
+  thread: ThreadRow;
+  message: Message;
+}
+
+async function lockMessage(caller: Caller, id: string): Promise<Held> {
+  const { threadId } = found(await selectMessage(caller, id));
+  const thread = await enterThread(caller, threadId);
+  return { thread, message: toMessage(found(await selectMessage(caller, id))) };
+}
+
+function requireChangeable(
+  { userId, now }: Caller,
+  message: Message,
+  mayChange: typeof mayEdit,
+): void {
+  if (message.senderId !== userId) {
+    throw new Refusal('not_your_message');
+  }
+  if (!isWithinChangeWindow(message, now)) {
+    throw new Refusal('message_too_old');
+  }
+  if (!mayChange(message, userId, now)) {
+    throw new Refusal('message_not_editable');
+  }
+}
+
+/** Stores each changed message under the thread's next `rev`, and tells everyone. */
+async function revise(
+  caller: Caller,
+  { thread, message }: Held,
+  changes: Partial<Message>,
+  replies: Message[] = [],
+): Promise<Message> {
+  const revised = { ...message, ...changes, rev: thread.rev + 1 };
+  const requoted = replies.map((reply, at) => ({
+    ...reply,
+    replyTo: quoteOf(revised),
+    rev: revised.rev + at + 1,
+  }));
+  const seats = await selectAudience(caller, { threadId: thread.id });
+  const audience = { userIds: idsOf(seats) };
+  for (const changed of [revised, ...requoted]) {
+    await updateMessage(caller, toMessageRow(changed));
+    emit(caller, audience, { type: 'message.changed', message: changed });
+  }
+  await updateThread(caller, thread.id, { rev: revised.rev + requoted.length });
+  return revised;
+}
+
+/** A change of wording also reaches the search index, quotes of it and clock-in. */
+async function reword(
+  caller: Caller,
+  held: Held,
+  changes: Partial<Message>,
+): Promise<Message> {
+  const { thread, message } = held;
+  const replies = (await selectReplies(caller, message)).map(toMessage);
+  const revised = await revise(caller, held, changes, replies);
+  await deleteStems(caller, thread, toMessageRow(message));
+  await insertStems(caller, thread, toMessageRow(revised));
+  if (message.notice?.asksAcknowledgement) {
+    const seats = await selectAudience(caller, { threadId: thread.id });
+    markChanged(caller, { userIds: idsOf(seats) }, 'notices');
+  }
+  return revised;
+}
+
+export async function editMessage(
+  caller: Caller,
+  id: string,
+  { text, spanishText }: BodyOf<typeof messagesRoutes.editMessage>,
+): Promise<Message> {
+  const held = await lockMessage(caller, id);
+  const { notice, photoUrl } = held.message;
+  requireChangeable(caller, held.message, mayEdit);
+  if (!text && !photoUrl) {
+    throw new Refusal('empty_message', { field: 'text' });
+  }
+  const spanish = spanishText === undefined ? notice?.spanishText : spanishText;
+  if (
+    text === held.message.text &&
+    (!notice || spanish === notice.spanishText)
+  ) {
+    return held.message;
+  }
+  return reword(caller, held, {
+    text,
+    editedAt: toIso(caller.now),
+    notice: notice && {
+      ...notice,
+      spanishText: spanish ?? null,
+      acknowledgements: [],
+    },
+  });
+}
+
+export async function deleteMessage(
+  caller: Caller,
+  id: string,
+): Promise<Message> {
+  const held = await lockMessage(caller, id);
+  const { photoUrl, deletedAt, senderId } = held.message;
+  if (deletedAt && senderId === caller.userId) {
+    return held.message;
+  }
+  requireChangeable(caller, held.message, mayDelete);
+  if (photoUrl) {
+    await detachPhotos(caller, [photoUrl], {
+      kind: PHOTO_HOLDER,
+      holderId: id,
+    });
+  }
+  return reword(caller, held, {
+    ...plainMessage,
+    text: '',
+    deletedAt: toIso(caller.now),
+  });
+}
+
+export async function acknowledgeNotice(
+  caller: Caller,
+  id: string,
+): Promise<Message> {
+  const { userId, now } = caller;
+  const held = await lockMessage(caller, id);
+  const { notice, deletedAt } = held.message;
+  // An acknowledgement made offline can arrive after the notice was withdrawn.
+  if (deletedAt || notice?.acknowledgements.some(a => a.userId === userId)) {
+    return held.message;
+  }
+  if (!notice?.asksAcknowledgement) {
+    throw new Refusal('nothing_to_acknowledge');
+  }
+  markChanged(caller, { userIds: [userId] }, 'notices');
+  const given = { userId, at: toIso(now) };
+  return revise(caller, held, {
+    notice: {
+      ...notice,
+      acknowledgements: [...notice.acknowledgements, given],
+    },
+  });
+}
