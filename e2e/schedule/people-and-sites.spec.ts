@@ -1,6 +1,7 @@
 import { authRoutes } from '../../core/contract/auth.contract';
 import { peopleRoutes } from '../../core/contract/people.contract';
 import { sitesRoutes } from '../../core/contract/sites.contract';
+import { threadsRoutes } from '../../core/contract/threads.contract';
 import {
   allShifts,
   local,
@@ -225,7 +226,15 @@ test('a cleaner can write to a colleague but manage nobody, and a client has no 
   await expect(button(page, 'Message')).toBeVisible();
   await expect(button(page, 'Deactivate')).toHaveCount(0);
   await button(page, 'Message').click();
-  await expect(page).toHaveURL(/messages\/[\w-]{36}/);
+  await expect
+    .poll(
+      async () =>
+        (await company.staff.call(threadsRoutes.listThreads, { query: {} }))
+          .items,
+    )
+    .toMatchObject([
+      { memberIds: expect.arrayContaining([company.manager.id]) },
+    ]);
 
   const client = await openAs(company.client, { path: 'more' });
   await expect(button(client, /Settings/)).toBeVisible();

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import {
   repeatScopes,
   type FreeCleaner,
@@ -18,10 +19,17 @@ import { wasWorked } from '../shift-look';
 const ARRIVAL_MINUTES = [0, 30, 60];
 
 /** Asks what to delete, and deletes it. Of a worked or covered shift, only the following can go. */
-export function useDeleteShift(
-  shift: ShiftDetail,
-  beforeLeaving?: () => void,
-): () => void {
+export function useDeleteShift(shift: ShiftDetail): {
+  remove: () => void;
+  isDeleted: boolean;
+} {
+  const [isDeleted, setDeleted] = useState(false);
+  // Leaves after a render, so that an open form has stopped guarding what was typed.
+  useEffect(() => {
+    if (isDeleted) {
+      goBack();
+    }
+  }, [isDeleted]);
   const t = useScheduleTexts();
   const common = useCommonTexts();
   const format = useFormat();
@@ -76,11 +84,10 @@ export function useDeleteShift(
         query: { scope },
       });
       toast(t('deleted', { count }));
-      beforeLeaving?.();
-      goBack();
+      setDeleted(true);
     }
   });
-  return run;
+  return { remove: run, isDeleted };
 }
 
 export function useSendCover(

@@ -44,7 +44,7 @@ function EditShiftForm({ shift }: { shift: ShiftDetail }): ReactElement {
   const { timezone } = useCalendar();
   const [opened] = useState(() => valuesOfShift(shift, timezone));
   const form = useEditShiftForm(shift.id, opened);
-  const remove = useDeleteShift(shift, () => form.reset());
+  const { remove, isDeleted } = useDeleteShift(shift);
   const reach = changesRepeat(form.watch(), opened) ? (
     <Callout message={t('repeatChanges')} />
   ) : (
@@ -59,7 +59,11 @@ function EditShiftForm({ shift }: { shift: ShiftDetail }): ReactElement {
     />
   );
   return (
-    <FormPage form={form} summary={opened.repeatWeekly && reach}>
+    <FormPage
+      form={form}
+      keepsDraft={isDeleted}
+      summary={opened.repeatWeekly && reach}
+    >
       <ShiftFields form={form} />
       <Button
         variant="danger"

@@ -30,7 +30,7 @@ interface ShiftProps {
 function ManagerActions({ shift }: ShiftProps): ReactElement {
   const t = useScheduleTexts();
   const common = useCommonTexts();
-  const remove = useDeleteShift(shift);
+  const { remove } = useDeleteShift(shift);
   const needsCover = awaitsCover(shift, useNow());
   const { id: shiftId, cover } = shift;
   const isOnRecord = wasWorked(shift) || !!cover;
