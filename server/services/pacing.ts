@@ -5,6 +5,7 @@ const LONGEST_STRETCH_MS = 4;
 /**
  * For long work such as an export. Await the result between steps: after each short
  * stretch it rests for as long again, so that other requests keep half of the server.
+ * Use one for a whole job: a second would take the first one's rests for work.
  */
 export function createPacer(): () => Promise<void> {
   let resumedAt = performance.now();

@@ -15,9 +15,13 @@ import { sheetWording, type SheetWording } from './timesheet-pdf.wording';
 import { timesheetTable } from './timesheet-table';
 import { hasTime, streamSheets, type SheetFilter } from './timesheets.service';
 
-const COLUMN_WIDTHS = [62, 104, 46, 46, 48, 54, 54, 52, 50];
+const COLUMN_WIDTHS = [56, 132, 42, 42, 46, 50, 50, 50, 48];
 const TABLE_WIDTH = COLUMN_WIDTHS.reduce((sum, width) => sum + width);
-const TEXT_COLUMNS = 2;
+const SITE_COLUMN = 1;
+// An embedded font lays out and remembers every distinct time, which is slow and grows without end.
+const FIGURES = 'Helvetica';
+const FIGURES_BOLD = 'Helvetica-Bold';
+const BASELINE = 11;
 const ROW_HEIGHT = 16;
 const FOOTER_HEIGHT = 90;
 /** Kept on one page with the signatures, so that nobody signs a bare total. */
@@ -30,25 +34,29 @@ function drawRow(pdf: Pdf, cells: readonly string[], isHeading: boolean): void {
       .rect(PDF_MARGIN, top, TABLE_WIDTH, ROW_HEIGHT)
       .fill(pdfColors.tableHead);
   }
-  pdf
-    .font(isHeading ? pdfFonts.bold : pdfFonts.regular)
-    .fontSize(7.5)
-    .fillColor(pdfColors.text);
+  pdf.fontSize(8).fillColor(pdfColors.text);
   let left = PDF_MARGIN;
+  const line = { lineBreak: false, baseline: 'alphabetic' } as const;
   COLUMN_WIDTHS.forEach((width, column) => {
     const text = cells[column];
-    if (text && column < TEXT_COLUMNS) {
+    if (text && column === SITE_COLUMN && !isHeading) {
       // A name may run on into the empty cells beside it.
-      const room = column === 1 && !cells[2] && !cells[3] ? width + 92 : width;
-      pdf.text(text, left + 3, top + 4, {
-        width: room - 4,
-        height: ROW_HEIGHT - 4,
-        ellipsis: true,
-      });
+      const room = cells[2] || cells[3] ? width : width + 84;
+      pdf
+        .font(pdfFonts.regular)
+        .fontSize(7.5)
+        .text(text, left + 3, top + BASELINE, {
+          baseline: 'alphabetic',
+          width: room - 4,
+          height: ROW_HEIGHT - 4,
+          ellipsis: true,
+        })
+        .fontSize(8);
     } else if (text) {
-      pdf.text(text, left + width - 3 - pdf.widthOfString(text), top + 4, {
-        lineBreak: false,
-      });
+      pdf.font(isHeading ? FIGURES_BOLD : FIGURES);
+      const indent =
+        column <= SITE_COLUMN ? 3 : width - 3 - pdf.widthOfString(text);
+      pdf.text(text, left + indent, top + BASELINE, line);
     }
     left += width;
   });
@@ -88,14 +96,14 @@ export async function exportTimesheetsPdf(
 ): Promise<Download> {
   const { name: companyName, timezone } = caller.company;
   const words = sheetWording[caller.language];
-  const sheets = await streamSheets(caller, filter);
+  const rest = createPacer();
+  const sheets = await streamSheets(caller, filter, rest);
   const context = { words, timezone, siteNames: await selectSiteNames(caller) };
   const range = `${filter.from} ${words.to} ${filter.to}`;
   const pdf = await openPdf(`${words.title} ${range}`);
 
   // PDFKit takes no notice of a slow reader, so each sheet is drawn only when the one before is taken.
   async function* chunks(): AsyncGenerator<Buffer | string> {
-    const rest = createPacer();
     for await (const sheet of sheets) {
       if (!hasTime(sheet.timesheet)) {
         continue;

@@ -14,7 +14,7 @@ function clockDuration(seconds: number): string {
   const length = Math.abs(seconds);
   const twoDigits = (part: number): string =>
     String(Math.floor(part) % 60).padStart(2, '0');
-  return `${seconds < 0 ? '−' : ''}${Math.floor(length / 3_600)}:${twoDigits(length / 60)}:${twoDigits(length)}`;
+  return `${seconds < 0 ? '-' : ''}${Math.floor(length / 3_600)}:${twoDigits(length / 60)}:${twoDigits(length)}`;
 }
 
 function unlessZero(seconds: number): string {

@@ -216,12 +216,12 @@ export async function* allSheets(
 export async function streamSheets(
   caller: Caller,
   filter: SheetFilter,
+  rest = createPacer(),
 ): Promise<AsyncGenerator<Sheet>> {
   const userId = whoseTime(caller, filter.userId);
   const calendar = await readCalendar(caller, filter);
   await flagOverdueEntries(caller);
   async function* paced(): AsyncGenerator<Sheet> {
-    const rest = createPacer();
     for await (const sheet of allSheets(caller, calendar, userId)) {
       yield sheet;
       await rest();
