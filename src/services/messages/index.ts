@@ -1,0 +1,23 @@
+export {
+  acknowledgeNotice,
+  deleteMessage,
+  editMessage,
+  markRead,
+  noteTyping,
+  sendMessage,
+  startMessaging,
+} from './messaging';
+export type { NewMessage } from './sending';
+export type { ShownMessage } from './shown-messages';
+export {
+  useConversation,
+  usePendingNotices,
+  useTyping,
+  type Conversation,
+} from './use-conversation';
+export {
+  useThread,
+  useThreadCounts,
+  useThreads,
+  useUnreadTotal,
+} from './use-threads';

@@ -1,0 +1,100 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import type { Message } from '../../../core/contract/messages.contract';
+import { isRefusal } from '../api/api-error';
+import { dataLayer } from '../data-layer/data-layer';
+import { useMe } from '../session';
+import { messaging } from './messaging';
+import {
+  queuedAcknowledgementOf,
+  shownMessages,
+  type ShownMessage,
+} from './shown-messages';
+import { endOf, firstSeqOf } from './transcript';
+
+const { conversations, typists } = messaging;
+const { subscribe: onOutboxChange } = dataLayer.outbox.items;
+
+export interface Conversation {
+  messages: readonly ShownMessage[];
+  isLoading: boolean;
+  /** Set only when there is nothing to show. */
+  error: Error | null;
+  refetch(): Promise<unknown>;
+  hasOlder: boolean;
+  isLoadingOlder: boolean;
+  /** Neither rejects: after a failure there is still more, to be asked for again. */
+  loadOlder(): Promise<void>;
+  hasNewer: boolean;
+  loadNewer(): Promise<void>;
+}
+
+export function useConversation(
+  threadId: string,
+  aroundSeq?: number,
+): Conversation {
+  const me = useMe();
+  const place = { threadId, aroundSeq };
+  const query = useQuery(conversations.options(place));
+  const queued = useSyncExternalStore(onOutboxChange, messaging.queuedMessages);
+  const acknowledgements = useSyncExternalStore(
+    onOutboxChange,
+    messaging.queuedAcknowledgements,
+  );
+  const extension = useMutation({
+    mutationFn: (direction: 'older' | 'newer') =>
+      conversations.extend(place, direction),
+  });
+  useEffect(() => () => conversations.trim(threadId), [threadId]);
+
+  const held = isRefusal(query.error) ? undefined : query.data;
+  const hasNewer = Boolean(aroundSeq && held && endOf(held) < held.lastSeq);
+  const stored = held?.messages;
+  const messages = useMemo(() => {
+    const waiting = queued.filter(
+      ({ display }) => !hasNewer && display.threadId === threadId,
+    );
+    return shownMessages(stored ?? [], waiting, acknowledgements, me);
+  }, [stored, queued, acknowledgements, hasNewer, threadId, me]);
+
+  const load = async (direction: 'older' | 'newer'): Promise<void> => {
+    if (!extension.isPending) {
+      await extension.mutateAsync(direction).catch(() => undefined);
+    }
+  };
+  return {
+    messages,
+    isLoading: query.isPending,
+    error: messages.length === 0 && !held ? query.error : null,
+    refetch: query.refetch,
+    hasOlder: held !== undefined && firstSeqOf(held) > 1,
+    isLoadingOlder: extension.isPending && extension.variables === 'older',
+    loadOlder: () => load('older'),
+    hasNewer,
+    loadNewer: () => load('newer'),
+  };
+}
+
+/** The names of those typing in a thread. */
+export function useTyping(threadId: string): string[] {
+  return useSyncExternalStore(typists.subscribe, typists.get)
+    .filter(typist => typist.threadId === threadId)
+    .map(({ name }) => name);
+}
+
+export function usePendingNotices(siteId?: string): Message[] {
+  const enabled = useMe().role === 'staff';
+  const { data } = useQuery({ ...messaging.pendingNotices, enabled });
+  const given = useSyncExternalStore(
+    onOutboxChange,
+    messaging.queuedAcknowledgements,
+  );
+  return useMemo(
+    () =>
+      (data?.items ?? [])
+        .filter(notice => !siteId || notice.siteId === siteId)
+        .map(({ message }) => message)
+        .filter(message => !queuedAcknowledgementOf(message, given)),
+    [data, given, siteId],
+  );
+}
