@@ -25,7 +25,7 @@ export interface Setting {
   now: number;
   graceMs: number;
   locks: readonly LockedSpan[];
-  /** Entries at the edge of what was loaded: they are respected, and left as they are. */
+  /** Entries at the edge of what was loaded: they are respected, and not judged again. */
   isFixed?: (entry: Entry) => boolean;
 }
 
@@ -223,7 +223,7 @@ export function settleEntries(
   const running = chooseRunning(timeline, counted, setting);
   return paired.map(entry =>
     isFixed(entry)
-      ? entry
+      ? { ...entry, running: entry === running }
       : { ...entry, ...judge(entry, { timeline, counted, running }, setting) },
   );
 }

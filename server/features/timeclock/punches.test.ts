@@ -196,6 +196,19 @@ test('a forgotten clock-out is flagged after 16 hours, pays nothing and blocks n
   ]);
 });
 
+test.each(['02-09', '02-11', '02-20'])(
+  'an "in" that nothing has flagged yet does not block one on %s',
+  async day => {
+    await live('in', '02-08 18:00');
+    server.clock.set(chicago(`${day} 19:00`));
+    expect((await send('in', `${day} 19:00`)).status).toBe(201);
+    expect(await entries()).toMatchObject([
+      { running: false },
+      { running: true },
+    ]);
+  },
+);
+
 describe('a queued punch', () => {
   test('keeps both times, and its hours count', async () => {
     server.clock.set(chicago('02-08 23:00'));
