@@ -7,7 +7,11 @@ import {
 import type { Message } from '../../../core/contract/messages.contract';
 import type { Alert } from '../../../core/contract/socket';
 import { MINUTE_MS } from '../../../core/rules/durations';
-import { previewOf, type Reader } from '../../../core/rules/messages';
+import {
+  previewOf,
+  wordingOf,
+  type Reader,
+} from '../../../core/rules/messages';
 import { forEachActiveCompany } from '../../services/company-scope';
 import { emit } from '../../services/events/audience';
 import {
@@ -65,6 +69,11 @@ function headingOf(
   return `${prefix}${lead}${senderName}${name ? ` · ${name}` : ''}`;
 }
 
+function inFull(message: Message, reader: Reader): string {
+  const wording = wordingOf(message, reader) || previewOf(message, reader);
+  return `${message.senderName}: ${wording}`;
+}
+
 async function mailMessages(
   scope: CompanyScope,
   thread: ThreadRow,
@@ -74,10 +83,7 @@ async function mailMessages(
   const wordIn = (language: Language): Pick<Alert, 'title' | 'body'> => ({
     title: headingOf(thread, messages[0], language, `${words.from[language]} `),
     body: [
-      ...messages.map(
-        message =>
-          `${message.senderName}: ${previewOf(message, readerOf(scope, language))}`,
-      ),
+      ...messages.map(message => inFull(message, readerOf(scope, language))),
       words.replyInApp[language],
     ].join('\n\n'),
   });
