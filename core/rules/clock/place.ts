@@ -40,40 +40,28 @@ export function placeOfPunch(
   const named = (of: { siteId: string }): FencedSite[] =>
     [siteNamed(of.siteId, standing, fences) ?? []].flat();
 
-  const known = new Map(
-    [...fences, ...sites.filter(site => !site.archived)].map(site => [
-      site.id,
-      site,
-    ]),
-  );
-  const nearest = open
-    ? []
-    : [...known.values()]
-        .map(site => ({ site, metres: distanceBetween(site, reading) }))
-        .sort((a, b) => a.metres - b.metres)
-        .map(({ site }) => site);
-  const around = nearest.filter(holds);
-  const expected = open ? named(open) : due.flatMap(named);
-  const awaited = open
-    ? expected
-    : due.filter(({ status }) => status !== 'done').flatMap(named);
-
-  const site =
-    expected.find(holds) ??
-    awaited[0] ??
-    around[0] ??
-    (shift ? named(shift)[0] : undefined) ??
-    nearest[0];
-  if (!site) {
-    return null;
-  }
-  const isExpectedHere = expected.some(holds);
-  return {
+  const placeAt = (site: FencedSite, around: FencedSite[] = []): Place => ({
     site,
     distanceM: checkFence(site, reading).distanceM,
     inside: holds(site),
-    alternatives: isExpectedHere
-      ? []
-      : around.filter(({ id }) => id !== site.id),
-  };
+    alternatives: around.filter(({ id }) => id !== site.id),
+  });
+
+  const expected = open ? named(open)[0] : due.flatMap(named).find(holds);
+  if (open || expected) {
+    return expected ? placeAt(expected) : null;
+  }
+  const known = [...fences, ...sites.filter(site => !site.archived)];
+  const nearest = [...new Map(known.map(site => [site.id, site])).values()]
+    .map(site => ({ site, metres: distanceBetween(site, reading) }))
+    .sort((a, b) => a.metres - b.metres)
+    .map(({ site }) => site);
+  const around = nearest.filter(holds);
+  const [site] = [
+    ...due.filter(({ status }) => status !== 'done').flatMap(named),
+    ...around,
+    ...(shift ? named(shift) : []),
+    ...nearest,
+  ];
+  return site ? placeAt(site, around) : null;
 }

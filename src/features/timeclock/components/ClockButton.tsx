@@ -9,6 +9,7 @@ import { endAttempt, punch, punchAttempt } from '../punch-flow';
 import { DistanceLine } from './DistanceLine';
 import { ObstacleDialog } from './ObstacleDialog';
 
+const SPINNER_AFTER_MS = 200;
 const CANCEL_AFTER_MS = 2_000;
 
 export interface ClockButtonProps {
@@ -29,12 +30,14 @@ export function ClockButton({
   );
   const isLocating = attempt?.step === 'locating';
   const isPunched = attempt?.step === 'punched';
+  // Usually a fix is at hand, and a spinner would only flash.
+  const isWaiting = useDebounced(isLocating, SPINNER_AFTER_MS) && isLocating;
   const isSlow = useDebounced(isLocating, CANCEL_AFTER_MS) && isLocating;
   const next = standing.open ? 'out' : 'in';
   const type = isLocating || isPunched ? attempt.type : next;
 
   async function press(): Promise<void> {
-    if (isPunched) {
+    if (isLocating || isPunched) {
       return;
     }
     if (type === 'in' || !beforeClockOut || (await beforeClockOut())) {
@@ -53,11 +56,11 @@ export function ClockButton({
         variant={type === 'in' ? 'green' : 'primary'}
         icon={isPunched ? 'check-bold' : type === 'in' ? 'login' : 'logout'}
         label={
-          isLocating
+          isWaiting
             ? t('locating')
             : t(isPunched ? `punched_${type}` : `clock_${type}`)
         }
-        busy={isLocating}
+        busy={isWaiting}
         onPress={press}
       />
       {attempt?.step === 'blocked' && (

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { ClockStanding } from '../../../../core/rules/clock/standing';
 import { Page } from '../../../shared/components/layout';
 import { NotLoaded } from '../../../shared/components/list';
 import {
@@ -12,22 +13,38 @@ import {
   useClockQuery,
 } from '../../timeclock';
 
+interface ShiftDetailsProps {
+  standing: ClockStanding;
+}
+
+const Greeting = memo(ClockHero);
+
+const ShiftDetails = memo(function ShiftDetailsView({
+  standing,
+}: ShiftDetailsProps): ReactElement {
+  return (
+    <>
+      <ClockNotices standing={standing} />
+      <ShiftCard standing={standing} />
+      <SiteInstructions standing={standing} />
+      <LaterShifts standing={standing} />
+    </>
+  );
+});
+
 export function CleanerToday(): ReactElement {
   const query = useClockQuery();
   const standing = useClock();
+  // On a slow phone the button answers a tap first, and the page follows.
+  const shown = useDeferredValue(standing) ?? standing;
   return (
     <Page
-      hero={<ClockHero standing={standing} />}
+      hero={<Greeting standing={shown} />}
       footer={standing && <ClockButton standing={standing} />}
       onRefresh={query.refetch}
     >
-      {standing ? (
-        <>
-          <ClockNotices standing={standing} />
-          <ShiftCard standing={standing} />
-          <SiteInstructions standing={standing} />
-          <LaterShifts standing={standing} />
-        </>
+      {shown ? (
+        <ShiftDetails standing={shown} />
       ) : (
         <NotLoaded query={query} rows={2} />
       )}
