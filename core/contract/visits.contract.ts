@@ -16,8 +16,10 @@ export interface CrewMember {
 
 /** Overlapping shifts at one site that share a checklist. */
 export interface VisitListing {
-  /** Until someone clocks in there is no visit to open, and this is a shift's id. */
+  /** The visit's, or while there is none its first shift's. */
   id: string;
+  /** Null until someone clocks in, and for a crew with no checklist. */
+  visitId: string | null;
   state: VisitState;
   siteId: string;
   siteName: string;

@@ -13,6 +13,8 @@ export interface Progress {
   skipped: number;
 }
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export function isDueOn(
   { weekdays }: Pick<TemplateItem, 'weekdays'>,
   workday: string,

@@ -1,3 +1,107 @@
-import type { DemoScript } from '../demo-stage';
+import sharp from 'sharp';
+import { areasRoutes } from '../../../core/contract/areas.contract';
+import {
+  checklistsRoutes as routes,
+  type ChecklistItem,
+} from '../../../core/contract/checklists.contract';
+import type { Shift } from '../../../core/contract/schedule.contract';
+import { groupByArea } from '../../../core/rules/checklists/progress';
+import { MINUTE_MS, SECOND_MS, toIso } from '../../../core/rules/durations';
+import type { DemoScript, DemoStage } from '../demo-stage';
 
-export const checklistsDemo: DemoScript = async () => {};
+const SINKS = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480">
+  <rect width="640" height="480" fill="#dbe7ec"/><rect x="60" y="40" width="520" height="200" rx="8" fill="#b5d3e2" stroke="#8aa4b0" stroke-width="6"/>
+  <path d="M140 220 260 60M180 220 300 60" stroke="#e9f5fb" stroke-width="14"/><rect y="300" width="640" height="110" fill="#59656d"/><rect y="410" width="640" height="70" fill="#c9b9a2"/>
+  <ellipse cx="200" cy="355" rx="95" ry="36" fill="#fff"/><ellipse cx="440" cy="355" rx="95" ry="36" fill="#fff"/>
+  <path d="M200 320v-50h24M440 320v-50h24" fill="none" stroke="#9aa7ae" stroke-width="14" stroke-linecap="round"/></svg>`;
+
+/** Every so many shifts, something for a manager to look into. */
+const EVERY = {
+  lockedRoom: 9,
+  forgottenItem: 13,
+  damagedLabel: 17,
+  hurriedScans: 11,
+};
+
+interface Props {
+  codes: Map<string | null, string | undefined>;
+  picture: Buffer;
+}
+
+function workShift(
+  stage: DemoStage,
+  shift: Shift,
+  count: number,
+  { codes, picture }: Props,
+): void {
+  const person = Object.values(stage.cleaners).find(
+    ({ id }) => id === shift.userId,
+  );
+  const start = Date.parse(shift.start) + 26 * MINUTE_MS;
+  const has = (mishap: keyof typeof EVERY): boolean =>
+    count % EVERY[mishap] === 0;
+  const isLuis = person === stage.cleaners.luis;
+  if (!person) {
+    return;
+  }
+
+  // A refusal is expected of those whose story is that they never clocked in.
+  const tick = async (
+    item: ChecklistItem,
+    scannedAt: number,
+    isLastRoom: boolean,
+  ): Promise<unknown> => {
+    const photo = async (): Promise<string> =>
+      (await person.uploadPhoto(picture)).url;
+    const proof =
+      isLastRoom && has('lockedRoom')
+        ? { outcome: 'skipped', reason: 'The room was locked.' }
+        : item.qrRequired && isLastRoom && has('damagedLabel')
+          ? { outcome: 'label_damaged', labelPhotoUrl: await photo() }
+          : {
+              scannedCode: codes.get(item.areaId),
+              scannedAt: toIso(scannedAt),
+            };
+    const photoUrl = item.photoRequired ? await photo() : undefined;
+    return person.attempt(routes.createChecklistRun, {
+      body: { shiftId: shift.id, itemId: item.id, photoUrl, ...proof },
+    });
+  };
+
+  stage.at(start, async () => {
+    const { body: list } = await person.attempt(routes.getChecklist, {
+      params: { id: shift.id },
+    });
+    // At the tower, Luis takes the offices and the kitchen, and María the rooms with labels.
+    const isTheirs = (item: ChecklistItem): boolean =>
+      shift.siteId !== stage.sites.tower.id ||
+      (item.qrRequired || item.oneOff) !== isLuis;
+    const rooms = list.visitId ? groupByArea(list.items.filter(isTheirs)) : [];
+    rooms.forEach(({ items }, room) => {
+      const enteredAt =
+        start + room * (has('hurriedScans') ? 20 * SECOND_MS : 28 * MINUTE_MS);
+      const isLastRoom = room === rooms.length - 1;
+      items
+        .slice(0, isLastRoom && has('forgottenItem') ? -1 : undefined)
+        .forEach((item, at) => {
+          stage.at(enteredAt + (at + 1) * 5 * MINUTE_MS, () =>
+            tick(item, enteredAt, isLastRoom),
+          );
+        });
+    });
+  });
+}
+
+export const checklistsDemo: DemoScript = async stage => {
+  const { items: areas } = await stage.admin.call(areasRoutes.listAreas, {
+    query: {},
+  });
+  const props = {
+    codes: new Map(areas.map(({ id, qrCode }) => [id, qrCode])),
+    picture: await sharp(Buffer.from(SINKS)).jpeg().toBuffer(),
+  };
+  // The schedule's script runs after this one, so its shifts are read when the history begins.
+  stage.at(stage.localTime(-15, '00:00'), async () =>
+    stage.shifts.forEach((shift, at) => workShift(stage, shift, at + 1, props)),
+  );
+};

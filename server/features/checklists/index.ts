@@ -1,3 +1,35 @@
+import { MINUTE_MS } from '../../../core/rules/durations';
+import { forEachActiveCompany } from '../../services/company-scope';
 import type { ServerFeature } from '../../services/feature';
+import { when } from '../../services/happenings';
+import { reportLastActivity } from './activity.queries';
+import { maySeeVisit } from './checklist.service';
+import { checklistsEndpoints } from './checklists.routes';
+import { dropItemsOfArea, requireTemplateOfSite } from './templates.service';
+import {
+  beginVisits,
+  endAbandonedVisits,
+  endVisits,
+} from './visit-life.service';
 
-export const checklistsFeature: ServerFeature = { endpoints: [] };
+export type { AreaOutcome, VisitOutcome } from './checklists.happenings';
+export { addOneOff, cancelOneOff, nextShiftStart } from './one-offs.service';
+
+export const checklistsFeature: ServerFeature = {
+  endpoints: checklistsEndpoints,
+  reactions: [
+    when('areaRemoved', dropItemsOfArea),
+    when('shiftPlanned', requireTemplateOfSite),
+    when('clockedIn', beginVisits),
+    when('clockedOut', endVisits),
+    when('lastActivitySought', reportLastActivity),
+  ],
+  dueJobs: [
+    {
+      name: 'end-visits',
+      everyMs: 5 * MINUTE_MS,
+      run: work => forEachActiveCompany(work, endAbandonedVisits),
+    },
+  ],
+  photoHolders: { visit: maySeeVisit },
+};

@@ -1,0 +1,136 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Span } from '../../../core/rules/durations';
+import { LONGEST_SHIFT_MS } from '../../../core/rules/shift-status';
+import type { Tables } from '../../services/database/tables';
+import type { CompanyScope } from '../../services/work';
+
+export interface CrewShift {
+  id: string;
+  siteId: string;
+  siteName: string;
+  userId: string;
+  userName: string;
+  startAt: number;
+  endAt: number;
+  templateId: string | null;
+  /** Set at its first clock-in. */
+  visitId: string | null;
+}
+
+/** One stretch on the clock. */
+export type Stint = Pick<
+  Tables['timeEntries'],
+  'shiftId' | 'startAt' | 'endAt' | 'running' | 'status'
+>;
+
+type ShiftQuery = SelectQueryBuilder<
+  Tables,
+  'shifts' | 'sites' | 'users' | 'visitShifts',
+  CrewShift
+>;
+
+function crewShifts({ db, companyId }: CompanyScope): ShiftQuery {
+  return db
+    .selectFrom('shifts')
+    .innerJoin('sites', 'sites.id', 'shifts.siteId')
+    .innerJoin('users', 'users.id', 'shifts.userId')
+    .leftJoin('visitShifts', 'visitShifts.shiftId', 'shifts.id')
+    .select([
+      'shifts.id',
+      'shifts.siteId',
+      'sites.name as siteName',
+      'shifts.userId',
+      'users.name as userName',
+      'shifts.startAt',
+      'shifts.endAt',
+      'shifts.templateId',
+      'visitShifts.visitId',
+    ])
+    .where('sites.companyId', '=', companyId)
+    .orderBy('shifts.startAt')
+    .orderBy('shifts.id') as ShiftQuery;
+}
+
+export function selectShifts(
+  scope: CompanyScope,
+  ids: readonly string[],
+): Promise<CrewShift[]> {
+  return crewShifts(scope).where('shifts.id', 'in', ids).execute();
+}
+
+export function selectShiftsOfVisits(
+  scope: CompanyScope,
+  visitIds: readonly string[],
+): Promise<CrewShift[]> {
+  const members = scope.db
+    .selectFrom('visitShifts')
+    .select('shiftId')
+    .where('visitId', 'in', visitIds);
+  return crewShifts(scope).where('shifts.id', 'in', members).execute();
+}
+
+/** Shifts that overlap a span, earliest first. */
+export function selectShiftsDuring(
+  scope: CompanyScope,
+  { start, end }: Span,
+  [column, id]: ['companyId' | 'siteId' | 'userId', string],
+): Promise<CrewShift[]> {
+  return crewShifts(scope)
+    .where(`shifts.${column}`, '=', id)
+    .where('shifts.startAt', '>', start - LONGEST_SHIFT_MS)
+    .where('shifts.startAt', '<', end)
+    .where('shifts.endAt', '>', start)
+    .execute();
+}
+
+/** The first shift at a site that is not over and that nobody has clocked in to. */
+export function selectNextShift(
+  scope: CompanyScope,
+  siteId: string,
+): Promise<CrewShift | undefined> {
+  return crewShifts(scope)
+    .where('shifts.siteId', '=', siteId)
+    .where('shifts.startAt', '>', scope.now - LONGEST_SHIFT_MS)
+    .where('shifts.endAt', '>', scope.now)
+    .where(eb =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('timeEntries')
+            .select('timeEntries.id')
+            .whereRef('timeEntries.shiftId', '=', 'shifts.id')
+            .where('timeEntries.status', '!=', 'void'),
+        ),
+      ),
+    )
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function selectStints(
+  { db }: CompanyScope,
+  shifts: readonly CrewShift[],
+): Promise<Stint[]> {
+  return shifts.length === 0
+    ? Promise.resolve([])
+    : db
+        .selectFrom('timeEntries')
+        .select(['shiftId', 'startAt', 'endAt', 'running', 'status'])
+        .where(
+          'shiftId',
+          'in',
+          shifts.map(({ id }) => id),
+        )
+        .execute();
+}
+
+export async function insertVisitShift(
+  { db }: CompanyScope,
+  visitId: string,
+  { id, userId }: CrewShift,
+): Promise<void> {
+  await db
+    .insertInto('visitShifts')
+    .values({ shiftId: id, visitId, userId })
+    .execute();
+}

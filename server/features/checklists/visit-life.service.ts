@@ -1,0 +1,206 @@
+import { randomUUID } from 'node:crypto';
+import { isDueOn, openCountOf } from '../../../core/rules/checklists/progress';
+import { HOUR_MS } from '../../../core/rules/durations';
+import { CLOCK_TOLERANCE_MS } from '../../../core/rules/entries/punch-time';
+import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
+import { workdayOf } from '../../../core/rules/workdays';
+import { toBit } from '../../services/database/tables';
+import { found, inTransaction, type CompanyScope } from '../../services/work';
+import { lockSite } from '../areas';
+import { latest, withAttendance } from './attendance';
+import type { VisitRow } from './checklists.tables';
+import { insertVisitShift, selectShifts } from './crews.queries';
+import { selectOneOffsAt } from './one-offs.queries';
+import { assignOneOffs, carryOverOneOffs } from './one-offs.service';
+import { crewOf, planShifts, spanOf, type Plan } from './plans';
+import {
+  selectSitesWithChecklists,
+  selectVersionAt,
+} from './templates.queries';
+import { reviseVisit } from './visit-outcome';
+import {
+  appendVisitItems,
+  insertVisit,
+  selectOpenVisits,
+  selectVisit,
+} from './visits.queries';
+
+/** After this long past its shifts and its last tick, a visit ends without a clock-out. */
+const QUIET_BEFORE_ENDING_MS = 2 * HOUR_MS;
+
+interface Clocking {
+  entries: { siteId: string; shiftId: string | null; at: number | null }[];
+}
+
+/** A clock-in that waited on a phone gets the checklist of its own time. */
+function frozenAt({ now }: CompanyScope, arrivedAt: number): number {
+  return now - arrivedAt > CLOCK_TOLERANCE_MS ? arrivedAt : now;
+}
+
+async function openVisit(
+  scope: CompanyScope,
+  { shift, template }: Plan,
+  arrivedAt: number,
+): Promise<VisitRow> {
+  const version =
+    template &&
+    (await selectVersionAt(scope, template.id, frozenAt(scope, arrivedAt)));
+  const visit: VisitRow = {
+    id: randomUUID(),
+    companyId: scope.companyId,
+    siteId: shift.siteId,
+    templateId: template?.id ?? null,
+    templateName: template?.name ?? null,
+    versionId: version?.id ?? null,
+    byDefault: toBit(shift.templateId === null),
+    workday: workdayOf(shift.startAt, scope.company),
+    startAt: shift.startAt,
+    endAt: shift.endAt,
+    startedAt: arrivedAt,
+    endedAt: null,
+    lastActivityAt: null,
+    total: 0,
+    done: 0,
+    skipped: 0,
+    damagedLabels: 0,
+    fastScans: 0,
+  };
+  const due = (version?.items ?? []).filter(item =>
+    isDueOn(item, visit.workday),
+  );
+  await insertVisit(scope, visit);
+  await appendVisitItems(
+    scope,
+    visit,
+    due.map(item => ({ ...item, oneOff: false })),
+  );
+  return { ...visit, total: due.length };
+}
+
+/** Makes a shift part of its visit, which is opened if it is the first. The site must be locked. */
+export async function joinVisit(
+  scope: CompanyScope,
+  plan: Plan,
+  arrivedAt: number,
+): Promise<VisitRow> {
+  const { shift } = plan;
+  const visit = plan.visit ?? (await openVisit(scope, plan, arrivedAt));
+  if (!shift.visitId) {
+    await insertVisitShift(scope, visit.id, shift);
+  }
+  const waiting = await selectOneOffsAt(scope, [shift.siteId], 'waiting');
+  await assignOneOffs(
+    scope,
+    visit,
+    waiting.filter(({ createdAt }) => createdAt <= frozenAt(scope, arrivedAt)),
+  );
+  const { start, end } = spanOf(visit, shift);
+  return reviseVisit(scope, visit.id, {
+    startAt: start,
+    endAt: end,
+    startedAt: Math.min(visit.startedAt, arrivedAt),
+    endedAt: null,
+  });
+}
+
+async function lockPlan(
+  scope: CompanyScope,
+  siteId: string,
+  shiftId: string,
+): Promise<Plan | undefined> {
+  await lockSite(scope, siteId);
+  const [plan] = await planShifts(scope, await selectShifts(scope, [shiftId]));
+  return plan;
+}
+
+/** Ends a visit once nobody is working on it, or is still expected to. The site must be locked. */
+export async function endIfOver(
+  scope: CompanyScope,
+  visit: VisitRow,
+): Promise<void> {
+  if (visit.endedAt !== null) {
+    return;
+  }
+  const { now } = scope;
+  const crew = await withAttendance(scope, await crewOf(scope, visit));
+  const isAwaited =
+    openCountOf(visit) > 0 &&
+    crew.some(
+      ({ arrivedAt, startAt }) =>
+        arrivedAt === null && now < startAt + MISSED_AFTER_MS,
+    );
+  const isQuiet =
+    now - Math.max(visit.endAt, visit.lastActivityAt ?? 0) >=
+    QUIET_BEFORE_ENDING_MS;
+  if (!isAwaited && (isQuiet || !crew.some(({ present }) => present))) {
+    const endedAt = latest([
+      visit.startedAt,
+      visit.lastActivityAt,
+      ...crew.map(({ leftAt }) => leftAt),
+    ]);
+    await carryOverOneOffs(
+      scope,
+      await reviseVisit(scope, visit.id, { endedAt }),
+    );
+  }
+}
+
+/** Punches share commits, so those at sites that never had a checklist are set aside in one query. */
+async function atChecklistSites(
+  scope: CompanyScope,
+  { entries }: Clocking,
+): Promise<(Clocking['entries'][number] & { shiftId: string })[]> {
+  const scheduled = entries.flatMap(({ shiftId, ...entry }) =>
+    shiftId ? { ...entry, shiftId } : [],
+  );
+  const siteIds = scheduled.length
+    ? await selectSitesWithChecklists(
+        scope,
+        scheduled.map(({ siteId }) => siteId),
+      )
+    : [];
+  return scheduled.filter(({ siteId }) => siteIds.includes(siteId));
+}
+
+/** A shift with nothing to do opens no visit. */
+export async function beginVisits(
+  scope: CompanyScope,
+  clocking: Clocking,
+): Promise<void> {
+  for (const { siteId, shiftId, at } of await atChecklistSites(
+    scope,
+    clocking,
+  )) {
+    const plan = await lockPlan(scope, siteId, shiftId);
+    if (
+      plan &&
+      (plan.visit ||
+        plan.template ||
+        (await selectOneOffsAt(scope, [siteId], 'waiting')).length > 0)
+    ) {
+      await joinVisit(scope, plan, at ?? scope.now);
+    }
+  }
+}
+
+export async function endVisits(
+  scope: CompanyScope,
+  clocking: Clocking,
+): Promise<void> {
+  for (const { siteId, shiftId } of await atChecklistSites(scope, clocking)) {
+    const visit = (await lockPlan(scope, siteId, shiftId))?.visit;
+    if (visit) {
+      await endIfOver(scope, visit);
+    }
+  }
+}
+
+/** For visits that no clock-out will end: it was forgotten, or a crewmate never came. */
+export async function endAbandonedVisits(scope: CompanyScope): Promise<void> {
+  for (const { id, siteId } of await selectOpenVisits(scope)) {
+    await inTransaction(scope, async writing => {
+      await lockSite(writing, siteId);
+      await endIfOver(writing, found(await selectVisit(writing, id)));
+    });
+  }
+}

@@ -1,0 +1,203 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Paging } from '../../../core/contract/fields';
+import type { Page } from '../../../core/contract/route';
+import type { Task } from '../../../core/contract/templates.contract';
+import type { Span } from '../../../core/rules/durations';
+import { readPage } from '../../services/database/paging';
+import { toBit, type Tables } from '../../services/database/tables';
+import type { CompanyScope } from '../../services/work';
+import type { VisitItemRow, VisitRow } from './checklists.tables';
+
+export interface VisitTask extends Task {
+  oneOff: boolean;
+}
+
+type Tally = Pick<VisitRow, 'total' | 'done' | 'skipped' | 'damagedLabels'>;
+
+function companyVisits({
+  db,
+  companyId,
+}: CompanyScope): SelectQueryBuilder<Tables, 'visits', VisitRow> {
+  return db.selectFrom('visits').selectAll().where('companyId', '=', companyId);
+}
+
+export function selectVisit(
+  scope: CompanyScope,
+  id: string,
+): Promise<VisitRow | undefined> {
+  return companyVisits(scope).where('id', '=', id).executeTakeFirst();
+}
+
+export function selectVisitsStarting(
+  scope: CompanyScope,
+  siteIds: readonly string[],
+  { start, end }: Span,
+): Promise<VisitRow[]> {
+  return companyVisits(scope)
+    .where('siteId', 'in', siteIds)
+    .where('startAt', '>=', start)
+    .where('startAt', '<', end)
+    .orderBy('startAt')
+    .execute();
+}
+
+export function selectOpenVisits(scope: CompanyScope): Promise<VisitRow[]> {
+  return companyVisits(scope).where('endedAt', 'is', null).execute();
+}
+
+export function selectVisitPage(
+  scope: CompanyScope,
+  { start, end }: Span,
+  filter: Paging & { siteId?: string },
+): Promise<Page<VisitRow>> {
+  const visits = companyVisits(scope)
+    .where('startAt', '>=', start)
+    .where('startAt', '<', end);
+  return readPage(
+    filter.siteId ? visits.where('siteId', '=', filter.siteId) : visits,
+    filter,
+    {
+      by: { 'visits.startAt': 'integer', 'visits.id': 'text' },
+      direction: 'desc',
+    },
+  );
+}
+
+export async function insertVisit(
+  { db }: CompanyScope,
+  row: VisitRow,
+): Promise<void> {
+  await db.insertInto('visits').values(row).execute();
+}
+
+export function updateVisit(
+  { db }: CompanyScope,
+  id: string,
+  changes: Partial<VisitRow>,
+): Promise<VisitRow> {
+  return db
+    .updateTable('visits')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function toTask(row: VisitItemRow): VisitTask {
+  const { itemId, text, textEs, instructions, areaId } = row;
+  return {
+    id: itemId,
+    text,
+    textEs,
+    instructions,
+    areaId,
+    qrRequired: row.qrRequired === 1,
+    photoRequired: row.photoRequired === 1,
+    oneOff: row.oneOff === 1,
+  };
+}
+
+export function selectVisitItems(
+  { db }: CompanyScope,
+  visitIds: readonly string[],
+): Promise<VisitItemRow[]> {
+  return db
+    .selectFrom('visitItems')
+    .selectAll()
+    .where('visitId', 'in', visitIds)
+    .orderBy('oneOff', 'desc')
+    .orderBy('position')
+    .execute();
+}
+
+export function selectVisitItem(
+  { db }: CompanyScope,
+  visitId: string,
+  itemId: string,
+): Promise<VisitItemRow | undefined> {
+  return db
+    .selectFrom('visitItems')
+    .selectAll()
+    .where('visitId', '=', visitId)
+    .where('itemId', '=', itemId)
+    .executeTakeFirst();
+}
+
+/** After those that the visit has. One that it already has stays as it is. */
+export async function appendVisitItems(
+  { db }: CompanyScope,
+  visit: VisitRow,
+  tasks: readonly VisitTask[],
+): Promise<void> {
+  const rows = tasks.map(
+    ({ id, text, textEs, instructions, areaId, ...needs }, at) => ({
+      visitId: visit.id,
+      itemId: id,
+      position: visit.total + at,
+      text,
+      textEs,
+      instructions,
+      areaId,
+      qrRequired: toBit(needs.qrRequired),
+      photoRequired: toBit(needs.photoRequired),
+      oneOff: toBit(needs.oneOff),
+      runId: null,
+      outcome: null,
+      doneAt: null,
+    }),
+  );
+  if (rows.length > 0) {
+    await db
+      .insertInto('visitItems')
+      .values(rows)
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}
+
+export async function updateVisitItem(
+  { db }: CompanyScope,
+  visitId: string,
+  itemId: string,
+  changes: Partial<VisitItemRow>,
+): Promise<void> {
+  await db
+    .updateTable('visitItems')
+    .set(changes)
+    .where('visitId', '=', visitId)
+    .where('itemId', '=', itemId)
+    .execute();
+}
+
+export async function deleteOpenVisitItem(
+  { db }: CompanyScope,
+  visitId: string,
+  itemId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('visitItems')
+    .where('visitId', '=', visitId)
+    .where('itemId', '=', itemId)
+    .where('runId', 'is', null)
+    .execute();
+}
+
+export function tallyVisit(
+  { db }: CompanyScope,
+  visitId: string,
+): Promise<Tally> {
+  return db
+    .selectFrom('visitItems')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('total'),
+      fn.count<number>('doneAt').as('done'),
+      sql<number>`count(case when outcome = 'skipped' then 1 end)`.as(
+        'skipped',
+      ),
+      sql<number>`count(distinct case when outcome = 'label_damaged' then "areaId" end)`.as(
+        'damagedLabels',
+      ),
+    ])
+    .where('visitId', '=', visitId)
+    .executeTakeFirstOrThrow();
+}
