@@ -3,6 +3,8 @@ import type { Caller, CompanyScope } from '../../services/work';
 import type { MessageRow, StemRow, ThreadRow } from './messages.tables';
 import { stemsOf, stemToLookUp } from './stems';
 
+const SAMPLED_PAGES = 5;
+
 export async function insertStems(
   { db }: CompanyScope,
   { searchKey }: ThreadRow,
@@ -81,29 +83,61 @@ function hitsIn(
     order by "hit"."sentAt" desc, "hit"."seq" desc`;
 }
 
-async function selectThreadsWithHits(
+interface Recency {
+  /** Only so many of the caller's latest threads. */
+  latest: number;
+  activeSince: number;
+}
+
+/** The threads with the newest hits. One without any has `newestHitAt` 0. */
+function rankThreads(
   { db, userId }: Caller,
   search: Search,
+  { latest, activeSince }: Recency,
 ): Promise<ThreadWithHits[]> {
   const thread = {
-    id: sql.ref('threads.id'),
-    searchKey: sql.ref('threads.searchKey'),
+    id: sql.ref('own.id'),
+    searchKey: sql.ref('own.searchKey'),
   };
   const newestHitAt = sql<number>`coalesce((select "hit"."sentAt" ${hitsIn(thread, search, 0)} limit 1), 0)`;
-  const threads = await db
+  const own = db
     .selectFrom('seats')
     .innerJoin('threads', 'threads.id', 'seats.threadId')
-    .select(['threads.id', 'threads.searchKey', newestHitAt.as('newestHitAt')])
+    .select(['threads.id', 'threads.searchKey'])
     .where('seats.userId', '=', userId)
     .where('seats.standing', '!=', 'former')
+    .where('seats.lastMessageAt', '>=', activeSince)
     .$if(search.threadId !== undefined, seats =>
       seats.where('seats.threadId', '=', search.threadId ?? ''),
     )
+    .orderBy('seats.lastMessageAt', 'desc')
+    .limit(latest);
+  return db
+    .selectFrom(own.as('own'))
+    .select(['own.id', 'own.searchKey', newestHitAt.as('newestHitAt')])
     .orderBy('newestHitAt', 'desc')
-    .orderBy('threads.searchKey', 'desc')
+    .orderBy('own.searchKey', 'desc')
     .limit(search.size)
     .execute();
-  return threads.filter(candidate => candidate.newestHitAt > 0);
+}
+
+/** Once the latest threads fill a page, any that went quiet before its last hit can be skipped. */
+async function selectThreadsWithHits(
+  caller: Caller,
+  search: Search,
+): Promise<ThreadWithHits[]> {
+  const sample = await rankThreads(caller, search, {
+    latest: SAMPLED_PAGES * search.size,
+    activeSince: 0,
+  });
+  const last = sample[search.size - 1];
+  const threads = last
+    ? await rankThreads(caller, search, {
+        latest: Number.MAX_SAFE_INTEGER,
+        activeSince: last.newestHitAt,
+      })
+    : sample;
+  return threads.filter(({ newestHitAt }) => newestHitAt > 0);
 }
 
 /**
