@@ -25,7 +25,7 @@ test.each([
   ],
   [{ photoUrl: '/photos/1' }, 'Photo', 'Foto'],
 ])('%j is shown in each language', (content, ...wordings) => {
-  const message: any = { ...plainMessage, text: '', ...content };
+  const message = { ...plainMessage, text: '', ...content };
   expect(
     ['en', 'es'].map(language => previewOf(message, reader(language))),
   ).toEqual(wordings);
@@ -59,7 +59,7 @@ test("a crew's notice waits on its staff, and a company thread is named for the 
       .missing,
   ).toEqual([members[2]]);
 
-  const thread: any = {
+  const thread = {
     kind: 'company',
     name: null,
     formerNames: [],
