@@ -3,7 +3,7 @@ export { ClockButton } from './components/ClockButton';
 export { ClockHero } from './components/ClockHero';
 export { ClockNotices } from './components/ClockNotices';
 export { LaterShifts } from './components/LaterShifts';
-export { isAtWork, OwnClock } from './components/OwnClock';
+export { OwnClock } from './components/OwnClock';
 export { ShiftCard } from './components/ShiftCard';
 export { SiteInstructions } from './components/SiteInstructions';
 export { useClock, useClockQuery, useFences } from './hooks/useClock';

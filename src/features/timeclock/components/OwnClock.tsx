@@ -7,7 +7,7 @@ import { ClockButton, type ClockButtonProps } from './ClockButton';
 import { ClockNotices } from './ClockNotices';
 import { ShiftCard } from './ShiftCard';
 
-export function isAtWork({ open, due, forgotten }: ClockStanding): boolean {
+function isAtWork({ open, due, forgotten }: ClockStanding): boolean {
   return !!open || !!forgotten || due.length > 0;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { siteNamed } from '../../../../core/rules/clock/place';
 import type { ClockStanding } from '../../../../core/rules/clock/standing';
 import { checkFence } from '../../../../core/rules/geofence';
@@ -46,20 +46,17 @@ export function useArrivalPrompt(standing: ClockStanding | undefined): void {
   const verdict = enabled && fix && !problem && checkFence(site, fix).verdict;
   const wasOutside = useRef(false);
 
-  useEffect(() => {
-    if (verdict === 'outside') {
-      wasOutside.current = true;
-    }
-    if (verdict !== 'inside' || !shift) {
-      return;
-    }
-    setAsked([...asked, shift.id].slice(-REMEMBERED_SHIFTS));
+  const onVerdict = useEffectEvent(() => {
     // Someone who opens Today on site is already looking at the button.
     const seesButton =
       !wasOutside.current && role === 'staff' && isShowing('today');
-    wasOutside.current = false;
-    if (!seesButton && !punchAttempt.get()) {
+    if (verdict === 'inside' && shift && !seesButton && !punchAttempt.get()) {
+      setAsked([...asked, shift.id].slice(-REMEMBERED_SHIFTS));
       offerClockIn(shift.siteName);
     }
-  }, [verdict, shift, asked, setAsked, role]);
+    if (verdict === 'inside' || verdict === 'outside') {
+      wasOutside.current = verdict === 'outside';
+    }
+  });
+  useEffect(() => onVerdict(), [verdict, shift?.id]);
 }

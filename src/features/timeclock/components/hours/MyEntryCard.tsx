@@ -106,7 +106,12 @@ export function MyEntryCard(props: MyEntryCardProps): ReactElement {
       icon={entry.travel ? 'car-outline' : 'clock-outline'}
       tone={tone}
       title={entry.siteName}
-      details={[entry.travel && t('travel'), spanWords(entry)]}
+      details={[
+        entry.travel && t('travel'),
+        entry.running && entry.start
+          ? t('since', { time: format.time(entry.start) })
+          : spanWords(entry),
+      ]}
       value={counts ? format.duration(entry.seconds) : undefined}
       status={{ tone, label: t(`status_${entry.status}`) }}
       tags={[
