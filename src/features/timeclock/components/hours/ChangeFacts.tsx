@@ -7,6 +7,7 @@ import { useHoursTexts } from '../../../../i18n/texts/hours.texts';
 import { Column } from '../../../../shared/components/layout';
 import { Fact, joinDetails } from '../../../../shared/components/ui';
 import { useSpanWords } from '../../hooks/useSpanWords';
+import { Remark } from './Remark';
 
 export function useChangeTitle(): (change: TimeEvent) => string {
   const t = useHoursTexts();
@@ -45,7 +46,7 @@ export function ChangeFacts({
       {action !== 'voided' && (
         <Fact label={t('after')} value={describe(after)} />
       )}
-      <Fact label={t('reason')} value={reason} />
+      <Remark label={t('reason')} text={reason} />
     </Column>
   );
 }

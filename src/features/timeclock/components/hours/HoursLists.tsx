@@ -5,7 +5,6 @@ import { useHoursTexts } from '../../../../i18n/texts/hours.texts';
 import { Column } from '../../../../shared/components/layout';
 import { RecordList, rowsOf } from '../../../../shared/components/list';
 import { WeekStepper } from '../../../../shared/components/pickers';
-import { Fact } from '../../../../shared/components/ui';
 import { useFormat } from '../../../../shared/hooks';
 import type { Tone } from '../../../../theme';
 import { useClockItems } from '../../hooks/useClock';
@@ -18,6 +17,7 @@ import {
 import { useSpanWords } from '../../hooks/useSpanWords';
 import { ChangeFacts, useChangeTitle } from './ChangeFacts';
 import { MyEntryCard } from './MyEntryCard';
+import { Remark } from './Remark';
 import { UnsentCards } from './UnsentCards';
 import { WeekTotals } from './WeekTotals';
 
@@ -135,11 +135,11 @@ export function ClaimList(frame: ListFrame): ReactElement {
           label: t(`claim_${claim.status}`),
         },
         children: (
-          <Column gap="xs">
-            <Fact label={t('youWrote')} value={claim.reason} />
-            <Fact
+          <Column gap="sm">
+            <Remark label={t('youWrote')} text={claim.reason} />
+            <Remark
               label={t('answerBy', { name: claim.answeredByName })}
-              value={claim.answer}
+              text={claim.answer}
             />
           </Column>
         ),
