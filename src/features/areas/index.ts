@@ -1,1 +1,3 @@
 export { areasFeature } from './areas.feature';
+export { SiteAreas } from './components/SiteAreas';
+export { useAreas } from './hooks/useAreas';

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { progressOf } from '../../../../core/rules/checklists/progress';
+import { useChecklistTitles } from '../../../i18n/texts/checklist-titles.texts';
+import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
+import { openScreen } from '../../../services/navigation';
+import { Column, Row, Section } from '../../../shared/components/layout';
+import { AppText, Button, Card, IconTile } from '../../../shared/components/ui';
+import { useChecklist } from '../hooks/useChecklist';
+import { ProgressLine } from './ProgressLine';
+
+interface ChecklistCardProps {
+  shiftId: string;
+}
+
+export function ChecklistCard({
+  shiftId,
+}: ChecklistCardProps): ReactElement | null {
+  const t = useChecklistTexts();
+  const titles = useChecklistTitles();
+  const { list, items } = useChecklist(shiftId);
+  if (!list || items.length === 0) {
+    return null;
+  }
+  const next = items.find(({ tick }) => !tick);
+  const area =
+    list.areas.find(({ id }) => id === next?.areaId)?.name ?? t('noArea');
+  return (
+    <Section title={titles('checklist')}>
+      <Card>
+        <Column>
+          <Row>
+            <IconTile
+              icon="clipboard-check-outline"
+              tone={next ? 'blue' : 'green'}
+            />
+            <ProgressLine progress={progressOf(items)} />
+          </Row>
+          <AppText ink="secondary">
+            {next ? t('next', { area }) : t('allDone')}
+          </AppText>
+          <Button
+            large
+            variant="secondary"
+            icon="format-list-checks"
+            label={t('open')}
+            onPress={() => openScreen('Checklist', { shiftId })}
+          />
+        </Column>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,147 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describeRefusal, useLanguage } from '../../../i18n';
+import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
+import { ApiError } from '../../../services/api';
+import { useMe } from '../../../services/session';
+import { PhotoStrip } from '../../../shared/components/photos';
+import {
+  AppText,
+  Icon,
+  IconButton,
+  joinDetails,
+  StatusTag,
+  Tappable,
+} from '../../../shared/components/ui';
+import { useFormat } from '../../../shared/hooks';
+import { colors, corners, space, tones } from '../../../theme';
+import { wordingOf, type ShownItem } from '../shown-items';
+
+interface TaskRowProps {
+  item: ShownItem;
+  /** Its area was scanned a short while ago. */
+  covered: boolean;
+  disabled: boolean;
+  onPress: (item: ShownItem) => void;
+  onMore: (item: ShownItem) => void;
+}
+
+export const TaskRow = memo(function TaskRowView({
+  item,
+  covered,
+  disabled,
+  onPress,
+  onMore,
+}: TaskRowProps): ReactElement {
+  const t = useChecklistTexts();
+  const format = useFormat();
+  const text = wordingOf(item, useLanguage());
+  const { tick, refused } = item;
+  const isMine = tick?.userId === useMe().id;
+  const isDone = item.doneAt !== null;
+  const detail = tick
+    ? joinDetails(
+        isMine ? t('you') : tick.userName,
+        format.time(tick.doneAt),
+        tick.scannedAt !== null && t('scanned'),
+        item.waiting && t('waiting'),
+      )
+    : joinDetails(
+        item.qrRequired && t(covered ? 'scanned' : 'needsScan'),
+        item.photoRequired && t('needsPhoto'),
+      );
+
+  return (
+    <View style={[styles.row, isDone && styles.done]}>
+      <Tappable
+        role="checkbox"
+        aria-label={text}
+        aria-checked={isDone}
+        disabled={disabled}
+        onPress={() => onPress(item)}
+        style={styles.target}
+      >
+        <Icon
+          name={
+            isDone
+              ? 'check-circle'
+              : tick
+                ? 'cancel'
+                : item.qrRequired && !covered
+                  ? 'qrcode-scan'
+                  : item.photoRequired
+                    ? 'camera-outline'
+                    : 'checkbox-blank-circle-outline'
+          }
+          size={32}
+          color={
+            isDone ? colors.green : tick ? tones.amber.ink : colors.textMuted
+          }
+        />
+        <View style={styles.words}>
+          {item.oneOff && <StatusTag label={t('oneOff')} tone="blue" />}
+          <AppText variant="strong">{text}</AppText>
+          {!isDone && !!item.instructions && (
+            <AppText variant="detail">{item.instructions}</AppText>
+          )}
+          {!!detail && (
+            <AppText variant="detail" ink="secondary">
+              {detail}
+            </AppText>
+          )}
+          {tick?.outcome === 'skipped' && (
+            <AppText variant="label" ink="amber">
+              {t('skipped', { reason: tick.reason })}
+            </AppText>
+          )}
+          {tick?.outcome === 'label_damaged' && (
+            <StatusTag label={t('damaged')} tone="amber" />
+          )}
+          {refused?.refusal && (
+            <StatusTag
+              label={describeRefusal(new ApiError(refused.refusal))}
+              tone="red"
+              icon="alert-circle-outline"
+            />
+          )}
+        </View>
+      </Tappable>
+      {!!tick?.photoUrl && (
+        <View>
+          <PhotoStrip sources={[tick.photoUrl]} tileSize={48} />
+        </View>
+      )}
+      {!disabled && (!tick || isMine) && (
+        <IconButton
+          icon="dots-vertical"
+          label={t('more', { item: text })}
+          onPress={() => onMore(item)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: space.sm,
+    paddingRight: space.xs,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: corners.card,
+    backgroundColor: colors.card,
+  },
+  done: { borderColor: tones.green.border },
+  target: {
+    flex: 1,
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corners.card,
+  },
+  words: { flex: 1, gap: 2, alignItems: 'flex-start' },
+});

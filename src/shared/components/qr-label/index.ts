@@ -1,0 +1,1 @@
+export { QrLabel, type QrLabelHandle } from './QrLabel';
