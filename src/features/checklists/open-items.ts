@@ -12,7 +12,6 @@ import { showItems, wordingOf } from './shown-items';
 
 const MOST_LISTED = 8;
 
-/** Lists what is still open before a clock-out. False means that the cleaner chose to stay. */
 export async function confirmOpenItems(shiftId: string): Promise<boolean> {
   const list = keptChecklist(shiftId);
   const { me } = session.getState();

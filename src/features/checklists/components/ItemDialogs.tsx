@@ -95,6 +95,7 @@ export function AddItemsDialog({
             <Pill
               key={name}
               role="button"
+              active={false}
               icon="plus"
               label={t(`set_${name}`)}
               onPress={() =>

@@ -14,7 +14,10 @@ import {
 } from '../../../shared/components/ui';
 import { SiteAreas } from '../../areas';
 import { copyTemplate, useTemplates } from '../hooks/useTemplates';
-import { templateSource } from './TemplateField';
+
+function useAnySitesTemplates(search: string): ReturnType<typeof useTemplates> {
+  return useTemplates({ search: search || undefined });
+}
 
 interface SiteChecklistsProps {
   siteId: string;
@@ -74,7 +77,12 @@ export function SiteChecklists({ siteId }: SiteChecklistsProps): ReactElement {
       {isCopying && (
         <PickSheet
           title={t('copy')}
-          {...templateSource()}
+          useItems={useAnySitesTemplates}
+          optionOf={({ id, name, siteName }) => ({
+            id,
+            label: name,
+            detail: siteName,
+          })}
           picked={[]}
           onPick={([source]) =>
             source &&

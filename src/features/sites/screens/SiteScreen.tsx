@@ -18,6 +18,7 @@ import {
   Card,
   Fact,
 } from '../../../shared/components/ui';
+import { SiteChecklists } from '../../checklists';
 import { useSiteArchive } from '../hooks/useSiteArchive';
 import { positionText } from '../hooks/useSiteForm';
 import { useSite } from '../hooks/useSites';
@@ -80,6 +81,7 @@ function SitePage({ site }: { site: Site }): ReactElement {
           </AppText>
         </Card>
       </Section>
+      {isManaged && <SiteChecklists siteId={siteId} />}
       {isManaged && (
         <Button
           variant="danger"

@@ -2,6 +2,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { ClockStanding } from '../../../../core/rules/clock/standing';
 import { Page } from '../../../shared/components/layout';
 import { NotLoaded } from '../../../shared/components/list';
+import { ChecklistCard, mayClockOut } from '../../checklists';
 import {
   ClockButton,
   ClockHero,
@@ -25,6 +26,9 @@ const ShiftDetails = memo(function ShiftDetailsView({
   return (
     <>
       <ClockNotices standing={standing} />
+      {!!standing.open?.shiftId && (
+        <ChecklistCard shiftId={standing.open.shiftId} />
+      )}
       <ShiftCard standing={standing} />
       <SiteInstructions standing={standing} />
       <LaterShifts standing={standing} />
@@ -37,10 +41,18 @@ export function CleanerToday(): ReactElement {
   const standing = useClock();
   // On a slow phone the button answers a tap first, and the page follows.
   const shown = useDeferredValue(standing) ?? standing;
+  const shiftId = standing?.open?.shiftId;
   return (
     <Page
       hero={<Greeting standing={shown} />}
-      footer={standing && <ClockButton standing={standing} />}
+      footer={
+        standing && (
+          <ClockButton
+            standing={standing}
+            beforeClockOut={shiftId ? () => mayClockOut(shiftId) : undefined}
+          />
+        )
+      }
       onRefresh={query.refetch}
     >
       {shown ? (
