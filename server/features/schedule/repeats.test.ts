@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { addDays, weekdayOf } from '../../../core/rules/dates';
 import { scheduleRoutes as routes } from '../../../core/contract/schedule.contract';
+import { addChecklist } from '../../testing/test-checklists';
 import type { TestCompany } from '../../testing/test-company';
 import { startTestServer, type TestServer } from '../../testing/test-server';
 import { allShifts, local, onWall, punchAt } from './testing/schedule-scene';
@@ -161,6 +162,30 @@ describe('with a repeat on Tuesdays', () => {
       expect(await starts('2028-01-03', '2028-04-02')).toHaveLength(13);
     },
   );
+
+  test('a checklist goes only to shifts at its site, and is lost with a change of site', async () => {
+    const { id: siteId } = await co.addSite();
+    const { template } = await addChecklist(co);
+    const templateId = template.id;
+    await edit('2027-02-23', { siteId });
+    expect(
+      (await edit('2027-02-23', { templateId })).status,
+    ).toBeGreaterThanOrEqual(404);
+    expect(
+      (await edit('2027-02-09', { templateId, scope: 'following' })).body
+        .templateName,
+    ).toBe(template.name);
+    await edit('2027-03-09', { siteId, scope: 'following' });
+    const shifts = await allShifts(co.admin, { to: '2027-03-16' });
+    expect(shifts.map(shift => shift.templateId)).toEqual([
+      templateId,
+      templateId,
+      null,
+      templateId,
+      null,
+      null,
+    ]);
+  });
 
   test('weekdays can be added and dropped, but only for the following', async () => {
     expect((await edit('2027-02-16', { weekdays: [2, 4] })).body.code).toBe(

@@ -49,7 +49,7 @@ export async function getShift(
   return {
     ...toShift(caller, row),
     siteAddress: row.siteAddress,
-    templateName: null,
+    templateName: row.templateName,
     weekdays: weekdaysOf(row),
     cover:
       coverShiftId && coverName

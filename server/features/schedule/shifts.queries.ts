@@ -20,6 +20,7 @@ export interface ListedShift extends ShiftRow {
 
 export interface DetailedShift extends ListedShift {
   siteAddress: string;
+  templateName: string | null;
   weekdays: string | null;
   coverShiftId: string | null;
   coverName: string | null;
@@ -75,11 +76,17 @@ export function selectDetailedShift(
   return listedShifts(db)
     .innerJoin('sites', 'sites.id', 'shifts.siteId')
     .leftJoin('shiftSeries', 'shiftSeries.id', 'shifts.seriesId')
+    .leftJoin(
+      'checklistTemplates as template',
+      'template.id',
+      'shifts.templateId',
+    )
     .leftJoin('shiftCovers', 'shiftCovers.shiftId', 'shifts.id')
     .leftJoin('shifts as cover', 'cover.id', 'shiftCovers.coverShiftId')
     .leftJoin('users as coverer', 'coverer.id', 'cover.userId')
     .select([
       'sites.address as siteAddress',
+      'template.name as templateName',
       'shiftSeries.weekdays',
       'shiftCovers.coverShiftId',
       'coverer.name as coverName',
