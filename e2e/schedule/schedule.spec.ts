@@ -7,6 +7,7 @@ import {
   local,
   onWall,
 } from '../../server/features/schedule/testing/schedule-scene';
+import { addChecklist } from '../../server/testing/test-checklists';
 import { expect, expectAccessible, screenshot, test } from '../support';
 import {
   button,
@@ -108,6 +109,33 @@ for (const width of [390, 1280]) {
     expect(await allShifts(company.manager)).toHaveLength(2);
   });
 }
+
+test('a shift is given one of its site’s checklists, and loses it with the site', async ({
+  company,
+  openAs,
+}) => {
+  const { template } = await addChecklist(company);
+  await company.addSite({ name: 'Riverside Lofts' });
+  await company.addShift(local(`${monday} 18:00`), local(`${monday} 22:00`));
+  const page = await openAs(company.manager, {
+    path: `schedule?week=${monday}`,
+  });
+  const saved = () => allShifts(company.manager);
+
+  await button(page, /^Sam Cleaner, Mon/).click();
+  await pick(page, 'Checklist', template.name);
+  await button(page, 'Save').click();
+  await expect.poll(saved).toMatchObject([{ templateId: template.id }]);
+
+  await button(page, /^Sam Cleaner, Mon/).click();
+  await expect(button(page, /^Checklist/)).toContainText(template.name);
+  await screenshot(page, 'shift-checklist');
+  await pick(page, 'Site', 'Riverside Lofts');
+  await button(page, 'Save').click();
+  await expect
+    .poll(saved)
+    .toMatchObject([{ siteName: 'Riverside Lofts', templateId: null }]);
+});
 
 test('a cleaner sees only their own shifts, live, and after a cold start with no network', async ({
   company,

@@ -76,11 +76,7 @@ export function selectDetailedShift(
   return listedShifts(db)
     .innerJoin('sites', 'sites.id', 'shifts.siteId')
     .leftJoin('shiftSeries', 'shiftSeries.id', 'shifts.seriesId')
-    .leftJoin(
-      'checklistTemplates as template',
-      'template.id',
-      'shifts.templateId',
-    )
+    .leftJoin('templates as template', 'template.id', 'shifts.templateId')
     .leftJoin('shiftCovers', 'shiftCovers.shiftId', 'shifts.id')
     .leftJoin('shifts as cover', 'cover.id', 'shiftCovers.coverShiftId')
     .leftJoin('users as coverer', 'coverer.id', 'cover.userId')

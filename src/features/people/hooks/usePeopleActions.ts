@@ -6,10 +6,9 @@ import type {
   SiteListing,
   sitesRoutes,
 } from '../../../../core/contract/sites.contract';
-import { threadsRoutes } from '../../../../core/contract/threads.contract';
 import { usePeopleTexts } from '../../../i18n/texts/people.texts';
-import { callApi } from '../../../services/api';
 import { authApi } from '../../../services/api/endpoints/auth.api';
+import { messagesApi } from '../../../services/api/endpoints/messages.api';
 import { peopleApi } from '../../../services/api/endpoints/people.api';
 import { scheduleApi } from '../../../services/api/endpoints/schedule.api';
 import { sitesApi } from '../../../services/api/endpoints/sites.api';
@@ -30,7 +29,7 @@ export function useFutureShifts(id: string): number {
 
 export function useWriteTo({ id }: User): () => void {
   const [run] = useAction(async () => {
-    const thread = await callApi(threadsRoutes.startThread, {
+    const thread = await messagesApi.start({
       body: { memberIds: [id] },
     });
     openPath(`messages/${thread.id}`);

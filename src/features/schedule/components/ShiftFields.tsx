@@ -22,6 +22,7 @@ import { EmployeeField } from '../../people';
 import { SiteField } from '../../sites';
 import { isOvernight, secondsOf } from '../shift-look';
 import { hoursOf, type ShiftValues } from '../shift-values';
+import { ChecklistField } from './ChecklistField';
 
 interface ShiftFieldsProps {
   form: RouteForm<ShiftValues>;
@@ -66,6 +67,9 @@ export function ShiftFields({ form }: ShiftFieldsProps): ReactElement {
             site?.id !== values.siteId?.id && form.setValue('templateId', null)
           }
         />
+        {values.siteId && (
+          <ChecklistField form={form} siteId={values.siteId.id} />
+        )}
       </FormGroup>
       <FormGroup title={t('when')}>
         <DateField form={form} name="date" label={t('date')} />

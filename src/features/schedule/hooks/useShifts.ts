@@ -8,6 +8,7 @@ import type {
   ShiftDetail,
   WorkdayShift,
 } from '../../../../core/contract/schedule.contract';
+import type { TemplateListing } from '../../../../core/contract/templates.contract';
 import { scheduleApi } from '../../../services/api/endpoints/schedule.api';
 import type { ListQuery, QueryLike } from '../../../shared/components/list';
 
@@ -27,6 +28,17 @@ export function useShift(id: string): QueryLike<ShiftDetail> {
   return useQuery(scheduleApi.one({ params: { id } }));
 }
 
+/** A form reads its values once, so it must not open on a copy kept from before the last save. */
+export function useShiftToEdit(id: string): QueryLike<ShiftDetail> {
+  const query = useQuery({
+    ...scheduleApi.one({ params: { id } }),
+    refetchOnMount: 'always',
+  });
+  return query.isFetchedAfterMount
+    ? query
+    : { data: undefined, isPaused: query.isPaused };
+}
+
 export function useFreeCleaners(
   id: string,
   search: string,
@@ -38,4 +50,11 @@ export function useFreeCleaners(
 
 export function useFutureShiftCount(id: string): QueryLike<ShiftCount> {
   return useQuery(scheduleApi.futureCount({ params: { id } }));
+}
+
+export function useSiteTemplates(
+  siteId: string,
+  search: string,
+): ListQuery<TemplateListing> {
+  return useInfiniteQuery(scheduleApi.templates({ query: { siteId, search } }));
 }

@@ -13,7 +13,7 @@ import { useCalendar } from '../../../shared/hooks';
 import { ShiftFields } from '../components/ShiftFields';
 import { useDeleteShift } from '../hooks/useShiftActions';
 import { useEditShiftForm, useNewShiftForm } from '../hooks/useShiftForms';
-import { useShift } from '../hooks/useShifts';
+import { useShiftToEdit } from '../hooks/useShifts';
 import { useShiftSuggestion } from '../hooks/useShiftSuggestion';
 import {
   changesRepeat,
@@ -78,7 +78,7 @@ function EditShiftForm({ shift }: { shift: ShiftDetail }): ReactElement {
 export function EditShiftScreen(): ReactElement {
   const { shiftId } = useScreenParams<'EditShift'>();
   return (
-    <Loaded query={useShift(shiftId)}>
+    <Loaded query={useShiftToEdit(shiftId)}>
       {shift => <EditShiftForm shift={shift} />}
     </Loaded>
   );

@@ -1,5 +1,6 @@
 import { scheduleRoutes as routes } from '../../../../core/contract/schedule.contract';
 import type { Topic } from '../../../../core/contract/socket';
+import { templatesRoutes } from '../../../../core/contract/templates.contract';
 import { pagedRead, read, write } from '../builders';
 
 const afterChange: Topic[] = ['shifts', 'time', 'sites'];
@@ -11,6 +12,7 @@ export const scheduleApi = {
   one: read('shifts', routes.getShift),
   freeCleaners: pagedRead('shifts', routes.listFreeCleaners),
   futureCount: read('shifts', routes.countFutureShifts),
+  templates: pagedRead('templates', templatesRoutes.listTemplates),
   create: write(routes.createShift, afterChange),
   edit: write(routes.editShift, afterChange),
   remove: write(routes.deleteShift, afterChange),
