@@ -34,7 +34,9 @@ test('a whole shift worked offline, with a reload in the middle, reaches the ser
     });
   };
   await expect(button('Clock In')).toBeVisible();
-  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+  await expect
+    .poll(() => page.evaluate('navigator.serviceWorker.controller !== null'))
+    .toBe(true);
   await page.cutNetwork();
 
   await page.moveTo(onSite.position);

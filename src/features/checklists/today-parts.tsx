@@ -15,7 +15,10 @@ export function ChecklistCard({ shiftId }: { shiftId: string }): ReactElement {
 }
 
 /** Lists what is still open before a clock-out. False means that the cleaner chose to stay. */
-export function mayClockOut(shiftId: string): Promise<boolean> {
+export async function mayClockOut(shiftId?: string | null): Promise<boolean> {
+  if (!shiftId) {
+    return true;
+  }
   // A warning that cannot be loaded must not block the clock-out.
   return import('./open-items').then(
     ({ confirmOpenItems }) => confirmOpenItems(shiftId),

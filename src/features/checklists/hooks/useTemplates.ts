@@ -14,7 +14,7 @@ import {
 } from '../../../../core/contract/templates.contract';
 import { useState } from 'react';
 import { commonText } from '../../../i18n';
-import { newRecordId } from '../../../services/api';
+import { itemsOf, newRecordId } from '../../../services/api';
 import { templatesApi } from '../../../services/api/endpoints/templates.api';
 import { goBack, openScreen } from '../../../services/navigation';
 import { useRouteForm, type RouteForm } from '../../../shared/components/form';
@@ -42,12 +42,15 @@ export function useTemplateForm(
   template?: ChecklistTemplate,
 ): RouteForm<TemplateValues> {
   const [id] = useState(newRecordId);
+  const hasDefault = itemsOf(useTemplates({ siteId }).data).some(
+    ({ isDefault }) => isDefault,
+  );
   const [version] = useState(template?.version);
   return useRouteForm({
     schema: templatesRoutes.createTemplate.body,
     values: {
       name: template?.name ?? '',
-      isDefault: template?.isDefault ?? true,
+      isDefault: template?.isDefault ?? !hasDefault,
       items: template?.items ?? [],
     },
     toBody: values => ({ ...values, siteId }),

@@ -41,7 +41,6 @@ export function CleanerToday(): ReactElement {
   const standing = useClock();
   // On a slow phone the button answers a tap first, and the page follows.
   const shown = useDeferredValue(standing) ?? standing;
-  const shiftId = standing?.open?.shiftId;
   return (
     <Page
       hero={<Greeting standing={shown} />}
@@ -49,7 +48,7 @@ export function CleanerToday(): ReactElement {
         standing && (
           <ClockButton
             standing={standing}
-            beforeClockOut={shiftId ? () => mayClockOut(shiftId) : undefined}
+            beforeClockOut={() => mayClockOut(standing.open?.shiftId)}
           />
         )
       }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useShellTexts } from '../../../i18n/texts/shell.texts';
 import { useCompany, useMe } from '../../../services/session';
 import { Hero, Page } from '../../../shared/components/layout';
+import { ChecklistCard, mayClockOut } from '../../checklists';
 import { GettingStartedCard } from '../../schedule';
 import { OwnClock, useClock } from '../../timeclock';
 
@@ -13,7 +14,16 @@ export function ManagerToday(): ReactElement {
   return (
     <Page hero={<Hero title={t('tab_Today')} subtitle={company.name} />}>
       {isManager && <GettingStartedCard />}
-      {standing && <OwnClock standing={standing} />}
+      {standing && (
+        <OwnClock
+          standing={standing}
+          beforeClockOut={() => mayClockOut(standing.open?.shiftId)}
+        >
+          {!!standing.open?.shiftId && (
+            <ChecklistCard shiftId={standing.open.shiftId} />
+          )}
+        </OwnClock>
+      )}
     </Page>
   );
 }
