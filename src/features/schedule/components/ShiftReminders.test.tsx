@@ -1,6 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render, waitFor } from '@testing-library/react-native';
-import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
+import notifee, {
+  AuthorizationStatus,
+  type TimestampTrigger,
+} from 'react-native-notify-kit';
 import { scheduleRoutes } from '../../../../core/contract/schedule.contract';
 import { HOUR_MS, MINUTE_MS, toIso } from '../../../../core/rules/durations';
 import { invalidateTopics, queryClient } from '../../../services/cache';
@@ -34,8 +37,8 @@ async function openWith(
   native.cancelTriggerNotifications.mockImplementation(
     async () => void (phone.due = []),
   );
-  native.createTriggerNotification.mockImplementation(async (_, trigger: any) =>
-    String(phone.due.push(trigger.timestamp)),
+  native.createTriggerNotification.mockImplementation(async (_, trigger) =>
+    String(phone.due.push((trigger as TimestampTrigger).timestamp)),
   );
   const server = await signInToScriptedServer({
     me: { role: 'staff', notifications: { shiftReminders } as never },
@@ -44,7 +47,7 @@ async function openWith(
     items: [...shifts],
     nextCursor: null,
   }));
-  server.answer(scheduleRoutes.reportPhoneReminders, ({ body }: any) => {
+  server.answer(scheduleRoutes.reportPhoneReminders, ({ body }) => {
     phone.promised = body.shifts.map(({ id }) => id);
     return { count: body.shifts.length };
   });
