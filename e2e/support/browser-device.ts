@@ -4,6 +4,7 @@ import type {
   Page,
   WebSocketRoute,
 } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { Language } from '../../core/contract/language';
 
 export interface Position {
@@ -67,14 +68,18 @@ export async function openDevice(
   });
 
   const faults: string[] = [];
-  context.on('weberror', fault =>
-    faults.push(fault.error().stack ?? fault.error().message),
-  );
-  context.on('console', message => {
-    if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) {
-      faults.push(message.text());
+  const note = (fault: string): void => {
+    if (!NETWORK_NOISE.test(fault)) {
+      faults.push(fault);
     }
-  });
+  };
+  context.on('weberror', fault =>
+    note(fault.error().stack || fault.error().message),
+  );
+  context.on(
+    'console',
+    message => message.type() === 'error' && note(message.text()),
+  );
   const isForeign = (url: string): boolean =>
     /^(http|ws)/.test(url) && new URL(url).host !== new URL(serverUrl).host;
   context.on('request', request => {
@@ -101,7 +106,12 @@ export async function openDevice(
   return Object.assign(page, {
     faults,
     async cutNetwork() {
-      await page.waitForFunction('navigator.serviceWorker.controller !== null');
+      await expect
+        .poll(
+          () => page.evaluate('navigator.serviceWorker.controller !== null'),
+          { timeout: 30_000 },
+        )
+        .toBe(true);
       isCut = true;
       await context.setOffline(true);
       await Promise.all(sockets.splice(0).map(socket => socket.close()));

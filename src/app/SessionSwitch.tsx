@@ -7,8 +7,7 @@ import {
 } from '../features/auth';
 import { loadGateScreen, loadSetupScreen } from '../features/company';
 import { useSession } from '../services/session';
-import { Deferred } from './Deferred';
-import { LoadingView } from './LoadingView';
+import { Deferred, LoadingView } from '../shared/components/layout';
 import { SignedInApp } from './SignedInApp';
 
 /** Chooses between the steps before the app opens, and the app. */

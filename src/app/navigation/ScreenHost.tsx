@@ -21,7 +21,7 @@ import {
 } from '../../services/navigation';
 import { useMe } from '../../services/session';
 import { CrashBoundary } from '../CrashBoundary';
-import { Deferred } from '../Deferred';
+import { Deferred } from '../../shared/components/layout';
 import { NoScreen } from './NoScreen';
 import { TitleBar } from './TitleBar';
 

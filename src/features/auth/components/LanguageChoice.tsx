@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import type { Language } from '../../../../core/contract/language';
+import {
+  languageNames,
+  languages,
+  type Language,
+} from '../../../../core/contract/language';
 import { useLanguage } from '../../../i18n';
 import { useAuthTexts } from '../../../i18n/texts/auth.texts';
 import { ChoicePills } from '../../../shared/components/form';
 
-// Each is named in itself, so that anyone can find their own.
-const choices = [
-  { value: 'en', label: 'English' },
-  { value: 'es', label: 'Español' },
-] as const;
+const choices = languages.map(value => ({
+  value,
+  label: languageNames[value],
+}));
 
 interface LanguageChoiceProps {
   onChange: (language: Language) => void;

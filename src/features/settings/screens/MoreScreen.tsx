@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCommonTexts } from '../../../i18n';
 import { useSettingsTexts } from '../../../i18n/texts/settings.texts';
 import {
@@ -53,7 +54,7 @@ export function MoreScreen(): ReactElement {
       : [],
   );
   return (
-    <Page width="form">
+    <Page width="wide">
       <Card>
         <Row gap="md">
           <Avatar name={me.name} size={52} />
@@ -69,20 +70,29 @@ export function MoreScreen(): ReactElement {
           </Column>
         </Row>
       </Card>
-      {menuSections.map(section => {
-        const listed = entries.filter(({ menu }) => menu.section === section);
-        return (
-          listed.length > 0 && (
-            <Section key={section} title={t(`section_${section}`)}>
-              <RowGroup>
-                {listed.map(entry => (
-                  <EntryRow key={entry.screen.name} {...entry} />
-                ))}
-              </RowGroup>
-            </Section>
-          )
-        );
-      })}
+      <Row wrap gap="lg" align="flex-start">
+        {menuSections.map(section => {
+          const listed = entries.filter(({ menu }) => menu.section === section);
+          return (
+            listed.length > 0 && (
+              <View key={section} style={styles.section}>
+                <Section title={t(`section_${section}`)}>
+                  <RowGroup>
+                    {listed.map(entry => (
+                      <EntryRow key={entry.screen.name} {...entry} />
+                    ))}
+                  </RowGroup>
+                </Section>
+              </View>
+            )
+          );
+        })}
+      </Row>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  // One to a row on a phone, two at a desk.
+  section: { flexBasis: 400, flexGrow: 1, flexShrink: 1 },
+});

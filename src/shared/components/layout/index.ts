@@ -5,3 +5,5 @@ export { Monogram, MonogramCard } from './MonogramCard';
 export { Page } from './Page';
 export { Section } from './Section';
 export { centred, Column, Row } from './Stack';
+export { Deferred } from './Deferred';
+export { LoadingView } from './LoadingView';

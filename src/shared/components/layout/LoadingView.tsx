@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useCommonTexts } from '../i18n';
-import { colors } from '../theme';
+import { useCommonTexts } from '../../../i18n';
+import { colors } from '../../../theme';
 
 export function LoadingView(): ReactElement {
   const common = useCommonTexts();

@@ -1,9 +1,4 @@
-import {
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { LoadingView } from './LoadingView';
 
 type Loader<Props> = () => Promise<ComponentType<Props>>;
@@ -13,13 +8,16 @@ const loaded = new WeakMap<object, unknown>();
 interface DeferredProps<Props> {
   load: Loader<Props>;
   props: Props;
+  /** Shown while it loads. */
+  fallback?: ReactNode;
 }
 
 /** Like React.lazy, without the 300 ms for which Suspense holds its spinner. */
 export function Deferred<Props extends object>({
   load,
   props,
-}: DeferredProps<Props>): ReactElement {
+  fallback = <LoadingView />,
+}: DeferredProps<Props>): ReactNode {
   const [, settle] = useState<object>();
   const Loaded = loaded.get(load) as ComponentType<Props> | undefined;
 
@@ -39,5 +37,5 @@ export function Deferred<Props extends object>({
     }
   }, [load, Loaded]);
 
-  return Loaded ? <Loaded {...props} /> : <LoadingView />;
+  return Loaded ? <Loaded {...props} /> : fallback;
 }
