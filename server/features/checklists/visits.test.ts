@@ -36,12 +36,10 @@ const lastHeard = name =>
 
 beforeAll(async () => {
   server = await startTestServer();
-  const reactions = ['visitEnded', 'oneOffDone', 'oneOffCarriedOver'].map(
-    (name: any) =>
-      when(
-        name,
-        async (_, happening) => void heard.push({ name, ...happening }),
-      ),
+  const reactions = (
+    ['visitEnded', 'oneOffDone', 'oneOffCarriedOver'] as const
+  ).map(name =>
+    when(name, async (_, happening) => void heard.push({ name, ...happening })),
   );
   server.platform.features = [
     ...server.platform.features,
