@@ -1,3 +1,0 @@
-import type { RefusalWordings } from './wording';
-
-export const bidsRefusals = {} satisfies RefusalWordings;

@@ -1,3 +1,0 @@
-import type { RefusalWordings } from './wording';
-
-export const serviceLogsRefusals = {} satisfies RefusalWordings;

@@ -1,3 +1,0 @@
-import type { DemoScript } from '../demo-stage';
-
-export const bidsDemo: DemoScript = async () => {};

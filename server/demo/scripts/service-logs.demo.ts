@@ -1,3 +1,0 @@
-import type { DemoScript } from '../demo-stage';
-
-export const serviceLogsDemo: DemoScript = async () => {};

@@ -1,3 +1,0 @@
-import type { ServerFeature } from '../../services/feature';
-
-export const serviceLogsFeature: ServerFeature = { endpoints: [] };

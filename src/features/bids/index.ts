@@ -1,1 +1,0 @@
-export { bidsFeature } from './bids.feature';

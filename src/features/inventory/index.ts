@@ -1,1 +1,0 @@
-export { inventoryFeature } from './inventory.feature';

@@ -1,5 +1,0 @@
-import type { FeatureDescription } from '../../services/navigation';
-
-export const inventoryFeature: FeatureDescription = {
-  screens: [],
-};

@@ -1,1 +1,0 @@
-export { serviceLogsFeature } from './service-logs.feature';

@@ -1,5 +1,0 @@
-import type { FeatureDescription } from '../../services/navigation';
-
-export const serviceLogsFeature: FeatureDescription = {
-  screens: [],
-};
