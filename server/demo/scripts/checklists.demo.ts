@@ -9,11 +9,31 @@ import { groupByArea } from '../../../core/rules/checklists/progress';
 import { MINUTE_MS, SECOND_MS, toIso } from '../../../core/rules/durations';
 import type { DemoScript, DemoStage } from '../demo-stage';
 
-const SINKS = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480">
-  <rect width="640" height="480" fill="#dbe7ec"/><rect x="60" y="40" width="520" height="200" rx="8" fill="#b5d3e2" stroke="#8aa4b0" stroke-width="6"/>
-  <path d="M140 220 260 60M180 220 300 60" stroke="#e9f5fb" stroke-width="14"/><rect y="300" width="640" height="110" fill="#59656d"/><rect y="410" width="640" height="70" fill="#c9b9a2"/>
-  <ellipse cx="200" cy="355" rx="95" ry="36" fill="#fff"/><ellipse cx="440" cy="355" rx="95" ry="36" fill="#fff"/>
-  <path d="M200 320v-50h24M440 320v-50h24" fill="none" stroke="#9aa7ae" stroke-width="14" stroke-linecap="round"/></svg>`;
+/** A mirror, a counter, two sinks and their taps. Not SVG, which the server's photo reader blocks. */
+const SINKS: [string, number, number, number, number][] = [
+  ['#b5d3e2', 60, 40, 520, 200],
+  ['#59656d', 0, 300, 640, 110],
+  ['#c9b9a2', 0, 410, 640, 70],
+  ['#ffffff', 110, 322, 180, 66],
+  ['#ffffff', 350, 322, 180, 66],
+  ['#9aa7ae', 193, 268, 14, 60],
+  ['#9aa7ae', 433, 268, 14, 60],
+];
+
+function drawSinks(): Promise<Buffer> {
+  return sharp({
+    create: { width: 640, height: 480, channels: 3, background: '#dbe7ec' },
+  })
+    .composite(
+      SINKS.map(([background, left, top, width, height]) => ({
+        left,
+        top,
+        input: { create: { width, height, channels: 3, background } },
+      })),
+    )
+    .jpeg()
+    .toBuffer();
+}
 
 /** Every so many shifts, something for a manager to look into. */
 const EVERY = {
@@ -98,7 +118,7 @@ export const checklistsDemo: DemoScript = async stage => {
   });
   const props = {
     codes: new Map(areas.map(({ id, qrCode }) => [id, qrCode])),
-    picture: await sharp(Buffer.from(SINKS)).jpeg().toBuffer(),
+    picture: await drawSinks(),
   };
   // The schedule's script runs after this one, so its shifts are read when the history begins.
   stage.at(stage.localTime(-15, '00:00'), async () =>

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../database/tables';
+import type { Db, Tables } from '../database/tables';
 
 export type Row = Record<string, unknown>;
 
@@ -20,19 +20,18 @@ const ROWS_PER_BATCH = 500;
 export const sqliteCopying: CopyEngine = {
   beginSnapshot: 'begin deferred',
   async *readBatches(db, table) {
-    for (let after = 0; ;) {
-      const { rows } = await sql<
-        Row & { rowid: number }
-      >`select rowid as rowid, * from ${sql.table(table)} where rowid > ${after} order by rowid limit ${ROWS_PER_BATCH}`.execute(
-        db,
-      );
-      if (rows.length === 0) {
-        return;
+    let rows: Row[] = [];
+    for await (const row of db
+      .selectFrom(table as keyof Tables)
+      .selectAll()
+      .stream()) {
+      if (rows.push(row) === ROWS_PER_BATCH) {
+        yield rows;
+        rows = [];
       }
-      yield rows.map(({ rowid, ...row }) => {
-        after = rowid;
-        return row;
-      });
+    }
+    if (rows.length > 0) {
+      yield rows;
     }
   },
   async deferringReferences(transaction, load) {
