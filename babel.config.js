@@ -19,4 +19,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // The worklets plugin must come last.
   plugins: [inlineBuildSettings, 'react-native-worklets/plugin'],
+  // Jest cannot run the screens' lazy imports as they are.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

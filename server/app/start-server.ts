@@ -23,6 +23,7 @@ import {
 } from './open-platform';
 
 const LOOK_FOR_WORK_EVERY_MS = 5 * SECOND_MS;
+const STOP_GRACE_MS = 15 * SECOND_MS;
 
 export interface ServerOptions extends PlatformOptions {
   /** Adds the demo's own routes, and its bar to the web app. */
@@ -84,7 +85,15 @@ export async function startServer(
       );
 
   const close = async (): Promise<void> => {
+    // A connection that falls idle later, or never speaks, must not hold the stop up.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+    const cutOff = setTimeout(
+      () => app.server.closeAllConnections(),
+      STOP_GRACE_MS,
+    );
     await app.close();
+    clearInterval(sweep);
+    clearTimeout(cutOff);
     await dueWork?.stop();
     await mail.stop();
     transport.close();

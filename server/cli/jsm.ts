@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import './lean-heap';
 import { Command } from 'commander';
 import { Refusal } from '../../core/contract/refusal';
 import { StartupError } from '../services/startup-error';

@@ -1,13 +1,10 @@
 import { areasFeature } from '../features/areas';
-import { bidsFeature } from '../features/bids';
 import { checklistsFeature } from '../features/checklists';
 import { companyFeature } from '../features/company';
-import { inventoryFeature } from '../features/inventory';
 import { messagesFeature } from '../features/messages';
 import { outboxFeature } from '../features/outbox';
 import { peopleFeature } from '../features/people';
 import { scheduleFeature } from '../features/schedule';
-import { serviceLogsFeature } from '../features/service-logs';
 import { settingsFeature } from '../features/settings';
 import { sitesFeature } from '../features/sites';
 import { timeReviewFeature } from '../features/time-review';
@@ -26,9 +23,6 @@ export const features: FeatureDescription[] = [
   sitesFeature,
   areasFeature,
   checklistsFeature,
-  serviceLogsFeature,
-  inventoryFeature,
-  bidsFeature,
   companyFeature,
   outboxFeature,
   settingsFeature,

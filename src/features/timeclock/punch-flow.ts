@@ -26,6 +26,8 @@ import { currentClock, currentFences } from './hooks/useClock';
 
 /** Long enough that the rest of a burst of taps cannot undo a punch. */
 const SETTLE_MS = 1_500;
+/** After this the phone may be in a pocket, so a refusal stays in the outbox until it is seen. */
+const WATCHED_MS = 4_000;
 
 export type Obstacle =
   | { kind: LocationProblem; accuracyM?: number }
@@ -95,9 +97,12 @@ async function save(
   vibrate('success');
   setTimeout(() => punchAttempt.get() === punched && endAttempt(), SETTLE_MS);
 
+  const shownAt = Date.now();
   const result = await outcome;
   if (result.status === 'refused') {
-    await outbox.discard(id);
+    if (Date.now() - shownAt < WATCHED_MS) {
+      await outbox.discard(id);
+    }
     throw result.error;
   }
 }

@@ -172,6 +172,9 @@ export function createSession({
     }
   }
 
+  // A code works once, so its token is kept for a retry if the signal drops just after.
+  let unfinished: { proof: string; token: string } | undefined;
+
   return {
     getState: state.get,
     subscribe: state.subscribe,
@@ -201,8 +204,13 @@ export function createSession({
       }
     },
     async signIn(body) {
-      const { token } = await client.call(authRoutes.verifySignIn, { body });
-      await signInWithToken(token);
+      const proof = JSON.stringify([state.get().serverUrl, body]);
+      if (unfinished?.proof !== proof) {
+        const { token } = await client.call(authRoutes.verifySignIn, { body });
+        unfinished = { proof, token };
+      }
+      await signInWithToken(unfinished.token);
+      unfinished = undefined;
     },
     signOut() {
       leaveAndRevoke();
