@@ -1,1 +1,2 @@
 export { timeReviewFeature } from './time-review.feature';
+export { LatestEntries } from './components/LatestEntries';

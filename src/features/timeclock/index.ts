@@ -6,5 +6,7 @@ export { LaterShifts } from './components/LaterShifts';
 export { OwnClock } from './components/OwnClock';
 export { ShiftCard } from './components/ShiftCard';
 export { SiteInstructions } from './components/SiteInstructions';
+export { hasCountedTime, statusTones } from './entry-status';
+export { useSpanWords } from './hooks/useSpanWords';
 export { useClock, useClockQuery, useFences } from './hooks/useClock';
 export { timeclockFeature } from './timeclock.feature';

@@ -2,6 +2,8 @@ import { defineTexts } from '../define-texts';
 
 export const { translate: clockTitle } = defineTexts('clock-titles', {
   en: {
+    punches: 'Time punches',
+    punchesHint: 'Who clocked in, where and when',
     myHours: 'My hours',
     myHoursHint: 'Your time by week, and corrections',
     claim: 'Report a time problem',
@@ -14,6 +16,8 @@ export const { translate: clockTitle } = defineTexts('clock-titles', {
     promptNo: 'Not now',
   },
   es: {
+    punches: 'Registros de tiempo',
+    punchesHint: 'Quién marcó, dónde y cuándo',
     myHours: 'Mis horas',
     myHoursHint: 'Tu tiempo por semana y sus correcciones',
     claim: 'Avisar de un problema',

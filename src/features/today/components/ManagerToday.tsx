@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useShellTexts } from '../../../i18n/texts/shell.texts';
-import { useCompany, useMe } from '../../../services/session';
+import { useCompany } from '../../../services/session';
 import { Hero, Page } from '../../../shared/components/layout';
 import { ChecklistCard, mayClockOut } from '../../checklists';
 import { GettingStartedCard } from '../../schedule';
+import { LatestEntries } from '../../time-review';
 import { OwnClock, useClock } from '../../timeclock';
 
 export function ManagerToday(): ReactElement {
   const t = useShellTexts();
   const company = useCompany();
   const standing = useClock();
-  const isManager = useMe().role === 'manager';
   return (
     <Page hero={<Hero title={t('tab_Today')} subtitle={company.name} />}>
-      {isManager && <GettingStartedCard />}
+      <GettingStartedCard />
       {standing && (
         <OwnClock
           standing={standing}
@@ -24,6 +24,7 @@ export function ManagerToday(): ReactElement {
           )}
         </OwnClock>
       )}
+      <LatestEntries />
     </Page>
   );
 }

@@ -6,12 +6,17 @@ const ManagerToday = lazy(async () => ({
   default: (await import('../components/ManagerToday')).ManagerToday,
 }));
 
+const ClientToday = lazy(async () => ({
+  default: (await import('../components/ClientToday')).ClientToday,
+}));
+
 export function TodayScreen(): ReactElement {
-  return useMe().role === 'staff' ? (
+  const { role } = useMe();
+  return role === 'staff' ? (
     <CleanerToday />
   ) : (
     <Suspense>
-      <ManagerToday />
+      {role === 'manager' ? <ManagerToday /> : <ClientToday />}
     </Suspense>
   );
 }

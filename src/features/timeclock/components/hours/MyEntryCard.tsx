@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TimeEvent } from '../../../../../core/contract/time-review.contract';
-import type {
-  EntryStatus,
-  TimeEntry,
-} from '../../../../../core/contract/timeclock.contract';
+import type { TimeEntry } from '../../../../../core/contract/timeclock.contract';
 import { useClockTexts } from '../../../../i18n/texts/clock.texts';
 import { useHoursTexts } from '../../../../i18n/texts/hours.texts';
 import { Column, Row } from '../../../../shared/components/layout';
@@ -15,18 +12,10 @@ import {
   Timeline,
 } from '../../../../shared/components/ui';
 import { useFormat } from '../../../../shared/hooks';
-import type { Tone } from '../../../../theme';
+import { hasCountedTime, statusTones } from '../../entry-status';
 import { useSpanWords } from '../../hooks/useSpanWords';
 import { openClaim } from '../../open-claim';
 import { ChangeFacts, useChangeTitle } from './ChangeFacts';
-
-const statusTones: Record<EntryStatus, Tone> = {
-  open: 'blue',
-  needs_review: 'amber',
-  ready: 'green',
-  approved: 'green',
-  void: 'grey',
-};
 
 interface MyEntryCardProps {
   entry: TimeEntry;
@@ -100,7 +89,6 @@ export function MyEntryCard(props: MyEntryCardProps): ReactElement {
   const spanWords = useSpanWords();
   const { entry } = props;
   const tone = statusTones[entry.status];
-  const counts = entry.end !== null && !entry.held && entry.status !== 'void';
   return (
     <RecordCard
       icon={entry.travel ? 'car-outline' : 'clock-outline'}
@@ -112,7 +100,7 @@ export function MyEntryCard(props: MyEntryCardProps): ReactElement {
           ? t('since', { time: format.time(entry.start) })
           : spanWords(entry),
       ]}
-      value={counts ? format.duration(entry.seconds) : undefined}
+      value={hasCountedTime(entry) ? format.duration(entry.seconds) : undefined}
       status={{ tone, label: t(`status_${entry.status}`) }}
       tags={[
         ...(entry.held
