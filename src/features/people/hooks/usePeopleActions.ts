@@ -8,11 +8,10 @@ import type {
 } from '../../../../core/contract/sites.contract';
 import { usePeopleTexts } from '../../../i18n/texts/people.texts';
 import { authApi } from '../../../services/api/endpoints/auth.api';
-import { messagesApi } from '../../../services/api/endpoints/messages.api';
 import { peopleApi } from '../../../services/api/endpoints/people.api';
 import { scheduleApi } from '../../../services/api/endpoints/schedule.api';
 import { sitesApi } from '../../../services/api/endpoints/sites.api';
-import { openPath, openScreen } from '../../../services/navigation';
+import { openScreen } from '../../../services/navigation';
 import { confirm } from '../../../shared/components/dialog';
 import type { ListQuery } from '../../../shared/components/list';
 import { useAction } from '../../../shared/hooks';
@@ -25,16 +24,6 @@ export function useSitesOf(
 
 export function useFutureShifts(id: string): number {
   return useQuery(scheduleApi.futureCount({ params: { id } })).data?.count ?? 0;
-}
-
-export function useWriteTo({ id }: User): () => void {
-  const [run] = useAction(async () => {
-    const thread = await messagesApi.start({
-      body: { memberIds: [id] },
-    });
-    openPath(`messages/${thread.id}`);
-  });
-  return run;
 }
 
 interface SignInCodeState {

@@ -25,7 +25,6 @@ import { PersonManagement } from '../components/PersonManagement';
 import { RelatedSites } from '../components/RelatedRows';
 import { composeMail, dial } from '../contact-links';
 import { usePerson } from '../hooks/usePeople';
-import { useWriteTo } from '../hooks/usePeopleActions';
 import { phoneText } from '../phone-text';
 
 function PersonPage({ person }: { person: User }): ReactElement {
@@ -33,7 +32,6 @@ function PersonPage({ person }: { person: User }): ReactElement {
   const common = useCommonTexts();
   const titles = useScheduleTitles();
   const me = useMe();
-  const write = useWriteTo(person);
   const { id, name, phone, email, active, customerId, customerName } = person;
   const isManager = me.role === 'manager';
   return (
@@ -79,14 +77,6 @@ function PersonPage({ person }: { person: User }): ReactElement {
             onPress={() => composeMail(email)}
             style={styles.contact}
           />
-          {active && (
-            <Button
-              icon="message-outline"
-              label={t('message')}
-              onPress={write}
-              style={styles.contact}
-            />
-          )}
         </Row>
       )}
       {!!customerId && (
