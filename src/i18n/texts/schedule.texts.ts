@@ -49,8 +49,7 @@ export const { useTexts: useScheduleTexts } = defineTexts('schedule', {
     deleted_other: '{{count}} shifts deleted',
     endRepeat: 'End the repeat',
     endRepeatMessage: 'The following shifts are deleted. This one stays.',
-    workedNote:
-      'A worked shift stays as it is. Its hours are corrected under Time punches.',
+    workedNote: 'A worked shift stays as it is.',
     coveredBy: 'Covered by {{name}}',
     coveredHint: 'The missed shift stays on record.',
     cover: 'Cover',
@@ -137,8 +136,7 @@ export const { useTexts: useScheduleTexts } = defineTexts('schedule', {
     deleted_other: '{{count}} turnos eliminados',
     endRepeat: 'Terminar la repetición',
     endRepeatMessage: 'Se eliminan los turnos siguientes. Este se conserva.',
-    workedNote:
-      'Un turno trabajado no se cambia. Sus horas se corrigen en los registros de tiempo.',
+    workedNote: 'Un turno trabajado no se cambia.',
     coveredBy: 'Lo cubre {{name}}',
     coveredHint: 'La falta queda registrada.',
     cover: 'Cubrir',
