@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppProviders } from './src/app/providers/AppProviders';
+import { RootProviders } from './src/app/providers/RootProviders';
 import { SessionSwitch } from './src/app/SessionSwitch';
 import { startApp } from './src/app/start-app';
 
@@ -7,8 +7,8 @@ startApp();
 
 export function App(): ReactElement {
   return (
-    <AppProviders>
+    <RootProviders>
       <SessionSwitch />
-    </AppProviders>
+    </RootProviders>
   );
 }

@@ -10,7 +10,7 @@ import { network } from '../services/network';
 import { defineQueuedWrite } from '../services/outbox';
 import { session } from '../services/session';
 import { features } from './features';
-import { AppProviders } from './providers/AppProviders';
+import { RootProviders } from './providers/RootProviders';
 import { SessionSwitch } from './SessionSwitch';
 
 // Other features' background work has tests of its own.
@@ -47,9 +47,9 @@ const reconnect = server =>
 function launchAt(url) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
   render(
-    <AppProviders>
+    <RootProviders>
       <SessionSwitch />
-    </AppProviders>,
+    </RootProviders>,
   );
 }
 

@@ -10,11 +10,11 @@ import { CalendarProvider } from '../../shared/hooks';
 import { colors } from '../../theme';
 import { CrashBoundary } from '../CrashBoundary';
 
-interface AppProvidersProps {
+interface RootProvidersProps {
   children: ReactNode;
 }
 
-export function AppProviders({ children }: AppProvidersProps): ReactElement {
+export function RootProviders({ children }: RootProvidersProps): ReactElement {
   const { company } = useSession();
   return (
     <SafeAreaProvider style={styles.app}>
