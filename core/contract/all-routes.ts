@@ -1,11 +1,14 @@
 import { areasRoutes } from './areas.contract';
 import { authRoutes } from './auth.contract';
+import { bidsRoutes } from './bids.contract';
 import { checklistsRoutes } from './checklists.contract';
 import { companyRoutes } from './company.contract';
+import { inventoryRoutes } from './inventory.contract';
 import { messagesRoutes } from './messages.contract';
 import { peopleRoutes } from './people.contract';
 import { photosRoutes } from './photos.contract';
 import { scheduleRoutes } from './schedule.contract';
+import { serviceLogsRoutes } from './service-logs.contract';
 import { sitesRoutes } from './sites.contract';
 import { timeReviewRoutes } from './time-review.contract';
 import { timeclockRoutes } from './timeclock.contract';
@@ -23,4 +26,7 @@ export const allRoutes = {
   ...messagesRoutes,
   ...areasRoutes,
   ...checklistsRoutes,
+  ...serviceLogsRoutes,
+  ...inventoryRoutes,
+  ...bidsRoutes,
 };

@@ -9,6 +9,9 @@ import * as timeReview from './007-time-review';
 import * as messages from './008-messages';
 import * as areas from './009-areas';
 import * as checklists from './010-checklists';
+import * as serviceLogs from './011-service-logs';
+import * as inventory from './012-inventory';
+import * as bids from './013-bids';
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +25,7 @@ export const migrations: Record<string, Migration> = {
   '008-messages': messages,
   '009-areas': areas,
   '010-checklists': checklists,
+  '011-service-logs': serviceLogs,
+  '012-inventory': inventory,
+  '013-bids': bids,
 };

@@ -1,12 +1,15 @@
 import { areasRefusals } from './areas.refusals';
 import { authRefusals } from './auth.refusals';
+import { bidsRefusals } from './bids.refusals';
 import { checklistsRefusals } from './checklists.refusals';
 import { inputRefusals } from './input.refusals';
+import { inventoryRefusals } from './inventory.refusals';
 import { messagesRefusals } from './messages.refusals';
 import { peopleRefusals } from './people.refusals';
 import { photosRefusals } from './photos.refusals';
 import { requestRefusals } from './request.refusals';
 import { scheduleRefusals } from './schedule.refusals';
+import { serviceLogsRefusals } from './service-logs.refusals';
 import { sitesRefusals } from './sites.refusals';
 import { timeReviewRefusals } from './time-review.refusals';
 import { timeclockRefusals } from './timeclock.refusals';
@@ -24,6 +27,9 @@ export const refusals = {
   ...messagesRefusals,
   ...areasRefusals,
   ...checklistsRefusals,
+  ...serviceLogsRefusals,
+  ...inventoryRefusals,
+  ...bidsRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals;

@@ -1,0 +1,3 @@
+import type { DemoScript } from '../demo-stage';
+
+export const bidsDemo: DemoScript = async () => {};

@@ -1,0 +1,3 @@
+import type { DemoScript } from '../demo-stage';
+
+export const serviceLogsDemo: DemoScript = async () => {};

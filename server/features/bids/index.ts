@@ -1,0 +1,3 @@
+import type { ServerFeature } from '../../services/feature';
+
+export const bidsFeature: ServerFeature = { endpoints: [] };

@@ -1,0 +1,1 @@
+export { bidsFeature } from './bids.feature';

@@ -1,0 +1,1 @@
+export { serviceLogsFeature } from './service-logs.feature';

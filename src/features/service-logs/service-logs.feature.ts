@@ -1,0 +1,3 @@
+import type { FeatureDescription } from '../../services/navigation';
+
+export const serviceLogsFeature: FeatureDescription = { screens: [] };

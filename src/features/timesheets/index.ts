@@ -1,0 +1,1 @@
+export { timesheetsFeature } from './timesheets.feature';

@@ -1,0 +1,1 @@
+export { visitsFeature } from './visits.feature';
