@@ -2,7 +2,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { ClockStanding } from '../../../../core/rules/clock/standing';
 import { Page } from '../../../shared/components/layout';
 import { NotLoaded } from '../../../shared/components/list';
-import { ChecklistCard, mayClockOut } from '../../checklists';
+import { mayClockOut } from '../../checklists';
 import {
   ClockButton,
   ClockHero,
@@ -13,6 +13,7 @@ import {
   useClock,
   useClockQuery,
 } from '../../timeclock';
+import { ShiftWork } from './ShiftWork';
 
 interface ShiftDetailsProps {
   standing: ClockStanding;
@@ -26,9 +27,7 @@ const ShiftDetails = memo(function ShiftDetailsView({
   return (
     <>
       <ClockNotices standing={standing} />
-      {!!standing.open?.shiftId && (
-        <ChecklistCard shiftId={standing.open.shiftId} />
-      )}
+      {standing.open && <ShiftWork open={standing.open} />}
       <ShiftCard standing={standing} />
       <SiteInstructions standing={standing} />
       <LaterShifts standing={standing} />
