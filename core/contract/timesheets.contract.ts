@@ -1,7 +1,21 @@
+import { array } from 'yup';
 import type { OvertimeRule } from './company.contract';
-import { calendarDate, newId, paging, reference, shape } from './fields';
+import {
+  calendarDate,
+  flag,
+  newId,
+  paging,
+  reference,
+  shape,
+  text,
+} from './fields';
+import { limits } from './limits';
 import { replies, repliesWithFile, route, type Page } from './route';
-import { entryFilter, reasonText } from './timeclock.contract';
+import {
+  entryFilter,
+  reasonText,
+  type EntryStatus,
+} from './timeclock.contract';
 
 export interface Hours {
   regularSeconds: number;
@@ -52,6 +66,37 @@ export interface Timesheet extends Hours {
   unapprovedCount: number;
 }
 
+/** The part of an entry that falls on one workday. */
+export interface TimesheetLine {
+  entryId: string;
+  date: string;
+  siteName: string;
+  start: string | null;
+  end: string | null;
+  breakSeconds: number;
+  /** What counts. */
+  seconds: number;
+  status: EntryStatus;
+  travel: boolean;
+  /** The rest of the entry is on another workday. */
+  split: boolean;
+}
+
+export interface TimesheetDetail extends Timesheet {
+  /** In order of time, without void entries. */
+  lines: TimesheetLine[];
+  /** Worked in the first week before the range begins. It counts towards that week's overtime. */
+  earlierInWeekSeconds: number;
+}
+
+/** The sum of everyone's timesheets. */
+export interface TimesheetTotals extends Hours {
+  employeeCount: number;
+  /** The part of the hours that is adjustments. */
+  adjustmentSeconds: number;
+  withoutPayrollIdCount: number;
+}
+
 export interface SiteHours {
   siteId: string;
   siteName: string;
@@ -87,6 +132,29 @@ export interface PayPeriod extends Hours {
   reopenReason: string | null;
 }
 
+/** What stands between a range of workdays and a lock. */
+export interface LockReadiness {
+  ended: boolean;
+  /** Locked periods that hold any of its days, earliest first. */
+  locks: { id: string; from: string; to: string }[];
+  /** Entries with time in it that are neither approved nor void. Each blocks the lock. */
+  unsettled: Record<Exclude<EntryStatus, 'approved' | 'void'>, number>;
+  /** The workday that the first of them is listed under, which may be before the range. */
+  unsettledFrom: string;
+  /** Those without flags that began before the range, so that a filter by its dates misses them. */
+  readyFromBefore: { id: string; version: number }[];
+  /** Undecided travel. It does not block the lock, but is no longer offered afterwards. */
+  travel: { count: number; seconds: number };
+  /** Undecided entries that turned up for an earlier locked period. */
+  lateCount: number;
+}
+
+export interface TravelDecisions {
+  decided: number;
+  /** Offers left as they were, each with its refusal. */
+  skipped: { id: string; code: string; message: string }[];
+}
+
 const range = {
   from: calendarDate().required(),
   to: calendarDate().required(),
@@ -101,8 +169,24 @@ export const timesheetsRoutes = {
     summary:
       'Hours of each person who has time in the range, by name. Staff get their own.',
     access: 'employee',
-    query: shape({ ...paging, ...sheetFilter }),
+    query: shape({ ...paging, ...sheetFilter, search: text() }),
     reply: replies<Page<Timesheet>>(),
+  }),
+  getTimesheet: route({
+    method: 'GET',
+    path: '/timesheets/people/:id',
+    summary: "One person's timesheet, with the entries behind each day.",
+    access: 'employee',
+    query: shape(range),
+    reply: replies<TimesheetDetail>(),
+  }),
+  getTimesheetTotals: route({
+    method: 'GET',
+    path: '/timesheets/totals',
+    summary: "The sum of everyone's hours in the range.",
+    access: 'manager',
+    query: shape(range),
+    reply: replies<TimesheetTotals>(),
   }),
   listSiteHours: route({
     method: 'GET',
@@ -151,6 +235,27 @@ export const timesheetsRoutes = {
     access: 'manager',
     query: shape(paging),
     reply: replies<Page<PayPeriod>>(),
+  }),
+  getLockReadiness: route({
+    method: 'GET',
+    path: '/pay-periods/readiness',
+    summary: 'What is left to decide before the range can be locked.',
+    access: 'manager',
+    query: shape(range),
+    reply: replies<LockReadiness>(),
+  }),
+  decideTravelOffers: route({
+    method: 'POST',
+    path: '/travel-offers/decisions',
+    summary:
+      'Pay or decline the travel offered in the range: all of it, or that which led to `entryIds`.',
+    access: 'manager',
+    body: shape({
+      ...range,
+      pay: flag().required(),
+      entryIds: array(reference().required()).min(1).max(limits.listItems),
+    }),
+    reply: replies<TravelDecisions>(),
   }),
   lockPayPeriod: route({
     method: 'POST',

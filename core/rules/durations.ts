@@ -19,3 +19,11 @@ export function toIso(instant: number | null): string | null;
 export function toIso(instant: number | null): string | null {
   return instant === null ? null : new Date(instant).toISOString();
 }
+
+/** 8:05:30, from seconds. */
+export function clockDuration(seconds: number): string {
+  const length = Math.abs(seconds);
+  const twoDigits = (part: number): string =>
+    String(Math.floor(part) % 60).padStart(2, '0');
+  return `${seconds < 0 ? '-' : ''}${Math.floor(length / 3_600)}:${twoDigits(length / 60)}:${twoDigits(length)}`;
+}

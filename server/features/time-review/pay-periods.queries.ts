@@ -6,6 +6,8 @@ import { readPage } from '../../services/database/paging';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 import {
+  companyEntries,
+  unpackFlags,
   unsettledEntries,
   inStatements,
   touching,
@@ -70,8 +72,28 @@ export async function lockEveryone({
 export function selectUnsettledEntries(
   scope: CompanyScope,
   span: Span,
-): Promise<Pick<EntryRow, 'userId' | 'listedAt'>[]> {
-  return unsettledEntries(scope).where(touching(span)).execute();
+): Promise<
+  Pick<EntryRow, 'id' | 'userId' | 'listedAt' | 'status' | 'version'>[]
+> {
+  return unsettledEntries(scope)
+    .select(['id', 'status', 'version'])
+    .where(touching(span))
+    .execute();
+}
+
+/** Undecided entries that turned up for a locked period before `start`. */
+export async function countLateEntriesBefore(
+  scope: CompanyScope,
+  start: number,
+): Promise<number> {
+  const flagged = await companyEntries(scope)
+    .select('flags')
+    .where('severity', 'is not', null)
+    .where('listedAt', '<', start)
+    .execute();
+  return flagged.filter(({ flags }) =>
+    unpackFlags(flags).includes('locked_period'),
+  ).length;
 }
 
 export async function insertPeriod(

@@ -5,6 +5,7 @@ import type { WorkdayHours } from '../../../core/contract/timesheets.contract';
 import type { Span } from '../../../core/rules/durations';
 import { LONGEST_SHIFT_MS } from '../../../core/rules/shift-status';
 import { readPage } from '../../services/database/paging';
+import { matchesSearch } from '../../services/database/search';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 import { touching, type EntryQuery, type EntryRow } from '../timeclock';
@@ -69,9 +70,11 @@ function entriesInside({ db }: CompanyScope, span: Span): EntryQuery {
 export function selectEmployeePage(
   scope: CompanyScope,
   range: DateRange & Span,
-  filter: Paging & { userId?: string },
+  filter: Paging & { userId?: string; search?: string },
 ): Promise<Page<Employee>> {
-  const employees = people(scope).where('companyId', '=', scope.companyId);
+  const employees = people(scope)
+    .where('companyId', '=', scope.companyId)
+    .where(matchesSearch('users.searchText', filter.search));
   if (filter.userId) {
     return readPage(employees.where('id', '=', filter.userId), filter, BY_NAME);
   }

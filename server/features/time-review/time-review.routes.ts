@@ -1,10 +1,6 @@
 import { timeReviewRoutes as routes } from '../../../core/contract/time-review.contract';
 import { serve, serveCreate, serveUnwrapped } from '../../services/endpoint';
 import { approveTimeEntries } from './bulk-approval.service';
-import {
-  exportTimeEntriesCsv,
-  exportTimesheetsCsv,
-} from './csv-exports.service';
 import { addTimeEntry, correctTimeEntry } from './corrections.service';
 import { approveTimeEntry, voidTimeEntry } from './decisions.service';
 import {
@@ -13,21 +9,13 @@ import {
   listTimeChanges,
   viewTimeEntry,
 } from './entry-detail.service';
-import { listOvertimeWarnings, listSiteHours } from './forecasts.service';
-import {
-  getPayPeriod,
-  listPayPeriods,
-  lockPayPeriod,
-  reopenPayPeriod,
-} from './pay-periods.service';
 import {
   dismissMissedShift,
   getManagerToday,
   getReviewCounts,
   listReviewQueue,
 } from './queue.service';
-import { exportTimesheetsPdf } from './timesheet-pdf.service';
-import { listTimesheets } from './timesheets.service';
+import { timesheetsEndpoints } from './timesheets.routes';
 import { decideTravel, listTravelOffers } from './travel.service';
 
 export const timeReviewEndpoints = [
@@ -75,34 +63,5 @@ export const timeReviewEndpoints = [
     decideTravel(caller, params.id, body),
   ),
 
-  serve(routes.listTimesheets, (caller, { query }) =>
-    listTimesheets(caller, query),
-  ),
-  serve(routes.listSiteHours, (caller, { query }) =>
-    listSiteHours(caller, query),
-  ),
-  serve(routes.listOvertimeWarnings, (caller, { query }) =>
-    listOvertimeWarnings(caller, query),
-  ),
-  serve(routes.exportTimesheetsCsv, (caller, { query }) =>
-    exportTimesheetsCsv(caller, query),
-  ),
-  serve(routes.exportTimesheetsPdf, (caller, { query }) =>
-    exportTimesheetsPdf(caller, query),
-  ),
-  serve(routes.exportTimeEntriesCsv, (caller, { query }) =>
-    exportTimeEntriesCsv(caller, query),
-  ),
-
-  serve(routes.listPayPeriods, (caller, { query }) =>
-    listPayPeriods(caller, query),
-  ),
-  serveCreate(
-    routes.lockPayPeriod,
-    (caller, { id, body }) => lockPayPeriod(caller, id, body),
-    getPayPeriod,
-  ),
-  serve(routes.reopenPayPeriod, (caller, { params, body }) =>
-    reopenPayPeriod(caller, params.id, body.reason),
-  ),
+  ...timesheetsEndpoints,
 ];

@@ -1,4 +1,5 @@
 import type { Hours } from '../../../core/contract/timesheets.contract';
+import { clockDuration } from '../../../core/rules/durations';
 import { totalSeconds } from '../../../core/rules/hours/overtime';
 import { localStampOf } from '../../../core/rules/workdays';
 import type { SheetWording } from './timesheet-pdf.wording';
@@ -8,13 +9,6 @@ export interface TableContext {
   words: SheetWording;
   timezone: string;
   siteNames: Map<string, string>;
-}
-
-function clockDuration(seconds: number): string {
-  const length = Math.abs(seconds);
-  const twoDigits = (part: number): string =>
-    String(Math.floor(part) % 60).padStart(2, '0');
-  return `${seconds < 0 ? '-' : ''}${Math.floor(length / 3_600)}:${twoDigits(length / 60)}:${twoDigits(length)}`;
 }
 
 function unlessZero(seconds: number): string {

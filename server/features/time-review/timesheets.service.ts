@@ -232,7 +232,7 @@ export async function streamSheets(
 
 export async function listTimesheets(
   caller: Caller,
-  filter: SheetFilter & Paging,
+  filter: SheetFilter & Paging & { search?: string },
 ): Promise<Page<Timesheet>> {
   const userId = whoseTime(caller, filter.userId);
   const calendar = await readCalendar(caller, filter);

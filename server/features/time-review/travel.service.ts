@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { InEachLanguage } from '../../../core/contract/language';
+import { limits } from '../../../core/contract/limits';
 import { Refusal } from '../../../core/contract/refusal';
 import type { BodyOf, Page, QueryOf } from '../../../core/contract/route';
 import type {
@@ -7,6 +8,7 @@ import type {
   timeReviewRoutes,
   TravelOffer,
 } from '../../../core/contract/time-review.contract';
+import type { TravelDecisions } from '../../../core/contract/timesheets.contract';
 import { overlaps, type Span } from '../../../core/rules/durations';
 import { secondsIn } from '../../../core/rules/entries/entry';
 import {
@@ -15,7 +17,8 @@ import {
   workdayOf,
 } from '../../../core/rules/workdays';
 import { readPage } from '../../services/database/paging';
-import type { Caller } from '../../services/work';
+import { createPacer } from '../../services/pacing';
+import { inTransaction, type Caller } from '../../services/work';
 import {
   companyEntries,
   filteredEntries,
@@ -25,6 +28,7 @@ import {
 import { enterByHand } from './corrections.service';
 import { decideOnEntry } from './decisions.service';
 import { getTimeEntry } from './entry-detail.service';
+import type { DateRange } from './sheets.queries';
 import { gapsBefore, type Gap } from './travel.queries';
 
 type Routes = typeof timeReviewRoutes;
@@ -115,4 +119,48 @@ export async function decideTravel(
     return desk.approve(travelId);
   });
   return pay ? getTimeEntry(caller, travelId) : arrival;
+}
+
+export async function* allTravelOffers(
+  caller: Caller,
+  { from, to }: DateRange,
+): AsyncGenerator<TravelOffer> {
+  const limit = String(limits.largestPage);
+  let cursor: string | undefined;
+  do {
+    const page = await listTravelOffers(caller, { from, to, limit, cursor });
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/** Each offer has a transaction of its own, so that one refusal leaves the rest decided. */
+export async function decideTravelOffers(
+  caller: Caller,
+  { pay, entryIds, ...range }: BodyOf<Routes['decideTravelOffers']>,
+): Promise<TravelDecisions> {
+  const ids = [...new Set(entryIds)];
+  if (!entryIds) {
+    for await (const { entryId } of allTravelOffers(caller, range)) {
+      ids.push(entryId);
+    }
+  }
+  const outcome: TravelDecisions = { decided: 0, skipped: [] };
+  const rest = createPacer();
+  for (const id of ids) {
+    try {
+      await inTransaction(caller, writing =>
+        decideTravel(writing, id, { pay }),
+      );
+      outcome.decided += 1;
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.code === 'not_found') {
+        throw error;
+      }
+      const { code, message } = error.toReply();
+      outcome.skipped.push({ id, code, message });
+    }
+    await rest();
+  }
+  return outcome;
 }
