@@ -23,8 +23,7 @@ function skip(id: string, error: unknown): BulkApproval['skipped'][number] {
   if (!(error instanceof Refusal)) {
     throw error;
   }
-  const { code, message } = error.toReply();
-  return { id, code, message };
+  return { id, ...error.toReply() };
 }
 
 async function approveFor(

@@ -1,4 +1,5 @@
 import type {
+  ClaimStatus,
   EntryStatus,
   TimeEntry,
 } from '../../../core/contract/timeclock.contract';
@@ -10,6 +11,13 @@ export const statusTones: Record<EntryStatus, Tone> = {
   ready: 'green',
   approved: 'green',
   void: 'grey',
+};
+
+export const claimTones: Record<ClaimStatus, Tone> = {
+  pending: 'amber',
+  accepted: 'green',
+  adjusted: 'blue',
+  declined: 'red',
 };
 
 export function hasCountedTime({ end, held, status }: TimeEntry): boolean {

@@ -1,60 +1,46 @@
-import type {
-  EntryStatus,
-  TimeEntry,
-} from '../../../../core/contract/timeclock.contract';
-import type { TimeFlag } from '../../../../core/rules/time-flags';
+import type { TimeEntry } from '../../../../core/contract/timeclock.contract';
 import { useHoursTexts } from '../../../i18n/texts/hours.texts';
+import { useFlagTexts } from '../../../i18n/texts/time-flags.texts';
 import { useTimeReviewTexts } from '../../../i18n/texts/time-review.texts';
-import type { StatusTagProps } from '../../../shared/components/ui/StatusTag';
+import {
+  joinDetails,
+  type StatusTagProps,
+} from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { hasCountedTime, statusTones, useSpanWords } from '../../timeclock';
-
-/** My hours words these as "you", so a manager needs other words. */
-const personalFlags = [
-  'claim',
-  'deactivated',
-  'overlap',
-  'clock_wrong',
-  'mocked',
-  'impossible_travel',
-  'unscheduled',
-] as const satisfies readonly TimeFlag[];
+import { scheduledSeconds } from '../entry-facts';
 
 interface EntryWords {
-  statusName: (status: EntryStatus) => string;
-  times: (entry: TimeEntry) => string;
+  times: (entry: TimeEntry, withDay?: boolean) => string;
   hours: (entry: TimeEntry) => string;
+  scheduledHours: (entry: TimeEntry) => string;
   flags: (entry: TimeEntry) => string;
-  fence: (entry: TimeEntry) => StatusTagProps;
+  fence: (entry: Pick<TimeEntry, 'insideFence'>) => StatusTagProps;
   tags: (entry: TimeEntry) => StatusTagProps[];
 }
 
 export function useEntryWords(): EntryWords {
   const t = useTimeReviewTexts();
   const own = useHoursTexts();
+  const flagText = useFlagTexts();
   const format = useFormat();
   const spanWords = useSpanWords();
-
-  function statusName(status: EntryStatus): string {
-    return status === 'needs_review'
-      ? t('needsReview')
-      : own(`status_${status}`);
-  }
-
-  function flagSentence(flag: TimeFlag): string {
-    const personal = personalFlags.find(each => each === flag);
-    return personal ? t(`flag_${personal}`) : own(`flag_${flag}`);
-  }
-
   return {
-    statusName,
-    times: entry =>
-      entry.running && entry.start
-        ? `${format.day(entry.start)}, ${format.time(entry.start)} –`
-        : spanWords(entry, true),
+    times(entry, withDay) {
+      if (entry.running && entry.start) {
+        const show = withDay ? format.dayTime : format.time;
+        return own('since', { time: show(entry.start) });
+      }
+      return spanWords(entry, withDay);
+    },
     hours: entry =>
       hasCountedTime(entry) ? format.duration(entry.seconds) : '',
-    flags: entry => entry.flags.map(flagSentence).join(' '),
+    scheduledHours(entry) {
+      const seconds = scheduledSeconds(entry);
+      return seconds === null ? '' : format.duration(seconds);
+    },
+    flags: entry =>
+      joinDetails(...entry.flags.map(flag => flagText(`kind_${flag}`))),
     fence({ insideFence }) {
       if (insideFence === null) {
         return { tone: 'grey', label: t('noLocation') };
@@ -64,9 +50,13 @@ export function useEntryWords(): EntryWords {
         : { tone: 'red', icon: 'close', label: t('outside') };
     },
     tags: ({ status, held, edited, travel }) => [
-      { tone: statusTones[status], label: statusName(status) },
+      {
+        // A manager must tell at a glance what is approved from what only could be.
+        tone: status === 'ready' ? 'grey' : statusTones[status],
+        label: t(`status_${status}`),
+      },
       ...(held ? [{ tone: 'red', label: own('notCounted') } as const] : []),
-      ...(edited ? [{ tone: 'blue', label: own('edited') } as const] : []),
+      ...(edited ? [{ tone: 'blue', label: t('edited') } as const] : []),
       ...(travel ? [{ tone: 'grey', label: own('travel') } as const] : []),
     ],
   };

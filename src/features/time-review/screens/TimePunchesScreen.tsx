@@ -1,62 +1,117 @@
-import { useState, type ReactElement } from 'react';
-import { entryStatuses } from '../../../../core/contract/timeclock.contract';
+import type { ReactElement } from 'react';
+import { calendarDate } from '../../../../core/contract/fields';
+import {
+  entryStatuses,
+  type EntryStatus,
+} from '../../../../core/contract/timeclock.contract';
 import { useTimeReviewTexts } from '../../../i18n/texts/time-review.texts';
+import {
+  openScreen,
+  useScreenParams,
+  useSetScreenParams,
+} from '../../../services/navigation';
 import { RecordList } from '../../../shared/components/list';
 import {
   DateRangeFilter,
   PickFilter,
+  useRangePresets,
   type Picked,
 } from '../../../shared/components/pickers';
-import type { DateRange } from '../../../shared/components/pickers/range-presets';
-import { EmployeeFilter } from '../../people';
-import { SiteFilter } from '../../sites';
-import { EntryCard } from '../components/EntryCard';
-import { useEntryColumns } from '../hooks/useEntryColumns';
-import { useEntryWords } from '../hooks/useEntryWords';
-import { useTimeEntries } from '../hooks/useTimeEntries';
+import { Button } from '../../../shared/components/ui';
+import { useFormat } from '../../../shared/hooks';
+import { TimeViews, WhoAndWhereFilters } from '../components/TimeViews';
+import { TotalsStrip } from '../components/TotalsStrip';
+import { suitsBulkApproval } from '../entry-facts';
+import { useBulkApproval } from '../hooks/useBulkApproval';
+import { useMayDecide } from '../hooks/useDecisions';
+import { useEntryLook } from '../hooks/useEntryLook';
+import {
+  useEntryTotals,
+  useLastPayPeriod,
+  useTimeEntries,
+  type EntryFilter,
+} from '../hooks/useReviewQueries';
+
+const date = calendarDate().required();
+
+function useFilterInUrl(): EntryFilter {
+  const { userId, siteId, status, from, to } = useScreenParams<'TimePunches'>();
+  const { last14Days } = useRangePresets();
+  return {
+    userId,
+    siteId,
+    status: entryStatuses.find(each => each === status),
+    ...(date.isValidSync(from) && date.isValidSync(to)
+      ? { from, to }
+      : last14Days),
+  };
+}
 
 export function TimePunchesScreen(): ReactElement {
   const t = useTimeReviewTexts();
-  const columns = useEntryColumns();
-  const words = useEntryWords();
-  const [employee, setEmployee] = useState<Picked | null>(null);
-  const [site, setSite] = useState<Picked | null>(null);
-  const [status, setStatus] = useState<Picked | null>(null);
-  const [range, setRange] = useState<DateRange | null>(null);
-  const query = useTimeEntries({
-    userId: employee?.id,
-    siteId: site?.id,
-    status: entryStatuses.find(each => each === status?.id),
-    ...range,
+  const format = useFormat();
+  const filter = useFilterInUrl();
+  const setFilter = useSetScreenParams<'TimePunches'>();
+  const totals = useEntryTotals(filter);
+  const lastPayPeriod = useLastPayPeriod();
+  const mayDecide = useMayDecide();
+  const { approveSelected, approveUnflagged } = useBulkApproval();
+
+  const { userId, siteId, status, from, to } = filter;
+  const unflagged = totals?.byStatus.ready ?? 0;
+  const optionOf = (id: EntryStatus): Picked => ({
+    id,
+    label: t(`status_${id}`),
   });
+
   return (
     <RecordList
-      query={query}
+      query={useTimeEntries(filter)}
+      {...useEntryLook()}
+      top={<TimeViews view="TimePunches" {...{ userId, siteId }} />}
       filters={
         <>
-          <EmployeeFilter value={employee} onChange={setEmployee} />
-          <SiteFilter value={site} onChange={setSite} />
+          <DateRangeFilter
+            value={{ from, to }}
+            onChange={setFilter}
+            extraPresets={
+              lastPayPeriod && [{ ...lastPayPeriod, label: t('lastPayPeriod') }]
+            }
+          />
+          <WhoAndWhereFilters {...{ userId, siteId }} onChange={setFilter} />
           <PickFilter
             label={t('status')}
             icon="flag-outline"
-            options={entryStatuses.map(id => ({
-              id,
-              label: words.statusName(id),
-            }))}
-            value={status}
-            onChange={setStatus}
+            options={entryStatuses.map(optionOf)}
+            value={status ? optionOf(status) : null}
+            onChange={picked => setFilter({ status: picked?.id })}
           />
-          <DateRangeFilter clearable value={range} onChange={setRange} />
         </>
       }
-      isFiltered={!!(employee ?? site ?? status ?? range)}
+      isFiltered={!!(userId ?? siteId ?? status)}
+      header={!!totals?.count && <TotalsStrip totals={totals} />}
       empty={{
         icon: 'clock-outline',
         title: t('emptyTitle'),
         hint: t('emptyHint'),
       }}
-      renderItem={entry => <EntryCard entry={entry} />}
-      columns={columns}
+      groupOf={({ workday }) => format.relativeDay(workday)}
+      onOpen={({ id }) => openScreen('TimeEntry', { entryId: id })}
+      bulk={{
+        label: count => t('approveSelected', { count }),
+        canSelect: entry => suitsBulkApproval(entry) && mayDecide(entry),
+        onPress: approveSelected,
+      }}
+      footer={
+        unflagged > 0 && (
+          <Button
+            variant="green"
+            icon="check-all"
+            label={t('approveUnflagged', { count: unflagged })}
+            onPress={() => approveUnflagged(filter, unflagged)}
+          />
+        )
+      }
     />
   );
 }

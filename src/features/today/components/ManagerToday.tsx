@@ -2,29 +2,56 @@ import type { ReactElement } from 'react';
 import { useShellTexts } from '../../../i18n/texts/shell.texts';
 import { useCompany } from '../../../services/session';
 import { Hero, Page } from '../../../shared/components/layout';
-import { ChecklistCard, mayClockOut } from '../../checklists';
+import { NotLoaded } from '../../../shared/components/list';
+import { joinDetails } from '../../../shared/components/ui';
+import { useFormat, useNow } from '../../../shared/hooks';
+import { mayClockOut } from '../../checklists';
 import { GettingStartedCard } from '../../schedule';
-import { LatestEntries } from '../../time-review';
+import {
+  AwaitingReview,
+  LateOrMissing,
+  OnSiteNow,
+  useHeroCounts,
+  useManagerToday,
+} from '../../time-review';
 import { OwnClock, useClock } from '../../timeclock';
+import { ShiftWork } from './ShiftWork';
 
 export function ManagerToday(): ReactElement {
   const t = useShellTexts();
-  const company = useCompany();
+  const subtitle = joinDetails(useCompany().name, useFormat().day(useNow()));
   const standing = useClock();
+  const query = useManagerToday();
+  const today = query.data;
   return (
-    <Page hero={<Hero title={t('tab_Today')} subtitle={company.name} />}>
+    <Page
+      hero={
+        <Hero
+          title={t('tab_Today')}
+          subtitle={subtitle}
+          counts={useHeroCounts(today)}
+        />
+      }
+      onRefresh={query.refetch}
+    >
       <GettingStartedCard />
       {standing && (
         <OwnClock
           standing={standing}
           beforeClockOut={() => mayClockOut(standing.open?.shiftId)}
         >
-          {!!standing.open?.shiftId && (
-            <ChecklistCard shiftId={standing.open.shiftId} />
-          )}
+          {standing.open && <ShiftWork open={standing.open} />}
         </OwnClock>
       )}
-      <LatestEntries />
+      {today ? (
+        <>
+          <LateOrMissing today={today} />
+          <AwaitingReview />
+          <OnSiteNow today={today} />
+        </>
+      ) : (
+        <NotLoaded query={query} rows={2} />
+      )}
     </Page>
   );
 }

@@ -1,6 +1,22 @@
+import type { Topic } from '../../../../core/contract/socket';
+import { timeReviewRoutes as routes } from '../../../../core/contract/time-review.contract';
 import { timeclockRoutes } from '../../../../core/contract/timeclock.contract';
-import { pagedRead } from '../builders';
+import { pagedRead, read, write } from '../builders';
+
+const afterChange: Topic[] = ['time', 'shifts'];
 
 export const timeReviewApi = {
+  today: read('time', routes.getManagerToday, { keepOffline: true }),
+  queue: pagedRead('time', routes.listReviewQueue),
+  counts: read('time', routes.getReviewCounts),
   entries: pagedRead('time', timeclockRoutes.listTimeEntries),
+  totals: read('time', routes.getEntryTotals),
+  entry: read('time', routes.getTimeEntry),
+  periods: read('time', routes.listPayPeriods),
+  add: write(routes.addTimeEntry, afterChange),
+  correct: write(routes.correctTimeEntry, afterChange),
+  approve: write(routes.approveTimeEntry, afterChange),
+  approveMany: write(routes.approveTimeEntries, afterChange),
+  void: write(routes.voidTimeEntry, afterChange),
+  dismissMissedShift: write(routes.dismissMissedShift, afterChange),
 };

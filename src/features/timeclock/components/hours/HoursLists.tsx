@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ClaimStatus } from '../../../../../core/contract/timeclock.contract';
 import { useClockTexts } from '../../../../i18n/texts/clock.texts';
 import { useHoursTexts } from '../../../../i18n/texts/hours.texts';
 import { Column } from '../../../../shared/components/layout';
 import { RecordList, rowsOf } from '../../../../shared/components/list';
 import { WeekStepper } from '../../../../shared/components/pickers';
 import { useFormat } from '../../../../shared/hooks';
-import type { Tone } from '../../../../theme';
+import { claimTones } from '../../entry-status';
 import { useClockItems } from '../../hooks/useClock';
 import {
   useMyChanges,
@@ -20,13 +19,6 @@ import { MyEntryCard } from './MyEntryCard';
 import { Remark } from './Remark';
 import { UnsentCards } from './UnsentCards';
 import { WeekTotals } from './WeekTotals';
-
-const claimTones: Record<ClaimStatus, Tone> = {
-  pending: 'amber',
-  accepted: 'green',
-  adjusted: 'blue',
-  declined: 'red',
-};
 
 interface ListFrame {
   top: ReactNode;

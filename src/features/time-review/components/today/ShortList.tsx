@@ -1,0 +1,39 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTimeReviewTexts } from '../../../../i18n/texts/time-review.texts';
+import { Section } from '../../../../shared/components/layout';
+import { Button } from '../../../../shared/components/ui';
+
+const FIRST_FEW = 5;
+
+interface ShortListProps<Item> {
+  title: string;
+  items: readonly Item[];
+  action?: ReactNode;
+  children: (shown: readonly Item[]) => ReactNode;
+}
+
+/** A section of Today. It starts short, so that a busy night does not bury the ones below it. */
+export function ShortList<Item>({
+  title,
+  items,
+  action,
+  children,
+}: ShortListProps<Item>): ReactElement {
+  const t = useTimeReviewTexts();
+  const [isWhole, setWhole] = useState(false);
+  const shown = isWhole ? items : items.slice(0, FIRST_FEW);
+  const count = items.length - shown.length;
+  return (
+    <Section title={title} action={action}>
+      {children(shown)}
+      {count > 0 && (
+        <Button
+          variant="quiet"
+          icon="chevron-down"
+          label={t('showMore', { count })}
+          onPress={() => setWhole(true)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,104 @@
+import { Refusal } from '../../../core/contract/refusal';
+import type {
+  Interval,
+  TimeEntry,
+} from '../../../core/contract/timeclock.contract';
+import { addDays } from '../../../core/rules/dates';
+import { MINUTE_MS, toIso } from '../../../core/rules/durations';
+import { instantAt, wallTimeOf } from '../../../core/rules/workdays';
+import type { Picked } from '../../shared/components/pickers';
+import { secondsBetween } from './entry-facts';
+
+/** Wall times, such as `23:30`. The day follows from the entry. */
+export interface TypedBreak {
+  start: string;
+  end: string;
+}
+
+export interface TypedEntry {
+  siteId: Picked | null;
+  start: string;
+  end: string;
+  breaks: TypedBreak[];
+}
+
+export interface EntryFormValues extends TypedEntry {
+  userId: Picked | null;
+  reason: string;
+  approve: boolean;
+}
+
+export function typedEntryOf(entry: TimeEntry, zone: string): TypedEntry {
+  const wall = (instant: string): string =>
+    wallTimeOf(Date.parse(instant), zone).time;
+  return {
+    siteId: { id: entry.siteId, label: entry.siteName },
+    start: entry.start ?? '',
+    end: entry.end ?? '',
+    breaks: entry.breaks.map(({ start, end }) => ({
+      start: wall(start),
+      end: wall(end),
+    })),
+  };
+}
+
+/** The first time that the wall clock shows `time`, from the minute of `start` on. */
+function firstFrom(start: string, time: string, zone: string): string {
+  const from = Date.parse(start);
+  const { date } = wallTimeOf(from, zone);
+  const sameDay = instantAt(date, time, zone);
+  return toIso(
+    sameDay > from - MINUTE_MS
+      ? Math.max(sameDay, from)
+      : instantAt(addDays(date, 1), time, zone),
+  );
+}
+
+function isFilled({ start, end }: TypedBreak): boolean {
+  return !!start && !!end;
+}
+
+function placeBreaks({ start, breaks }: TypedEntry, zone: string): Interval[] {
+  return breaks.filter(isFilled).map(pause => ({
+    start: firstFrom(start, pause.start, zone),
+    end: firstFrom(start, pause.end, zone),
+  }));
+}
+
+export function breaksOf(typed: TypedEntry, zone: string): Interval[] {
+  if (!typed.breaks.every(isFilled)) {
+    throw new Refusal('required', { field: 'breaks' });
+  }
+  if (typed.breaks.length > 0 && !typed.start) {
+    throw new Refusal('required', { field: 'start' });
+  }
+  return placeBreaks(typed, zone);
+}
+
+/** Null until what is typed makes an entry. */
+export function paidSecondsOf(typed: TypedEntry, zone: string): number | null {
+  const { start, end } = typed;
+  if (!start || !end || end <= start) {
+    return null;
+  }
+  return placeBreaks(typed, zone)
+    .filter(pause => pause.end <= end)
+    .reduce(
+      (paid, pause) => paid - secondsBetween(pause.start, pause.end),
+      secondsBetween(start, end),
+    );
+}
+
+/** Only what differs from how the form opened, so that the rest keeps its seconds and others' changes. */
+export function changesIn(
+  typed: TypedEntry,
+  opened: TypedEntry,
+): Partial<TypedEntry> {
+  const { siteId, start, end, breaks } = typed;
+  return {
+    ...(siteId?.id !== opened.siteId?.id && { siteId }),
+    ...(start !== opened.start && { start }),
+    ...(end !== opened.end && { end }),
+    ...(JSON.stringify(breaks) !== JSON.stringify(opened.breaks) && { breaks }),
+  };
+}
