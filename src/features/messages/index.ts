@@ -1,1 +1,3 @@
+export { SiteNotices } from './components/SiteNotices';
 export { messagesFeature } from './messages.feature';
+export { openCompanyThread, openThreadWith } from './open-thread';

@@ -11,6 +11,7 @@ export type { NewMessage } from './sending';
 export type { ShownMessage } from './shown-messages';
 export {
   useConversation,
+  useLastUnsent,
   usePendingNotices,
   useTyping,
   type Conversation,

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import type { Message } from '../../../core/contract/messages.contract';
 import { isRefusal } from '../api/api-error';
 import { dataLayer } from '../data-layer/data-layer';
@@ -18,11 +18,14 @@ const { subscribe: onOutboxChange } = dataLayer.outbox.items;
 export interface Conversation {
   messages: readonly ShownMessage[];
   isLoading: boolean;
+  /** The server has been asked since this opened, whatever came of it. */
+  isCaughtUp: boolean;
   /** Set only when there is nothing to show. */
   error: Error | null;
   refetch(): Promise<unknown>;
   hasOlder: boolean;
-  isLoadingOlder: boolean;
+  /** Why the last attempt to load more came to nothing. */
+  loadFailure: Error | null;
   /** Neither rejects: after a failure there is still more, to be asked for again. */
   loadOlder(): Promise<void>;
   hasNewer: boolean;
@@ -57,22 +60,36 @@ export function useConversation(
     return shownMessages(stored ?? [], waiting, acknowledgements, me);
   }, [stored, queued, acknowledgements, hasNewer, threadId, me]);
 
+  // Scrolling asks many times before the next render.
+  const isExtending = useRef(false);
   const load = async (direction: 'older' | 'newer'): Promise<void> => {
-    if (!extension.isPending) {
+    if (!isExtending.current) {
+      isExtending.current = true;
       await extension.mutateAsync(direction).catch(() => undefined);
+      isExtending.current = false;
     }
   };
   return {
     messages,
     isLoading: query.isPending,
+    isCaughtUp: query.isFetchedAfterMount && !query.isFetching,
     error: messages.length === 0 && !held ? query.error : null,
     refetch: query.refetch,
     hasOlder: held !== undefined && firstSeqOf(held) > 1,
-    isLoadingOlder: extension.isPending && extension.variables === 'older',
+    loadFailure: extension.error,
     loadOlder: () => load('older'),
     hasNewer,
     loadNewer: () => load('newer'),
   };
+}
+
+/** A message of this thread that is still on the device: one that failed, or else the last. */
+export function useLastUnsent(threadId: string): ShownMessage | undefined {
+  const me = useMe();
+  const queued = useSyncExternalStore(onOutboxChange, messaging.queuedMessages);
+  const own = queued.filter(({ display }) => display.threadId === threadId);
+  const unsent = shownMessages([], own, [], me);
+  return unsent.find(({ failure }) => failure) ?? unsent.at(-1);
 }
 
 /** The names of those typing in a thread. */

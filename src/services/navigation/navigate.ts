@@ -11,9 +11,20 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 let awaitingNavigator: Destination | undefined;
 
+const shownInPanes = new Set<Destination>();
+
+/** Counts a path as showing while the screen in front has its content in a pane. */
+export function showInPane(path: string): () => void {
+  const destination = destinationOf(path);
+  shownInPanes.add(destination);
+  return () => shownInPanes.delete(destination);
+}
+
 export function isShowing(path: string): boolean {
   const current = navigationRef.isReady() && navigationRef.getCurrentRoute();
-  return !!current && pathOf(current) === pathOf(destinationOf(path));
+  return [...(current ? [current] : []), ...shownInPanes].some(
+    shown => pathOf(shown) === pathOf(destinationOf(path)),
+  );
 }
 
 /** The tab that is showing, or that lies beneath the screen which is. */

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { startMessaging, usePendingNotices } from '../../../services/messages';
+
+export function MessagesBackground(): null {
+  useEffect(startMessaging, []);
+  // Keeps them on the device, for a clock-in with no signal.
+  usePendingNotices();
+  return null;
+}

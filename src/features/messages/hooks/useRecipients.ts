@@ -1,0 +1,46 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type {
+  Crew,
+  Recipient,
+} from '../../../../core/contract/threads.contract';
+import { useCommonTexts } from '../../../i18n';
+import { messagesApi } from '../../../services/api/endpoints/messages.api';
+import { rowsOf, type ListQuery } from '../../../shared/components/list';
+import type { Picked } from '../../../shared/components/pickers';
+import { joinDetails } from '../../../shared/components/ui';
+
+export type PickedPerson = Picked & Pick<Recipient, 'customerId'>;
+
+/** Those whom the viewer may write to, narrowed by `isOffered`. */
+export function useRecipients(
+  search: string,
+  isOffered: (person: Recipient) => boolean = () => true,
+): ListQuery<Recipient> {
+  const query = useInfiniteQuery(messagesApi.recipients({ query: { search } }));
+  return { ...query, data: query.data && rowsOf(query.data).filter(isOffered) };
+}
+
+export function useCrews(search: string): ListQuery<Crew> {
+  return useInfiniteQuery(messagesApi.crews({ query: { search } }));
+}
+
+export function usePersonOption(): (person: Recipient) => PickedPerson {
+  const common = useCommonTexts();
+  return ({ id, name, role, customerId, customerName }) => ({
+    id,
+    customerId,
+    label: name,
+    detail: joinDetails(common(`role_${role}`), customerName),
+  });
+}
+
+/** One thread never holds contacts of two customers. */
+export function fitsWith(
+  person: Recipient,
+  others: readonly Pick<Recipient, 'customerId'>[],
+): boolean {
+  return others.every(
+    ({ customerId }) =>
+      !customerId || !person.customerId || customerId === person.customerId,
+  );
+}

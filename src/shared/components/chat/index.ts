@@ -1,0 +1,3 @@
+export { GrowingInput } from './GrowingInput';
+export { LinkedText } from './LinkedText';
+export { Scrollback } from './Scrollback';
