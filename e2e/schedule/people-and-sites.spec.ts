@@ -214,7 +214,7 @@ test('a customer is added with a contact, and archived', async ({
   ).toMatchObject([{ name: 'Dana Harbor' }]);
 });
 
-test('a cleaner can look up a colleague but manage nobody, and a client has no People', async ({
+test('a cleaner can write to a colleague but manage nobody, and a client has no People', async ({
   company,
   openAs,
 }) => {
@@ -222,8 +222,13 @@ test('a cleaner can look up a colleague but manage nobody, and a client has no P
   await expect(button(page, /Morgan Manager/)).toBeVisible();
   await expect(button(page, 'Invite')).toHaveCount(0);
   await button(page, /Morgan Manager/).click();
-  await expect(button(page, 'Email')).toBeVisible();
+  await expect(button(page, 'Message')).toBeVisible();
   await expect(button(page, 'Deactivate')).toHaveCount(0);
+  await button(page, 'Message').click();
+  await expect(page).toHaveURL(/\/messages\//);
+  await expect(
+    page.getByRole('heading', { name: 'Morgan Manager' }),
+  ).toBeVisible();
 
   const client = await openAs(company.client, { path: 'more' });
   await expect(button(client, /Settings/)).toBeVisible();

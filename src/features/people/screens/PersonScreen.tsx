@@ -20,7 +20,9 @@ import {
   RowGroup,
   StatusTag,
 } from '../../../shared/components/ui';
+import { useAction } from '../../../shared/hooks';
 import { space } from '../../../theme';
+import { openThreadWith } from '../../messages';
 import { PersonManagement } from '../components/PersonManagement';
 import { RelatedSites } from '../components/RelatedRows';
 import { composeMail, dial } from '../contact-links';
@@ -32,6 +34,7 @@ function PersonPage({ person }: { person: User }): ReactElement {
   const common = useCommonTexts();
   const titles = useScheduleTitles();
   const me = useMe();
+  const [write] = useAction(() => openThreadWith(person.id));
   const { id, name, phone, email, active, customerId, customerName } = person;
   const isManager = me.role === 'manager';
   return (
@@ -77,6 +80,14 @@ function PersonPage({ person }: { person: User }): ReactElement {
             onPress={() => composeMail(email)}
             style={styles.contact}
           />
+          {active && (
+            <Button
+              icon="message-outline"
+              label={t('message')}
+              onPress={write}
+              style={styles.contact}
+            />
+          )}
         </Row>
       )}
       {!!customerId && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ClockStanding } from '../../../../core/rules/clock/standing';
 import { ChecklistCard } from '../../checklists';
+import { SiteNotices } from '../../messages';
 
 interface ShiftWorkProps {
   open: NonNullable<ClockStanding['open']>;
@@ -8,5 +9,10 @@ interface ShiftWorkProps {
 
 /** What Today shows to anyone who is clocked in. */
 export function ShiftWork({ open }: ShiftWorkProps): ReactElement {
-  return <>{!!open.shiftId && <ChecklistCard shiftId={open.shiftId} />}</>;
+  return (
+    <>
+      <SiteNotices siteId={open.siteId} />
+      {!!open.shiftId && <ChecklistCard shiftId={open.shiftId} />}
+    </>
+  );
 }
