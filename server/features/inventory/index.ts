@@ -1,3 +1,6 @@
 import type { ServerFeature } from '../../services/feature';
+import { inventoryEndpoints } from './inventory.routes';
 
-export const inventoryFeature: ServerFeature = { endpoints: [] };
+export const inventoryFeature: ServerFeature = {
+  endpoints: inventoryEndpoints,
+};
