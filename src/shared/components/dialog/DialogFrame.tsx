@@ -14,6 +14,7 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
+import { ToastHost } from '../ui/Toasts';
 import { SheetSurface } from './SheetSurface';
 
 export interface DialogFrameProps {
@@ -117,6 +118,7 @@ export function DialogFrame({
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </SheetSurface>
       </KeyboardAvoidingView>
+      <ToastHost />
       {overlay}
     </Modal>
   );

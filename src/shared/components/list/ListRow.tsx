@@ -7,7 +7,7 @@ import { Section } from '../layout/Section';
 import { Checkbox } from '../ui/Checkbox';
 import type { BulkAction } from './Bulk';
 import { RecordCard, type RecordCardProps } from './RecordCard';
-import { TableHead, TableRow, type TableColumn } from './Table';
+import { TableAside, TableHead, TableRow, type TableColumn } from './Table';
 import type { Selection } from './useSelection';
 
 export interface RowLook<Item> {
@@ -56,9 +56,12 @@ export function ListRow<Item>({
   return (
     <>
       {isFirst && !!group && (
-        <View style={[styles.spaced, at > 0 && styles.laterGroup]}>
+        <TableAside
+          inTable={!!columns}
+          style={[styles.spaced, at > 0 && styles.laterGroup]}
+        >
           <Section title={group} />
-        </View>
+        </TableAside>
       )}
       {columns && isFirst && (
         <TableHead columns={columns} hasSelector={!!selection} />

@@ -19,6 +19,7 @@ import { ListRow, type RowLook } from './ListRow';
 import { ListToolbar, type ListToolbarProps } from './ListToolbar';
 import { isOffline } from './Loaded';
 import { idOf, loadMore, rowsOf, type ListQuery } from './query-like';
+import { TableAside } from './Table';
 import { useSelection } from './useSelection';
 
 interface RecordListProps<Item> extends ListToolbarProps, RowLook<Item> {
@@ -60,6 +61,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
   const isSelecting = selection.selectable.length > 0;
   const hasBar = !!footer || selection.selected.length > 0;
   const column = centred(width);
+  const inTable = !!columns && rows.length > 0;
 
   const counted = rows.length > 0 ? props.countLabel?.(rows.length) : undefined;
   const countLine =
@@ -74,6 +76,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
     <KeyboardSafeView>
       {!hero && <ListToolbar {...props} width={width} />}
       <FlatList
+        role={inTable ? 'table' : undefined}
         data={rows}
         keyExtractor={keyOf}
         initialNumToRender={16}
@@ -96,7 +99,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
           </View>
         )}
         ListHeaderComponent={
-          <>
+          <TableAside inTable={inTable}>
             {hero}
             {!!hero && <ListToolbar {...props} width={width} />}
             <View style={[column, styles.header]}>
@@ -119,7 +122,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
                 </AppText>
               )}
             </View>
-          </>
+          </TableAside>
         }
         ListEmptyComponent={
           <View style={column}>
@@ -131,9 +134,9 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
           </View>
         }
         ListFooterComponent={
-          <View style={column}>
+          <TableAside inTable={inTable && !!query.hasNextPage} style={column}>
             <MoreButton query={query} />
-          </View>
+          </TableAside>
         }
       />
       {hasBar && (

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, corners, sizes, space } from '../../../theme';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
@@ -12,7 +12,7 @@ export interface TableColumn<Item> {
   flex?: number;
   width?: number;
   align?: 'right';
-  /** Its cells hold buttons, so pressing them does not open the row. Such columns come last. */
+  /** Its cells hold buttons, which are no part of the row's name. Such columns come last. */
   interactive?: boolean;
 }
 
@@ -28,14 +28,6 @@ function cellStyle({
   ];
 }
 
-function drawTitle({ title, align }: TableColumn<never>): ReactElement {
-  return (
-    <AppText variant="label" align={align}>
-      {title}
-    </AppText>
-  );
-}
-
 interface TableHeadProps<Item> {
   columns: readonly TableColumn<Item>[];
   hasSelector?: boolean;
@@ -46,47 +38,28 @@ export function TableHead<Item>({
   hasSelector,
 }: TableHeadProps<Item>): ReactElement {
   return (
-    <View style={[styles.row, styles.head]}>
-      {hasSelector && <View style={styles.selector} />}
-      <Cells columns={columns} draw={drawTitle} />
+    <View role="row" style={[styles.row, styles.head]}>
+      {hasSelector && <View role="cell" style={styles.selector} />}
+      {columns.map((column, at) => (
+        <View key={at} role="columnheader" style={cellStyle(column)}>
+          <AppText variant="label" align={column.align}>
+            {column.title}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
 
-interface CellsProps<Item> {
-  columns: readonly TableColumn<Item>[];
-  draw: (column: TableColumn<Item>, at: number) => ReactNode;
-  onPress?: () => void;
-}
-
-function Cells<Item>({
-  columns,
-  draw,
-  onPress,
-}: CellsProps<Item>): ReactElement {
-  const cells = columns.map((column, at) => (
-    <View key={at} style={cellStyle(column)}>
-      {draw(column, at)}
-    </View>
-  ));
-  const opening = cells.filter((_, at) => !columns[at]?.interactive);
-  const share = columns.reduce(
-    (sum, { flex = 1, width, interactive }) =>
-      sum + (width || interactive ? 0 : flex),
-    0,
-  );
-  const style = [styles.opening, { flex: share || 1 }];
+/** A table may hold only rows, so whatever else scrolls with them is a row of one cell. */
+export function TableAside({
+  inTable,
+  ...view
+}: ViewProps & { inTable: boolean }): ReactElement {
   return (
-    <>
-      {onPress ? (
-        <Tappable onPress={onPress} style={style}>
-          {opening}
-        </Tappable>
-      ) : (
-        <View style={style}>{opening}</View>
-      )}
-      {cells.filter((_, at) => columns[at]?.interactive)}
-    </>
+    <View role={inTable ? 'row' : undefined}>
+      <View role={inTable ? 'cell' : undefined} {...view} />
+    </View>
   );
 }
 
@@ -104,6 +77,11 @@ export function TableRow<Item>({
   onOpen,
   selector,
 }: TableRowProps<Item>): ReactElement {
+  const rowId = useId();
+  const name = columns
+    .flatMap(({ interactive }, at) => (interactive ? [] : `${rowId}${at}`))
+    .join(' ');
+
   function draw({ cell, align }: TableColumn<Item>, at: number): ReactNode {
     const content = cell(item);
     return typeof content === 'object' ? (
@@ -114,14 +92,54 @@ export function TableRow<Item>({
       </AppText>
     );
   }
-  return (
-    <View style={[styles.row, styles.body, isLast && styles.last]}>
-      {!!selector && <View style={styles.selector}>{selector}</View>}
-      <Cells
-        columns={columns}
-        draw={draw}
-        onPress={onOpen && (() => onOpen(item))}
-      />
+
+  const cells = (
+    <>
+      {!!selector && (
+        <View role="cell" style={styles.selector}>
+          {selector}
+        </View>
+      )}
+      {columns.map((column, at) =>
+        at === 0 && onOpen ? (
+          <View key={at} role="cell" style={cellStyle(column)}>
+            {/* For keyboards and screen readers. Its press rises to the row. */}
+            <View
+              accessible
+              role="button"
+              aria-labelledby={name}
+              style={styles.opener}
+            >
+              <View id={`${rowId}${at}`}>{draw(column, at)}</View>
+            </View>
+          </View>
+        ) : (
+          <View
+            key={at}
+            id={`${rowId}${at}`}
+            role="cell"
+            style={cellStyle(column)}
+          >
+            {draw(column, at)}
+          </View>
+        ),
+      )}
+    </>
+  );
+  const style = [styles.row, styles.body, isLast && styles.last];
+  return onOpen ? (
+    <Tappable
+      role="row"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onOpen(item)}
+      style={style}
+    >
+      {cells}
+    </Tappable>
+  ) : (
+    <View role="row" style={style}>
+      {cells}
     </View>
   );
 }
@@ -140,7 +158,7 @@ export function Table<Item>({
   ...row
 }: TableProps<Item>): ReactElement {
   return (
-    <View>
+    <View role="table">
       <TableHead columns={row.columns} />
       {items.map((item, at) => (
         <TableRow
@@ -181,7 +199,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.xs,
     justifyContent: 'center',
   },
-  opening: { flexDirection: 'row', outlineOffset: -2 },
+  opener: { flexGrow: 1, justifyContent: 'center', outlineOffset: 2 },
   cell: {
     justifyContent: 'center',
     paddingHorizontal: space.md,

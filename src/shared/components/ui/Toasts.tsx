@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import FlashMessage, {
-  hideMessage,
-  showMessage,
   type MessageComponentProps,
   type MessageOptions,
 } from 'react-native-flash-message';
@@ -22,6 +20,36 @@ interface ToastOptions {
   onPress?: () => void;
 }
 
+/** A modal covers all that is outside it, so each has a host, and the last one shows the toast. */
+const hosts: FlashMessage[] = [];
+let latest:
+  { host: FlashMessage; message: MessageOptions; until: number } | undefined;
+
+function show(message: MessageOptions, until: number): void {
+  const host = hosts.at(-1);
+  const duration = until - Date.now();
+  if (latest?.host !== host) {
+    dismissToast();
+  }
+  if (host && duration > 0) {
+    latest = { host, message, until };
+    host.showMessage({ ...message, duration });
+  }
+}
+
+function addHost(host: FlashMessage): () => void {
+  hosts.push(host);
+  return () => {
+    hosts.splice(hosts.indexOf(host), 1);
+    // "Saved" outlives the dialog that said it.
+    if (latest?.host === host) {
+      const { message, until } = latest;
+      latest = undefined;
+      show(message, until);
+    }
+  };
+}
+
 export function toast(
   message: string,
   {
@@ -31,13 +59,15 @@ export function toast(
     onPress,
   }: ToastOptions = {},
 ): void {
-  showMessage({
-    message,
-    description: detail,
-    duration: tone === 'green' ? 3_000 : 6_000,
-    icon: () => <IconTile icon={icon} tone={tone} size={32} round />,
-    onPress,
-  });
+  show(
+    {
+      message,
+      description: detail,
+      icon: () => <IconTile icon={icon} tone={tone} size={32} round />,
+      onPress,
+    },
+    Date.now() + (tone === 'green' ? 3_000 : 6_000),
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -46,7 +76,8 @@ export function toastRefusal(error: unknown): void {
 }
 
 export function dismissToast(): void {
-  hideMessage();
+  latest?.host.hideMessage();
+  latest = undefined;
 }
 
 function ToastCard(props: MessageComponentProps): ReactElement {
@@ -57,7 +88,7 @@ function ToastCard(props: MessageComponentProps): ReactElement {
     onPress,
   } = props.message as MessageOptions;
   const press = (): void => {
-    hideMessage();
+    dismissToast();
     onPress?.();
   };
   return (
@@ -77,13 +108,17 @@ function ToastCard(props: MessageComponentProps): ReactElement {
   );
 }
 
-/** Mounted once, above the navigator. */
+/** Mounted above the navigator, and in each dialog. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
+  const flash = useRef<FlashMessage>(null);
+  useEffect(() => (flash.current ? addHost(flash.current) : undefined), []);
   return (
     <View style={[styles.host, { top: top + space.sm }]}>
       <View style={styles.column}>
         <FlashMessage
+          ref={flash}
+          canRegisterAsDefault={false}
           position="top"
           animated={Platform.OS !== 'web'}
           MessageComponent={ToastCard}
