@@ -123,11 +123,12 @@ export async function endIfOver(
   }
   const { now } = scope;
   const crew = await withAttendance(scope, await crewOf(scope, visit));
+  // Someone who clocked out before their shift's end may be on a break.
   const isAwaited =
     openCountOf(visit) > 0 &&
     crew.some(
-      ({ arrivedAt, startAt }) =>
-        arrivedAt === null && now < startAt + MISSED_AFTER_MS,
+      ({ arrivedAt, startAt, endAt }) =>
+        now < (arrivedAt === null ? startAt + MISSED_AFTER_MS : endAt),
     );
   const isQuiet =
     now - Math.max(visit.endAt, visit.lastActivityAt ?? 0) >=
@@ -195,7 +196,7 @@ export async function endVisits(
   }
 }
 
-/** For visits that no clock-out will end: it was forgotten, or a crewmate never came. */
+/** For visits that no clock-out will end: it was forgotten or early, or a crewmate never came. */
 export async function endAbandonedVisits(scope: CompanyScope): Promise<void> {
   for (const { id, siteId } of await selectOpenVisits(scope)) {
     await inTransaction(scope, async writing => {
