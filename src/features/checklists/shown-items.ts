@@ -27,7 +27,10 @@ export interface ShownItem extends ChecklistItem {
   refused?: OutboxItem;
 }
 
-export function wordingOf({ text, textEs }: Task, language: Language): string {
+export function wordingOf(
+  { text, textEs }: Pick<Task, 'text' | 'textEs'>,
+  language: Language,
+): string {
   return (language === 'es' && textEs) || text;
 }
 

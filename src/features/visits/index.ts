@@ -1,1 +1,2 @@
+export { TonightCard } from './today-parts';
 export { visitsFeature } from './visits.feature';

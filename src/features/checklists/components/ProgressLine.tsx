@@ -10,10 +10,12 @@ import {
 
 interface ProgressLineProps {
   progress: Progress;
+  variant?: 'strong' | 'label';
 }
 
 export function ProgressLine({
   progress: { done, total, skipped },
+  variant = 'strong',
 }: ProgressLineProps): ReactElement {
   const t = useChecklistTexts();
   const words = joinDetails(
@@ -21,8 +23,8 @@ export function ProgressLine({
     skipped > 0 && t('skippedCount', { count: skipped }),
   );
   return (
-    <Column gap="sm" grow>
-      <AppText variant="strong">{words}</AppText>
+    <Column gap={variant === 'strong' ? 'sm' : 'xs'} grow>
+      <AppText variant={variant}>{words}</AppText>
       <ProgressBar done={done} total={total} label={words} />
     </Column>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { hasFence, type Site } from '../../../../core/contract/sites.contract';
+import { useChecklistTitles } from '../../../i18n/texts/checklist-titles.texts';
 import { useScheduleTitles } from '../../../i18n/texts/schedule-titles.texts';
 import { useSiteTexts } from '../../../i18n/texts/sites.texts';
 import {
@@ -26,6 +27,7 @@ import { useSite } from '../hooks/useSites';
 function SitePage({ site }: { site: Site }): ReactElement {
   const t = useSiteTexts();
   const titles = useScheduleTitles();
+  const checklistTitles = useChecklistTitles();
   const isManager = useMe().role === 'manager';
   const toggleArchived = useSiteArchive(site);
   const { id: siteId, archived, sop } = site;
@@ -73,6 +75,14 @@ function SitePage({ site }: { site: Site }): ReactElement {
             onPress={() => openScreen('NewShift', { siteId })}
           />
         </Row>
+      )}
+      {isManager && (
+        <Button
+          variant="secondary"
+          icon="chart-bar"
+          label={checklistTitles('siteHistory')}
+          onPress={() => openScreen('SiteHistory', { siteId })}
+        />
       )}
       <Section title={t('sop')}>
         <Card>
