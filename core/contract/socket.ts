@@ -28,6 +28,7 @@ export type Topic =
   | 'templates'
   | 'visits'
   | 'service-logs'
+  | 'service-types'
   | 'inventory'
   | 'bids';
 
