@@ -34,20 +34,21 @@ export async function statusOf({ admin }: TestCompany, { id }: { id: string }) {
   return (await admin.call(scheduleRoutes.getShift, { params: { id } })).status;
 }
 
-/** Resolves once the clock and the fences are on disk, as they are moments after opening. */
-export async function untilStored(page: Page) {
+/** Resolves once the device has these texts on disk: by default the clock and the fences. */
+export async function untilStored(page: Page, texts = ['"clock"', '"fences"']) {
   const isStored = () =>
     page.evaluate(`(async () => {
     const asked = request => new Promise(done => (request.onsuccess = () => done(request.result)));
-    let keys = '';
+    let stored = '';
     for (const { name } of await indexedDB.databases()) {
       const db = await asked(indexedDB.open(name));
       for (const store of db.objectStoreNames) {
-        keys += await asked(db.transaction(store).objectStore(store).getAllKeys());
+        stored += await asked(db.transaction(store).objectStore(store).getAllKeys());
+        stored += await asked(db.transaction(store).objectStore(store).getAll());
       }
       db.close();
     }
-    return keys.includes('"clock"') && keys.includes('"fences"');
+    return ${JSON.stringify(texts)}.every(text => stored.includes(text));
   })()`);
   await expect.poll(isStored).toBe(true);
 }

@@ -1,3 +1,7 @@
 import type { ServerFeature } from '../../services/feature';
+import { bidsEndpoints } from './bids.routes';
 
-export const bidsFeature: ServerFeature = { endpoints: [] };
+export const bidsFeature: ServerFeature = {
+  endpoints: bidsEndpoints,
+  photoHolders: { walkthrough: async ({ role }) => role === 'manager' },
+};
