@@ -6,7 +6,7 @@ import {
 } from '../../../../core/contract/bids.contract';
 import { useCommonTexts } from '../../../i18n';
 import { useBidTitles } from '../../../i18n/texts/bid-titles.texts';
-import { useBidTexts } from '../../../i18n/texts/bids.texts';
+import { bidText, useBidTexts } from '../../../i18n/texts/bids.texts';
 import { openScreen } from '../../../services/navigation';
 import { FilterPills, RecordList } from '../../../shared/components/list';
 import { StatusTag, type StatusTagProps } from '../../../shared/components/ui';
@@ -15,6 +15,15 @@ import { bidTones } from '../bid-look';
 import { useProspects } from '../hooks/useBids';
 
 type Shown = 'all' | BidStatus | 'archived';
+
+function tagOf({ bidStatus }: Prospect): StatusTagProps {
+  const status = bidStatus ?? 'none';
+  return { label: bidText(`status_${status}`), tone: bidTones[status] };
+}
+
+function drawStatus(prospect: Prospect): ReactElement {
+  return <StatusTag {...tagOf(prospect)} />;
+}
 
 export function ProspectsScreen(): ReactElement {
   const t = useBidTexts();
@@ -33,10 +42,6 @@ export function ProspectsScreen(): ReactElement {
     icon: 'plus',
     onPress: () => openScreen('NewWalkthrough'),
   } as const;
-  const tagOf = ({ bidStatus }: Prospect): StatusTagProps => ({
-    label: t(`status_${bidStatus ?? 'none'}`),
-    tone: bidTones[bidStatus ?? 'none'],
-  });
   const priceOf = ({ monthlyPrice }: Prospect): string =>
     monthlyPrice ? f.money(monthlyPrice) : '';
   return (
@@ -81,7 +86,7 @@ export function ProspectsScreen(): ReactElement {
         {
           title: t('status'),
           width: 150,
-          cell: prospect => <StatusTag {...tagOf(prospect)} />,
+          cell: drawStatus,
         },
       ]}
     />
