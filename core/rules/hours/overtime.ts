@@ -7,7 +7,7 @@ import type {
 import { firstDayOfWeek } from '../dates';
 
 const HOUR = 3_600;
-const doubleCauses: PremiumCause[] = [
+export const doubleCauses: readonly PremiumCause[] = [
   'over_12_in_day',
   'over_8_on_seventh_day',
 ];

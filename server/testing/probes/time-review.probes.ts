@@ -78,6 +78,19 @@ export const timeReviewProbes: Probe[] = [
   probe(routes.listTravelOffers, readingWith(week)),
   probe(routes.decideTravel, onEntry({ pay: true })),
   probe(routes.listTimesheets, readingWith(week)),
+  probe(routes.getTimesheet, async (company, server) => {
+    await workEvening(company, server);
+    return { params: { id: company.staff.id }, query: week };
+  }),
+  probe(routes.getTimesheetTotals, readingWeek),
+  probe(routes.getLockReadiness, readingWeek),
+  probe(routes.decideTravelOffers, async (company, server) => ({
+    body: {
+      ...week,
+      pay: true,
+      entryIds: [await workEvening(company, server)],
+    },
+  })),
   probe(routes.listSiteHours, readingWeek),
   probe(routes.listOvertimeWarnings),
   probe(routes.exportTimesheetsCsv, readingWith(week)),

@@ -61,6 +61,8 @@ function CustomRange({ start, onApply }: CustomRangeProps): ReactElement {
 
 type DateRangeFilterProps = {
   value: DateRange | null;
+  /** Names the dates even when they are a preset's. */
+  showsDates?: boolean;
   extraPresets?: readonly (DateRange & { label: string })[];
 } & (
   | { clearable: true; onChange: (range: DateRange | null) => void }
@@ -84,7 +86,7 @@ export function DateRangeFilter(props: DateRangeFilterProps): ReactElement {
     ({ range }) => range?.from === value?.from && range?.to === value?.to,
   );
   const label =
-    active?.label ??
+    (props.showsDates ? undefined : active?.label) ??
     (value ? format.dayRange(value.from, value.to) : t('dates'));
 
   function choose(range: DateRange | null): void {

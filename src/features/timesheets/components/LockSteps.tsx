@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import type { LockReadiness } from '../../../../core/contract/timesheets.contract';
+import { usePayPeriodTexts } from '../../../i18n/texts/pay-periods.texts';
+import { openPath, openScreen } from '../../../services/navigation';
+import { Button, MenuRow, RowGroup } from '../../../shared/components/ui';
+import { useFormat } from '../../../shared/hooks';
+import { usePeriodActions } from '../hooks/usePeriodActions';
+import { useTotals } from '../hooks/useTimesheets';
+import type { RangeProps } from './WithRange';
+
+export interface ReadinessProps extends RangeProps {
+  readiness: LockReadiness;
+}
+
+function Done({ label }: { label: string }): ReactElement {
+  return <MenuRow icon="check" tone="green" label={label} />;
+}
+
+/** What is left, in the order in which to do it. Amber steps block the lock, and blue ones are advice. */
+export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
+  const t = usePayPeriodTexts();
+  const format = useFormat();
+  const { ended, unsettled, unsettledFrom, travel, lateCount } = readiness;
+  const { approveReady } = usePeriodActions(range, readiness);
+  const withoutId = useTotals(range).data?.withoutPayrollIdCount ?? 0;
+  return (
+    <RowGroup>
+      {!ended && (
+        <MenuRow
+          icon="timer-sand"
+          tone="amber"
+          label={t('notEnded', { day: format.day(range.to) })}
+        />
+      )}
+      {unsettled.needs_review > 0 ? (
+        <MenuRow
+          icon="flag-outline"
+          tone="amber"
+          label={t('review', { count: unsettled.needs_review })}
+          detail={t('reviewHint')}
+          onPress={() => openPath('time/review')}
+        />
+      ) : (
+        <Done label={t('reviewed')} />
+      )}
+      {unsettled.open > 0 && (
+        <MenuRow
+          icon="clock-outline"
+          tone="amber"
+          label={t('open', { count: unsettled.open })}
+          detail={t('openHint')}
+          onPress={() =>
+            openPath(`time?status=open&from=${unsettledFrom}&to=${range.to}`)
+          }
+        />
+      )}
+      {unsettled.ready > 0 ? (
+        <MenuRow
+          icon="check-all"
+          tone="amber"
+          label={t('ready', { count: unsettled.ready })}
+          detail={t('readyHint')}
+          trailing={
+            <Button
+              variant="green"
+              label={t('approveAll')}
+              onPress={approveReady}
+            />
+          }
+        />
+      ) : (
+        <Done label={t('allApproved')} />
+      )}
+      {travel.count > 0 ? (
+        <MenuRow
+          icon="car-outline"
+          tone="blue"
+          label={t('travel', { count: travel.count })}
+          detail={t('travelHint', {
+            hours: format.durationInWords(travel.seconds),
+          })}
+          onPress={() => openScreen('Timesheets', { ...range, view: 'travel' })}
+        />
+      ) : (
+        <Done label={t('noTravel')} />
+      )}
+      {lateCount > 0 && (
+        <MenuRow
+          icon="clock-plus-outline"
+          tone="blue"
+          label={t('late', { count: lateCount })}
+          detail={t('lateHint')}
+          onPress={() => openPath('time/review')}
+        />
+      )}
+      {withoutId > 0 && (
+        <MenuRow
+          icon="card-account-details-outline"
+          tone="blue"
+          label={t('noPayrollId', { count: withoutId })}
+          detail={t('noPayrollIdHint')}
+          onPress={() => openScreen('Timesheets', range)}
+        />
+      )}
+    </RowGroup>
+  );
+}
