@@ -60,6 +60,13 @@ export type LikelyFix =
       basis: ProposedEnd['basis'] | 'scheduled_start' | 'claim';
     };
 
+/** The punch before a trip that nobody could have made. */
+export interface PreviousStop {
+  siteName: string;
+  at: string;
+  distanceM: number;
+}
+
 /** What a manager needs to decide about an entry. */
 export interface EntryCase {
   /** Oldest first, with those that corrections replaced. */
@@ -69,6 +76,7 @@ export interface EntryCase {
   overlapping: TimeEntry[];
   /** Others who punched with the same phone within the hour. Empty for staff. */
   sharedPhoneWith: string[];
+  previousStop: PreviousStop | null;
   proposedEnd: ProposedEnd | null;
   /** Null when only a person can tell, or while the entry is running. */
   fix: LikelyFix | null;

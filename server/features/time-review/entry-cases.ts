@@ -19,6 +19,7 @@ import {
   type ListedEntry,
   type PunchRow,
 } from '../timeclock';
+import { findPreviousStops } from './previous-stops';
 import {
   selectEntriesIn,
   selectPhoneUses,
@@ -189,6 +190,8 @@ export async function buildCases<Row extends ListedEntry>(
     ),
   );
 
+  const stops = await findPreviousStops(caller, rows);
+
   return rows.map(row => {
     const entry = toTimeEntry(caller, row);
     const ownClaims = claims
@@ -204,6 +207,7 @@ export async function buildCases<Row extends ListedEntry>(
         .filter(other => overlaps(extentOfRow(other), extentOfRow(row)))
         .map(other => toTimeEntry(caller, other)),
       sharedPhoneWith: sharersOf(row.id),
+      previousStop: stops.get(row.id) ?? null,
       proposedEnd,
       fix: likelyFix(
         entry,

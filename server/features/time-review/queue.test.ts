@@ -100,6 +100,22 @@ test.each(['1', '2', '3'])(
   },
 );
 
+test('impossible travel says where the person was just before', async () => {
+  const distant = await company.addSite({ lat: 42.33 });
+  await workAt(server, staff, site, '02-01 13:00', '02-01 14:00');
+  await workAt(server, staff, site, '02-01 18:00', '02-01 20:00');
+  await workAt(server, staff, distant, '02-01 20:05', '02-01 21:00');
+  const { items } = await queue();
+  expect(items.map(({ kind, previousStop }) => [kind, previousStop])).toEqual([
+    [
+      'impossible_travel',
+      { siteName: 'Acme Tower', at: iso('02-01 20:00'), distanceM: 50_038 },
+    ],
+    ['unscheduled', null],
+    ['unscheduled', null],
+  ]);
+});
+
 test('a longer queue takes no more queries', async () => {
   const forget = async day => {
     await punchAt(server, staff, 'in', site, chicago(`${day} 18:00`));

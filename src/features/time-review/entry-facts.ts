@@ -1,5 +1,6 @@
 import type { EntryCase } from '../../../core/contract/time-review.contract';
 import type {
+  Interval,
   TimeClaim,
   TimeEntry,
 } from '../../../core/contract/timeclock.contract';
@@ -12,6 +13,16 @@ export function secondsBetween(start: string, end: string): number {
   return Math.max(
     0,
     secondsIn({ start: Date.parse(start), end: Date.parse(end) }),
+  );
+}
+
+export function paidSeconds(
+  { start, end }: Interval,
+  breaks: readonly Interval[],
+): number {
+  return breaks.reduce(
+    (paid, pause) => paid - secondsBetween(pause.start, pause.end),
+    secondsBetween(start, end),
   );
 }
 

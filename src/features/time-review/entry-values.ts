@@ -7,7 +7,7 @@ import { addDays } from '../../../core/rules/dates';
 import { MINUTE_MS, toIso } from '../../../core/rules/durations';
 import { instantAt, wallTimeOf } from '../../../core/rules/workdays';
 import type { Picked } from '../../shared/components/pickers';
-import { secondsBetween } from './entry-facts';
+import { paidSeconds } from './entry-facts';
 
 /** Wall times, such as `23:30`. The day follows from the entry. */
 export interface TypedBreak {
@@ -81,12 +81,10 @@ export function paidSecondsOf(typed: TypedEntry, zone: string): number | null {
   if (!start || !end || end <= start) {
     return null;
   }
-  return placeBreaks(typed, zone)
-    .filter(pause => pause.end <= end)
-    .reduce(
-      (paid, pause) => paid - secondsBetween(pause.start, pause.end),
-      secondsBetween(start, end),
-    );
+  return paidSeconds(
+    typed,
+    placeBreaks(typed, zone).filter(pause => pause.end <= end),
+  );
 }
 
 /** Only what differs from how the form opened, so that the rest keeps its seconds and others' changes. */

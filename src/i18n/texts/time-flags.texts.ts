@@ -33,8 +33,7 @@ export const { useTexts: useFlagTexts } = defineTexts('time-flags', {
       'The phone’s clock was {{length}} fast, so its {{shown}} counts as {{counted}}.',
     clockSlow:
       'The phone’s clock was {{length}} slow, so its {{shown}} counts as {{counted}}.',
-    sentLate:
-      'The {{punch}} arrived {{length}} after it was made. Its own time counts.',
+    sentLate: 'The {{punch}} arrived {{length}} after it was made.',
     mockedAt: 'The phone reported a simulated location at the {{punch}}.',
     overlaps: 'It covers time that already counts. Only one can be paid.',
     sharedWith: 'The same phone punched for {{names}} within an hour.',
@@ -44,8 +43,8 @@ export const { useTexts: useFlagTexts } = defineTexts('time-flags', {
       'It was made before their account was closed, and arrived after.',
     why_locked_period:
       'It arrived after its pay period was locked. Once approved, it is paid in the next one.',
-    why_impossible_travel:
-      'Nobody could get here that quickly from their punch at the site before.',
+    cameFrom:
+      'They punched at {{site}}, {{distance}} away, only {{length}} earlier.',
     why_unscheduled: 'They had no shift at this site at that time.',
     claim_forgot_out: 'Forgot to clock out',
     claim_no_location: 'Could not get a location',
@@ -101,8 +100,7 @@ export const { useTexts: useFlagTexts } = defineTexts('time-flags', {
       'El reloj del teléfono adelantaba {{length}}: sus {{shown}} cuentan como {{counted}}.',
     clockSlow:
       'El reloj del teléfono atrasaba {{length}}: sus {{shown}} cuentan como {{counted}}.',
-    sentLate:
-      'La {{punch}} llegó {{length}} después de marcarse. Cuenta su propia hora.',
+    sentLate: 'La {{punch}} llegó {{length}} después de marcarse.',
     mockedAt: 'El teléfono dio una ubicación simulada en la {{punch}}.',
     overlaps: 'Cubre tiempo que ya cuenta. Solo se puede pagar uno.',
     sharedWith: 'El mismo teléfono marcó por {{names}} en menos de una hora.',
@@ -113,8 +111,7 @@ export const { useTexts: useFlagTexts } = defineTexts('time-flags', {
     why_deactivated: 'Se marcó antes de cerrarse su cuenta y llegó después.',
     why_locked_period:
       'Llegó con su periodo de pago ya cerrado. Al aprobarlo, se paga en el siguiente.',
-    why_impossible_travel:
-      'Nadie podría llegar tan rápido desde su registro en el sitio anterior.',
+    cameFrom: 'Marcó en {{site}}, a {{distance}}, solo {{length}} antes.',
     why_unscheduled: 'No tenía turno en este sitio a esa hora.',
     claim_forgot_out: 'Olvidó marcar salida',
     claim_no_location: 'No pudo obtener la ubicación',

@@ -31,6 +31,7 @@ export const { useTexts: useTimeReviewTexts } = defineTexts('time-review', {
     emptyHint: 'An entry appears here as soon as someone clocks in.',
     queueCount_one: '{{count}} to decide',
     queueCount_other: '{{count}} to decide',
+    problem: 'Problem',
     queueEmpty: 'Nothing needs review',
     queueEmptyHint: 'Time without flags is approved from the list of punches.',
     seeAll: 'See all punches',
@@ -98,6 +99,7 @@ export const { useTexts: useTimeReviewTexts } = defineTexts('time-review', {
     emptyHint: 'Aparecen aquí en cuanto alguien marca su entrada.',
     queueCount_one: '{{count}} por decidir',
     queueCount_other: '{{count}} por decidir',
+    problem: 'Problema',
     queueEmpty: 'No hay nada por revisar',
     queueEmptyHint:
       'El tiempo sin alertas se aprueba desde la lista de registros.',

@@ -6,12 +6,14 @@ import { Button } from '../../../shared/components/ui';
 
 interface CoverButtonProps {
   shift: ExpectedShift;
+  grow?: boolean;
 }
 
-export function CoverButton({ shift }: CoverButtonProps): ReactElement {
+export function CoverButton({ shift, grow }: CoverButtonProps): ReactElement {
   const t = useTimeReviewTexts();
   return (
     <Button
+      grow={grow}
       icon="account-switch-outline"
       label={t('cover')}
       spokenLabel={t('coverFor', { name: shift.userName })}

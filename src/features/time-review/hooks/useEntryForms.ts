@@ -94,6 +94,7 @@ interface Correction {
 export function useCorrectionForm(latest: TimeEntryDetail): Correction {
   const { timezone } = useCalendar();
   const [base, setBase] = useState(latest);
+  const leave = useLeaveSaved('corrected');
   const opened = typedEntryOf(base, timezone);
   const values: EntryFormValues = {
     ...opened,
@@ -118,7 +119,10 @@ export function useCorrectionForm(latest: TimeEntryDetail): Correction {
       };
     },
     onSubmit: body => timeReviewApi.correct({ params: { id: base.id }, body }),
-    onSaved: useLeaveSaved('corrected'),
+    onSaved(saved) {
+      setBase(saved);
+      leave(saved);
+    },
   });
 
   function catchUp(): void {

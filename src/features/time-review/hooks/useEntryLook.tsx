@@ -8,7 +8,7 @@ import type {
   TableColumn,
 } from '../../../shared/components/list';
 import { AppText, Avatar, StatusTag } from '../../../shared/components/ui';
-import { useEntryWords } from './useEntryWords';
+import { unbroken, useEntryWords } from './useEntryWords';
 
 interface EntryLook {
   card: (entry: TimeEntry) => RecordCardProps;
@@ -36,9 +36,9 @@ export function useEntryLook(): EntryLook {
       title: entry.userName,
       details: [
         entry.siteName,
-        words.times(entry),
+        unbroken(words.times(entry)),
         !!entry.scheduled &&
-          t('ofScheduled', { length: words.scheduledHours(entry) }),
+          unbroken(t('ofScheduled', { length: words.scheduledHours(entry) })),
       ],
       value: words.hours(entry),
       tags: [...words.tags(entry), words.fence(entry)],
@@ -47,11 +47,11 @@ export function useEntryLook(): EntryLook {
     columns: [
       { title: t('employee'), flex: 3, cell: entry => entry.userName },
       { title: own('site'), flex: 3, cell: entry => entry.siteName },
-      { title: t('times'), flex: 3, cell: entry => words.times(entry) },
-      { title: t('worked'), width: 84, align: 'right', cell: words.hours },
+      { title: t('times'), width: 176, cell: entry => words.times(entry) },
+      { title: t('worked'), width: 88, align: 'right', cell: words.hours },
       {
         title: t('scheduled'),
-        width: 100,
+        width: 104,
         align: 'right',
         cell: words.scheduledHours,
       },

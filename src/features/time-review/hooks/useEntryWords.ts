@@ -8,15 +8,22 @@ import {
 } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { hasCountedTime, statusTones, useSpanWords } from '../../timeclock';
-import { scheduledSeconds } from '../entry-facts';
+import { paidSeconds, scheduledSeconds } from '../entry-facts';
 
 interface EntryWords {
   times: (entry: TimeEntry, withDay?: boolean) => string;
   hours: (entry: TimeEntry) => string;
+  /** What it would pay, also while it is held. */
+  hoursAtStake: (entry: TimeEntry) => string;
   scheduledHours: (entry: TimeEntry) => string;
   flags: (entry: TimeEntry) => string;
   fence: (entry: Pick<TimeEntry, 'insideFence'>) => StatusTagProps;
   tags: (entry: TimeEntry) => StatusTagProps[];
+}
+
+/** A card's details then wrap at a dot, and never inside a time. */
+export function unbroken(detail: string): string {
+  return detail.replace(/ – /g, ' –\u2060 ').replace(/ /g, '\u00a0');
 }
 
 export function useEntryWords(): EntryWords {
@@ -35,6 +42,8 @@ export function useEntryWords(): EntryWords {
     },
     hours: entry =>
       hasCountedTime(entry) ? format.duration(entry.seconds) : '',
+    hoursAtStake: ({ start, end, breaks }) =>
+      start && end ? format.duration(paidSeconds({ start, end }, breaks)) : '',
     scheduledHours(entry) {
       const seconds = scheduledSeconds(entry);
       return seconds === null ? '' : format.duration(seconds);
@@ -55,7 +64,9 @@ export function useEntryWords(): EntryWords {
         tone: status === 'ready' ? 'grey' : statusTones[status],
         label: t(`status_${status}`),
       },
-      ...(held ? [{ tone: 'red', label: own('notCounted') } as const] : []),
+      ...(held && status !== 'void'
+        ? [{ tone: 'red', label: own('notCounted') } as const]
+        : []),
       ...(edited ? [{ tone: 'blue', label: t('edited') } as const] : []),
       ...(travel ? [{ tone: 'grey', label: own('travel') } as const] : []),
     ],

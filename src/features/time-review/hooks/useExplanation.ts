@@ -62,7 +62,7 @@ export function useExplanation(): Explanation {
   }
 
   function aboutEntry(flag: TimeFlag, entry: ReviewedEntry): string | null {
-    const { start, end, scheduled, sharedPhoneWith } = entry;
+    const { start, end, scheduled, sharedPhoneWith, previousStop } = entry;
     switch (flag) {
       case 'over_16h':
       case 'missing_out':
@@ -98,9 +98,18 @@ export function useExplanation(): Explanation {
             time: format.time(scheduled.end),
           })
         );
+      case 'impossible_travel':
+        return (
+          start &&
+          previousStop &&
+          t('cameFrom', {
+            length: gap(previousStop.at, start),
+            site: previousStop.siteName,
+            distance: format.distance(previousStop.distanceM),
+          })
+        );
       case 'deactivated':
       case 'locked_period':
-      case 'impossible_travel':
       case 'unscheduled':
         return t(`why_${flag}`);
       default:
@@ -119,6 +128,11 @@ export function useExplanation(): Explanation {
             ...entry.punches
               .filter(
                 ({ flags, replaced }) => !replaced && flags.includes(flag),
+              )
+              // One wrong clock or lost signal explains both punches.
+              .slice(
+                0,
+                flag === 'late_sync' || flag === 'clock_wrong' ? 1 : undefined,
               )
               .map(punch => aboutPunch(flag, punch)),
           ];

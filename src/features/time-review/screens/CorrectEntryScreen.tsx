@@ -68,7 +68,7 @@ function Correction({ entry }: EntryProps): ReactElement {
         )
       }
       warning={
-        entry.version !== base.version && (
+        entry.version > base.version && (
           <ChangedMeanwhile entry={entry} onCarryOn={catchUp} />
         )
       }

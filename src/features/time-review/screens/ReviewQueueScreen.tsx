@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import {
   reviewKinds,
   type ReviewItem,
+  type ReviewKind,
 } from '../../../../core/contract/time-review.contract';
-import { useCommonTexts } from '../../../i18n';
 import { useHoursTexts } from '../../../i18n/texts/hours.texts';
 import { useFlagTexts } from '../../../i18n/texts/time-flags.texts';
 import { useTimeReviewTexts } from '../../../i18n/texts/time-review.texts';
@@ -14,10 +14,10 @@ import {
   useSetScreenParams,
 } from '../../../services/navigation';
 import {
-  FilterPills,
   RecordList,
   type RecordCardProps,
 } from '../../../shared/components/list';
+import { PickFilter, type Picked } from '../../../shared/components/pickers';
 import { useSpanWords } from '../../timeclock';
 import { EntryCase } from '../components/queue/EntryCase';
 import { MissedShiftCase } from '../components/queue/MissedShiftCase';
@@ -25,7 +25,7 @@ import { TimeViews, WhoAndWhereFilters } from '../components/TimeViews';
 import { suitsBulkApproval } from '../entry-facts';
 import { useBulkApproval } from '../hooks/useBulkApproval';
 import { useMayDecide } from '../hooks/useDecisions';
-import { useEntryWords } from '../hooks/useEntryWords';
+import { unbroken, useEntryWords } from '../hooks/useEntryWords';
 import { useReviewCounts } from '../hooks/useReviewCounts';
 import { useReviewQueue } from '../hooks/useReviewQueries';
 import { TapGuardContext, useNewTapGuard } from '../hooks/useTapGuard';
@@ -41,7 +41,7 @@ function useCaseCard(): (item: ReviewItem) => RecordCardProps {
       return {
         ...kindLooks[item.kind],
         title: shift.userName,
-        details: [shift.siteName, spanWords(shift, true)],
+        details: [shift.siteName, unbroken(spanWords(shift, true))],
         onPress: () => openScreen('Shift', { shiftId: shift.id }),
         children: <MissedShiftCase shift={shift} />,
       };
@@ -50,8 +50,8 @@ function useCaseCard(): (item: ReviewItem) => RecordCardProps {
     return {
       ...kindLooks[kind],
       title: entry.userName,
-      details: [entry.siteName, words.times(entry, true)],
-      value: words.hours(entry),
+      details: [entry.siteName, unbroken(words.times(entry, true))],
+      value: words.hoursAtStake(entry),
       status: entry.held
         ? { tone: 'red', label: own('notCounted') }
         : undefined,
@@ -63,7 +63,6 @@ function useCaseCard(): (item: ReviewItem) => RecordCardProps {
 
 export function ReviewQueueScreen(): ReactElement {
   const t = useTimeReviewTexts();
-  const common = useCommonTexts();
   const flagText = useFlagTexts();
   const { userId, siteId, kind: wanted } = useScreenParams<'ReviewQueue'>();
   const setFilter = useSetScreenParams<'ReviewQueue'>();
@@ -72,13 +71,11 @@ export function ReviewQueueScreen(): ReactElement {
   const { approveSelected } = useBulkApproval();
 
   const kind = reviewKinds.find(each => each === wanted);
-  const kindChoices = reviewKinds
-    .filter(each => each === kind || counts?.byKind[each])
-    .map(value => ({
-      value,
-      label: flagText(`kind_${value}`),
-      count: counts?.byKind[value],
-    }));
+  const optionOf = (id: ReviewKind): Picked => ({
+    id,
+    label: flagText(`kind_${id}`),
+    detail: t('queueCount', { count: counts?.byKind[id] ?? 0 }),
+  });
   const hasOthers = !!kind && !!counts?.total;
 
   return (
@@ -90,18 +87,15 @@ export function ReviewQueueScreen(): ReactElement {
         filters={
           <>
             <WhoAndWhereFilters {...{ userId, siteId }} onChange={setFilter} />
-            {kindChoices.length > 0 && (
-              <FilterPills
-                choices={[
-                  { value: 'all', label: common('all') },
-                  ...kindChoices,
-                ]}
-                value={kind ?? 'all'}
-                onChange={next =>
-                  setFilter({ kind: next === 'all' ? undefined : next })
-                }
-              />
-            )}
+            <PickFilter
+              label={t('problem')}
+              icon="flag-outline"
+              options={reviewKinds
+                .filter(each => counts?.byKind[each])
+                .map(optionOf)}
+              value={kind ? optionOf(kind) : null}
+              onChange={picked => setFilter({ kind: picked?.id })}
+            />
           </>
         }
         countLabel={count => t('queueCount', { count })}

@@ -25,9 +25,11 @@ function fencesOf(punches: readonly Punch[]): MapFence[] {
 
 interface PunchCardProps {
   punch: Punch;
+  /** Where it was made, if the entry has since been moved to another site. */
+  madeAt?: string;
 }
 
-function PunchCard({ punch }: PunchCardProps): ReactElement {
+function PunchCard({ punch, madeAt }: PunchCardProps): ReactElement {
   const t = useEntryTexts();
   const own = useHoursTexts();
   const format = useFormat();
@@ -48,6 +50,7 @@ function PunchCard({ punch }: PunchCardProps): ReactElement {
       value={format.time(punch.countedTime)}
       details={[
         format.day(punch.countedTime),
+        madeAt,
         isFromPhone && punch.queued && t('offline'),
       ]}
       status={origin}
@@ -86,10 +89,13 @@ interface PunchEvidenceProps {
 }
 
 export function PunchEvidence({
-  entry: { punches },
+  entry: { punches, history, siteId },
 }: PunchEvidenceProps): ReactElement {
   const t = useEntryTexts();
   const fences = fencesOf(punches);
+  const formerSites = history
+    .map(({ before }) => before)
+    .filter(site => site?.siteId !== siteId);
   const positions = punches.flatMap(
     ({ id, type, lat, lng, accuracyM, insideFence }) =>
       lat === null || lng === null
@@ -111,7 +117,13 @@ export function PunchEvidence({
         <FenceMap fences={fences} positions={positions} height={240} />
       )}
       {punches.map(punch => (
-        <PunchCard key={punch.id} punch={punch} />
+        <PunchCard
+          key={punch.id}
+          punch={punch}
+          madeAt={
+            formerSites.find(site => site?.siteId === punch.siteId)?.siteName
+          }
+        />
       ))}
     </Section>
   );

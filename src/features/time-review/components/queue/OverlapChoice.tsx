@@ -9,13 +9,8 @@ import {
   StatusTag,
   type StatusTagProps,
 } from '../../../../shared/components/ui';
-import { useFormat } from '../../../../shared/hooks';
 import { colors, corners, space } from '../../../../theme';
-import {
-  rivalsOf,
-  secondsBetween,
-  type ReviewedEntry,
-} from '../../entry-facts';
+import { rivalsOf, type ReviewedEntry } from '../../entry-facts';
 import { useDecisions } from '../../hooks/useDecisions';
 import { useEntryWords } from '../../hooks/useEntryWords';
 import { useOneTap } from '../../hooks/useTapGuard';
@@ -28,7 +23,6 @@ interface SideProps {
 
 function Side({ tag, entries, children }: SideProps): ReactElement {
   const t = useEntryTexts();
-  const format = useFormat();
   const words = useEntryWords();
   return (
     <Column gap="sm" style={styles.side}>
@@ -37,12 +31,9 @@ function Side({ tag, entries, children }: SideProps): ReactElement {
         {entries.map(entry => (
           <Column key={entry.id} gap="xs">
             <AppText variant="label">{words.times(entry)}</AppText>
-            {!!entry.start && !!entry.end && (
-              <AppText variant="heading" tabular>
-                {words.hours(entry) ||
-                  format.duration(secondsBetween(entry.start, entry.end))}
-              </AppText>
-            )}
+            <AppText variant="heading" tabular>
+              {words.hoursAtStake(entry)}
+            </AppText>
             <AppText variant="detail" ink="secondary">
               {entry.siteName}
             </AppText>

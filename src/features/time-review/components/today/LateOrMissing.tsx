@@ -35,7 +35,7 @@ function AbsenceCard({ shift, isMissing }: AbsenceCardProps): ReactElement {
         label: t(isMissing ? 'missingFor' : 'lateBy', { length }),
       }}
       onPress={() => openScreen('Shift', { shiftId: shift.id })}
-      actions={isMissing && <CoverButton shift={shift} />}
+      actions={isMissing && <CoverButton grow shift={shift} />}
     />
   );
 }
