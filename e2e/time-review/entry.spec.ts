@@ -78,6 +78,9 @@ test('a correction names each mistake, keeps what was typed and leaves the origi
   await expect(reasonBox(page)).toHaveValue('Stayed to strip the lobby floor');
   await expectAccessible(page);
   await screenshot(page, 'correct');
+  await page.cutNetwork();
+  await expectRefusal(page, /connection|reach/);
+  await page.restoreNetwork();
   await pressIn(page, 'Save and approve');
 
   await expect(shown(page, 'Replaced')).toBeVisible();

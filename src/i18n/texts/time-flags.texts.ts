@@ -97,17 +97,17 @@ export const { useTexts: useFlagTexts } = defineTexts('time-flags', {
       'La ubicación de la {{punch}} solo tenía una precisión de {{accuracy}}.',
     inFuture: 'La {{punch}} dice {{time}}, pero llegó antes de esa hora.',
     clockFast:
-      'El reloj del teléfono adelantaba {{length}}: sus {{shown}} cuentan como {{counted}}.',
+      'El reloj del teléfono adelantaba {{length}}: sus {{shown}} cuentan como {{counted}}',
     clockSlow:
-      'El reloj del teléfono atrasaba {{length}}: sus {{shown}} cuentan como {{counted}}.',
+      'El reloj del teléfono atrasaba {{length}}: sus {{shown}} cuentan como {{counted}}',
     sentLate: 'La {{punch}} llegó {{length}} después de marcarse.',
     mockedAt: 'El teléfono dio una ubicación simulada en la {{punch}}.',
     overlaps: 'Cubre tiempo que ya cuenta. Solo se puede pagar uno.',
     sharedWith: 'El mismo teléfono marcó por {{names}} en menos de una hora.',
     lateIn:
-      'Marcó entrada {{length}} después del inicio del turno, a las {{time}}.',
+      'Marcó entrada {{length}} después del inicio del turno, a las {{time}}',
     earlyOut:
-      'Marcó salida {{length}} antes del final del turno, a las {{time}}.',
+      'Marcó salida {{length}} antes del final del turno, a las {{time}}',
     why_deactivated: 'Se marcó antes de cerrarse su cuenta y llegó después.',
     why_locked_period:
       'Llegó con su periodo de pago ya cerrado. Al aprobarlo, se paga en el siguiente.',
@@ -118,13 +118,13 @@ export const { useTexts: useFlagTexts } = defineTexts('time-flags', {
     claim_not_punched: 'Trabajó pero no pudo marcar',
     claim_dispute: 'Dice que esto está mal',
     quoted: '{{kind}}: “{{reason}}”',
-    basis_tick: 'Su última tarea marcada allí fue el {{time}}.',
-    basis_scan: 'Su último escaneo de QR allí fue el {{time}}.',
-    basis_service_log: 'Su último registro de servicio allí fue el {{time}}.',
+    basis_tick: 'Su última tarea marcada allí fue el {{time}}',
+    basis_scan: 'Su último escaneo de QR allí fue el {{time}}',
+    basis_service_log: 'Su último registro de servicio allí fue el {{time}}',
     basis_scheduled_end:
-      'El turno terminaba el {{time}}. No hay actividad registrada allí.',
-    basis_scheduled_start: 'El turno empezaba el {{time}}.',
-    basis_claim: 'Pide {{time}}.',
+      'No hay actividad registrada allí. El turno terminaba el {{time}}',
+    basis_scheduled_start: 'El turno empezaba el {{time}}',
+    basis_claim: 'Pide {{time}}',
     reason_tick: 'Se cerró a la hora de la última tarea marcada.',
     reason_scan: 'Se cerró a la hora del último escaneo de QR.',
     reason_service_log: 'Se cerró a la hora del último registro de servicio.',

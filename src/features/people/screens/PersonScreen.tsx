@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { User } from '../../../../core/contract/people.contract';
 import { useCommonTexts } from '../../../i18n';
+import { useClockTitles } from '../../../i18n/texts/clock-titles.texts';
 import { usePeopleTexts } from '../../../i18n/texts/people.texts';
 import { useScheduleTitles } from '../../../i18n/texts/schedule-titles.texts';
 import { openScreen, useScreenParams } from '../../../services/navigation';
@@ -33,6 +34,7 @@ function PersonPage({ person }: { person: User }): ReactElement {
   const t = usePeopleTexts();
   const common = useCommonTexts();
   const titles = useScheduleTitles();
+  const clockTitles = useClockTitles();
   const me = useMe();
   const [write] = useAction(() => openThreadWith(person.id));
   const { id, name, phone, email, active, customerId, customerName } = person;
@@ -97,6 +99,16 @@ function PersonPage({ person }: { person: User }): ReactElement {
             label={customerName ?? ''}
             detail={titles('customer')}
             onPress={() => openScreen('Customer', { customerId })}
+          />
+        </RowGroup>
+      )}
+      {isManager && !customerId && (
+        <RowGroup>
+          <MenuRow
+            icon="clock-check-outline"
+            label={clockTitles('punches')}
+            detail={clockTitles('punchesHint')}
+            onPress={() => openScreen('TimePunches', { userId: id })}
           />
         </RowGroup>
       )}

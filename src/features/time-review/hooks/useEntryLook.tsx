@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TimeEntry } from '../../../../core/contract/timeclock.contract';
-import { useHoursTexts } from '../../../i18n/texts/hours.texts';
 import { useTimeReviewTexts } from '../../../i18n/texts/time-review.texts';
-import { Row } from '../../../shared/components/layout';
+import { Column, Row } from '../../../shared/components/layout';
 import type {
   RecordCardProps,
   TableColumn,
@@ -18,7 +17,7 @@ interface EntryLook {
 /** An entry as a row under its day's heading. */
 export function useEntryLook(): EntryLook {
   const t = useTimeReviewTexts();
-  const own = useHoursTexts();
+
   const words = useEntryWords();
 
   const flagsOf = (entry: TimeEntry): ReactElement => (
@@ -45,9 +44,18 @@ export function useEntryLook(): EntryLook {
       children: entry.flags.length > 0 && flagsOf(entry),
     }),
     columns: [
-      { title: t('employee'), flex: 3, cell: entry => entry.userName },
-      { title: own('site'), flex: 3, cell: entry => entry.siteName },
-      { title: t('times'), width: 176, cell: entry => words.times(entry) },
+      {
+        title: t('employee'),
+        cell: entry => (
+          <>
+            <AppText variant="strong">{entry.userName}</AppText>
+            <AppText variant="detail" ink="secondary">
+              {entry.siteName}
+            </AppText>
+          </>
+        ),
+      },
+      { title: t('times'), width: 184, cell: entry => words.times(entry) },
       { title: t('worked'), width: 88, align: 'right', cell: words.hours },
       {
         title: t('scheduled'),
@@ -57,19 +65,21 @@ export function useEntryLook(): EntryLook {
       },
       {
         title: t('fence'),
-        width: 130,
+        width: 132,
         cell: entry => <StatusTag {...words.fence(entry)} />,
       },
-      { title: t('flags'), flex: 2.5, cell: flagsOf },
+
       {
         title: t('status'),
-        width: 150,
         cell: entry => (
-          <Row wrap gap="xs">
-            {words.tags(entry).map(tag => (
-              <StatusTag key={tag.label} {...tag} />
-            ))}
-          </Row>
+          <Column gap="xs">
+            <Row wrap gap="xs">
+              {words.tags(entry).map(tag => (
+                <StatusTag key={tag.label} {...tag} />
+              ))}
+            </Row>
+            {entry.flags.length > 0 && flagsOf(entry)}
+          </Column>
         ),
       },
     ],

@@ -18,6 +18,7 @@ import {
   type RecordCardProps,
 } from '../../../shared/components/list';
 import { PickFilter, type Picked } from '../../../shared/components/pickers';
+import { useFormat } from '../../../shared/hooks';
 import { useSpanWords } from '../../timeclock';
 import { EntryCase } from '../components/queue/EntryCase';
 import { MissedShiftCase } from '../components/queue/MissedShiftCase';
@@ -33,6 +34,7 @@ import { kindLooks } from '../review-look';
 
 function useCaseCard(): (item: ReviewItem) => RecordCardProps {
   const own = useHoursTexts();
+  const format = useFormat();
   const words = useEntryWords();
   const spanWords = useSpanWords();
   return item => {
@@ -41,7 +43,11 @@ function useCaseCard(): (item: ReviewItem) => RecordCardProps {
       return {
         ...kindLooks[item.kind],
         title: shift.userName,
-        details: [shift.siteName, unbroken(spanWords(shift, true))],
+        details: [
+          shift.siteName,
+          format.day(shift.start),
+          unbroken(spanWords(shift)),
+        ],
         onPress: () => openScreen('Shift', { shiftId: shift.id }),
         children: <MissedShiftCase shift={shift} />,
       };
@@ -50,7 +56,15 @@ function useCaseCard(): (item: ReviewItem) => RecordCardProps {
     return {
       ...kindLooks[kind],
       title: entry.userName,
-      details: [entry.siteName, unbroken(words.times(entry, true))],
+      details: [
+        entry.siteName,
+        format.day(entry.start ?? entry.end ?? entry.workday),
+        unbroken(words.times(entry)),
+        // A proposed or claimed time is judged against the shift.
+        !!entry.scheduled &&
+          !suitsBulkApproval(entry) &&
+          `${own('scheduled')} ${unbroken(spanWords(entry.scheduled))}`,
+      ],
       value: words.hoursAtStake(entry),
       status: entry.held
         ? { tone: 'red', label: own('notCounted') }

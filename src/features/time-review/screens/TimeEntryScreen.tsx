@@ -3,7 +3,7 @@ import type { TimeEntryDetail } from '../../../../core/contract/time-review.cont
 import { useEntryTexts } from '../../../i18n/texts/time-entry.texts';
 import { useTimeReviewTexts } from '../../../i18n/texts/time-review.texts';
 import { openScreen, useScreenParams } from '../../../services/navigation';
-import { Column, Page, Row } from '../../../shared/components/layout';
+import { Page, Row, TwoColumns } from '../../../shared/components/layout';
 import { Loaded } from '../../../shared/components/list';
 import { Button } from '../../../shared/components/ui';
 import { useIsWide } from '../../../shared/hooks';
@@ -48,14 +48,6 @@ function EntryPage({
 }: EntryProps & { onRefresh?: () => unknown }): ReactElement {
   const isWide = useIsWide();
   const isOpenToChange = useMayDecide()(entry) && entry.status !== 'void';
-  const story = (
-    <>
-      <EntrySummary entry={entry} />
-      <EntryNotices entry={entry} />
-      {entry.claims.length > 0 && <EntryClaims entry={entry} />}
-    </>
-  );
-  const evidence = <PunchEvidence entry={entry} />;
   const history = <EntryHistory history={entry.history} />;
   return (
     <Page
@@ -63,21 +55,22 @@ function EntryPage({
       onRefresh={onRefresh}
       footer={isOpenToChange && <EntryActions entry={entry} />}
     >
-      {isWide ? (
-        <Row gap="xxl" align="flex-start">
-          <Column grow gap="lg">
-            {story}
-            {history}
-          </Column>
-          <Column grow>{evidence}</Column>
-        </Row>
-      ) : (
-        <>
-          {story}
-          {evidence}
-          {history}
-        </>
-      )}
+      <TwoColumns
+        first={
+          <>
+            <EntrySummary entry={entry} />
+            <EntryNotices entry={entry} />
+            {entry.claims.length > 0 && <EntryClaims entry={entry} />}
+            {isWide && history}
+          </>
+        }
+        second={
+          <>
+            <PunchEvidence entry={entry} />
+            {!isWide && history}
+          </>
+        }
+      />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShellTexts } from '../../../i18n/texts/shell.texts';
 import { useCompany } from '../../../services/session';
-import { Hero, Page } from '../../../shared/components/layout';
+import { Hero, Page, TwoColumns } from '../../../shared/components/layout';
 import { NotLoaded } from '../../../shared/components/list';
 import { joinDetails } from '../../../shared/components/ui';
 import { useFormat, useNow } from '../../../shared/hooks';
@@ -25,8 +25,10 @@ export function ManagerToday(): ReactElement {
   const today = query.data;
   return (
     <Page
+      width="wide"
       hero={
         <Hero
+          width="wide"
           title={t('tab_Today')}
           subtitle={subtitle}
           counts={useHeroCounts(today)}
@@ -44,11 +46,15 @@ export function ManagerToday(): ReactElement {
         </OwnClock>
       )}
       {today ? (
-        <>
-          <LateOrMissing today={today} />
-          <AwaitingReview />
-          <OnSiteNow today={today} />
-        </>
+        <TwoColumns
+          first={
+            <>
+              <LateOrMissing today={today} />
+              <AwaitingReview />
+            </>
+          }
+          second={<OnSiteNow today={today} />}
+        />
       ) : (
         <NotLoaded query={query} rows={2} />
       )}

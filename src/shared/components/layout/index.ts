@@ -7,3 +7,4 @@ export { Section } from './Section';
 export { centred, Column, Row } from './Stack';
 export { Deferred } from './Deferred';
 export { LoadingView } from './LoadingView';
+export { TwoColumns } from './TwoColumns';
