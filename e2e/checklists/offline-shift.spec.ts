@@ -80,7 +80,7 @@ test('a whole shift worked offline, with a reload in the middle, reaches the ser
   await expect
     .poll(() => visitOf(company, shiftId), { timeout: 30_000 })
     .toMatchObject({
-      state: 'ended',
+      crew: [{ leftAt: expect.any(String) }],
       progress: { total: 7, done: 5, skipped: 1 },
       scans: [{ areaId: lobby.id }],
       ticks: [

@@ -124,6 +124,25 @@ export function selectStints(
         .execute();
 }
 
+/** When the clock-outs of those shifts were made, and when each reached the server. */
+export function selectClockOuts(
+  { db }: CompanyScope,
+  shifts: readonly CrewShift[],
+): Promise<{ at: number; serverTime: number }[]> {
+  return shifts.length === 0
+    ? Promise.resolve([])
+    : db
+        .selectFrom('timeEntries')
+        .innerJoin('punches', 'punches.id', 'timeEntries.outPunchId')
+        .select(['punches.at', 'punches.serverTime'])
+        .where(
+          'timeEntries.shiftId',
+          'in',
+          shifts.map(({ id }) => id),
+        )
+        .execute();
+}
+
 export async function insertVisitShift(
   { db }: CompanyScope,
   visitId: string,

@@ -7,7 +7,10 @@ import type {
 } from '../../../core/contract/checklists.contract';
 import { Refusal } from '../../../core/contract/refusal';
 import type { BodyOf } from '../../../core/contract/route';
-import { standingTick } from '../../../core/rules/checklists/progress';
+import {
+  openCountOf,
+  standingTick,
+} from '../../../core/rules/checklists/progress';
 import { scanCovers } from '../../../core/rules/checklists/scans';
 import { toIso } from '../../../core/rules/durations';
 import { found, type Caller } from '../../services/work';
@@ -28,6 +31,7 @@ import {
   upsertScan,
 } from './runs.queries';
 import { tickedTask, type RunBody } from './ticked-task';
+import { endIfOver } from './visit-life.service';
 import { reviseVisit } from './visit-outcome';
 import {
   selectVisitItem,
@@ -210,6 +214,10 @@ export async function createRun(
   }
   if (revised.damagedLabels > visit.damagedLabels) {
     await alertLabelDamaged(caller, visit, task);
+  }
+  // The last tick may arrive after the clock-out.
+  if (openCountOf(revised) === 0) {
+    await endIfOver(caller, revised);
   }
   return getRun(caller, id);
 }

@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { isDueOn, openCountOf } from '../../../core/rules/checklists/progress';
-import { HOUR_MS } from '../../../core/rules/durations';
+import { HOUR_MS, MINUTE_MS } from '../../../core/rules/durations';
 import { CLOCK_TOLERANCE_MS } from '../../../core/rules/entries/punch-time';
 import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
 import { workdayOf } from '../../../core/rules/workdays';
 import { toBit } from '../../services/database/tables';
 import { found, inTransaction, type CompanyScope } from '../../services/work';
 import { lockSite } from '../areas';
-import { latest, withAttendance } from './attendance';
+import { latest, withAttendance, type AttendedShift } from './attendance';
 import type { VisitRow } from './checklists.tables';
-import { insertVisitShift, selectShifts } from './crews.queries';
+import {
+  insertVisitShift,
+  selectClockOuts,
+  selectShifts,
+} from './crews.queries';
 import { selectOneOffsAt } from './one-offs.queries';
 import { assignOneOffs, carryOverOneOffs } from './one-offs.service';
 import { crewOf, planShifts, spanOf, type Plan } from './plans';
@@ -27,6 +31,10 @@ import {
 
 /** After this long past its shifts and its last tick, a visit ends without a clock-out. */
 const QUIET_BEFORE_ENDING_MS = 2 * HOUR_MS;
+
+/** A phone back in signal sends its clock-out ahead of its ticks and photos, which get this long to follow. */
+const TICKS_FOLLOW_WITHIN_MS = 10 * MINUTE_MS;
+const SENT_AT_ONCE_MS = MINUTE_MS;
 
 interface Clocking {
   entries: { siteId: string; shiftId: string | null; at: number | null }[];
@@ -113,6 +121,25 @@ async function lockPlan(
   return plan;
 }
 
+/** Someone is yet to come, may be on a break, or has a phone that is still sending. */
+async function isWorkExpected(
+  scope: CompanyScope,
+  crew: readonly AttendedShift[],
+): Promise<boolean> {
+  const { now } = scope;
+  return (
+    crew.some(
+      ({ arrivedAt, startAt, endAt }) =>
+        now < (arrivedAt === null ? startAt + MISSED_AFTER_MS : endAt),
+    ) ||
+    (await selectClockOuts(scope, crew)).some(
+      ({ at, serverTime }) =>
+        serverTime - at > SENT_AT_ONCE_MS &&
+        now - serverTime < TICKS_FOLLOW_WITHIN_MS,
+    )
+  );
+}
+
 /** Ends a visit once nobody is working on it, or is still expected to. The site must be locked. */
 export async function endIfOver(
   scope: CompanyScope,
@@ -123,17 +150,13 @@ export async function endIfOver(
   }
   const { now } = scope;
   const crew = await withAttendance(scope, await crewOf(scope, visit));
-  // Someone who clocked out before their shift's end may be on a break.
-  const isAwaited =
-    openCountOf(visit) > 0 &&
-    crew.some(
-      ({ arrivedAt, startAt, endAt }) =>
-        now < (arrivedAt === null ? startAt + MISSED_AFTER_MS : endAt),
-    );
   const isQuiet =
     now - Math.max(visit.endAt, visit.lastActivityAt ?? 0) >=
     QUIET_BEFORE_ENDING_MS;
-  if (!isAwaited && (isQuiet || !crew.some(({ present }) => present))) {
+  if (
+    (isQuiet || !crew.some(({ present }) => present)) &&
+    (openCountOf(visit) === 0 || !(await isWorkExpected(scope, crew)))
+  ) {
     const endedAt = latest([
       visit.startedAt,
       visit.lastActivityAt,

@@ -13,7 +13,7 @@ import {
   Fact,
   joinDetails,
 } from '../../../shared/components/ui';
-import { useFormat } from '../../../shared/hooks';
+import { useFormat, useNow } from '../../../shared/hooks';
 import { standingOf } from '../standing';
 import { VisitProgress, VisitTags, type VisitProps } from './VisitParts';
 
@@ -21,6 +21,7 @@ export function VisitSummary({ visit }: VisitProps): ReactElement {
   const t = useVisitTexts();
   const titles = useChecklistTitles();
   const format = useFormat();
+  const now = useNow();
   const { siteId, scheduledStart, scheduledEnd } = visit;
 
   function stayOf({ arrivedAt, leftAt }: CrewMember): string {
@@ -60,7 +61,7 @@ export function VisitSummary({ visit }: VisitProps): ReactElement {
           ))}
         </Column>
       </Card>
-      {standingOf(visit) === 'away' && (
+      {standingOf(visit) === 'away' && now < Date.parse(scheduledEnd) && (
         <Callout
           tone="amber"
           icon="coffee-outline"
