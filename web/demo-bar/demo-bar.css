@@ -35,3 +35,25 @@
   color: #1f2937;
   background: #fff;
 }
+
+/* On a phone the bar is one line that scrolls sideways, with each title above its buttons. */
+@media (max-width: 760px) {
+  #demo-bar {
+    flex-wrap: nowrap;
+    gap: 12px;
+    justify-content: flex-start;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+
+  #demo-bar [role='group'] {
+    position: relative;
+    padding-top: 16px;
+  }
+
+  #demo-bar span {
+    position: absolute;
+    top: 0;
+    font-size: 11px;
+  }
+}
