@@ -13,7 +13,7 @@ test('a manager adds an area and builds a template from a pasted list and a read
   openAs,
 }) => {
   const page = await openAs(company.manager, {
-    width: 1280,
+    width: 390,
     path: `sites/${company.site.id}`,
   });
   const button = name => page.getByRole('button', { name, exact: true });

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Area } from '../../../../core/contract/areas.contract';
 import type { TemplateItem } from '../../../../core/contract/templates.contract';
 import {
@@ -8,21 +9,45 @@ import {
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
 import { useTemplateTexts } from '../../../i18n/texts/templates.texts';
 import { useField, type RouteForm } from '../../../shared/components/form';
-import { Column, Row, Section } from '../../../shared/components/layout';
+import {
+  centred,
+  Column,
+  Row,
+  Section,
+} from '../../../shared/components/layout';
 import {
   Button,
   Callout,
   IconButton,
   joinDetails,
   MenuRow,
-  RowGroup,
 } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
+import { colors, corners, space } from '../../../theme';
 import type { TemplateValues } from '../hooks/useTemplates';
 import { moved, regrouped } from '../template-draft';
 import { AddItemsDialog, EditItemDialog } from './ItemDialogs';
 
 type Group = AreaGroup<TemplateItem>;
+
+type EditorRow = { key: string; group: Group } & (
+  | { kind: 'heading' | 'foot' }
+  | { kind: 'item'; item: TemplateItem; at: number }
+);
+
+function rowsOfGroup(group: Group): EditorRow[] {
+  return [
+    { kind: 'heading', key: `heading/${group.areaId}`, group },
+    ...group.items.map((item, at): EditorRow => ({
+      kind: 'item',
+      key: item.id,
+      group,
+      item,
+      at,
+    })),
+    { kind: 'foot', key: `foot/${group.areaId}`, group },
+  ];
+}
 
 interface ArrowsProps {
   name: string;
@@ -54,9 +79,18 @@ function Arrows({ name, at, count, onMove }: ArrowsProps): ReactElement {
 interface ItemsEditorProps {
   form: RouteForm<TemplateValues>;
   areas: readonly Area[];
+  /** These scroll with the items. */
+  header: ReactNode;
+  footer: ReactElement | undefined;
 }
 
-export function ItemsEditor({ form, areas }: ItemsEditorProps): ReactElement {
+/** Draws only the rows near the screen, since a template may hold 500. */
+export function ItemsEditor({
+  form,
+  areas,
+  header,
+  footer,
+}: ItemsEditorProps): ReactElement {
   const t = useTemplateTexts();
   const work = useChecklistTexts();
   const format = useFormat();
@@ -93,7 +127,14 @@ export function ItemsEditor({ form, areas }: ItemsEditorProps): ReactElement {
         ),
       );
     return (
-      <Row key={item.id} gap="xs">
+      <Row
+        gap="xs"
+        style={[
+          styles.item,
+          at === 0 && styles.firstItem,
+          at === group.items.length - 1 && styles.lastItem,
+        ]}
+      >
         <Column grow>
           <MenuRow
             label={item.text}
@@ -102,6 +143,7 @@ export function ItemsEditor({ form, areas }: ItemsEditorProps): ReactElement {
               item.photoRequired && t('photoRequired'),
               days,
             )}
+            trailing={null}
             onPress={() => setEditing(item)}
           />
         </Column>
@@ -115,42 +157,63 @@ export function ItemsEditor({ form, areas }: ItemsEditorProps): ReactElement {
     );
   }
 
+  function renderRow({ item: row }: { item: EditorRow }): ReactElement {
+    const { group } = row;
+    const name = areaOf(group)?.name ?? work('noArea');
+    if (row.kind === 'item') {
+      return renderItem(group, row.item, row.at);
+    }
+    const at = filled.indexOf(group);
+    return row.kind === 'heading' ? (
+      <View style={styles.heading}>
+        <Section
+          title={name}
+          action={
+            at >= 0 &&
+            filled.length > 1 && (
+              <Arrows
+                name={name}
+                at={at}
+                count={filled.length}
+                onMove={step => setGroups(moved(filled, at, step))}
+              />
+            )
+          }
+        />
+      </View>
+    ) : (
+      <Row>
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('addItems')}
+          spokenLabel={joinDetails(t('addItems'), name)}
+          onPress={() => setAddingTo(group)}
+        />
+      </Row>
+    );
+  }
+
   return (
     <>
-      {!!error && (
-        <Callout tone="red" icon="alert-circle-outline" message={error} />
-      )}
-      {groups.map((group, at) => {
-        const name = areaOf(group)?.name ?? work('noArea');
-        return (
-          <Section key={group.areaId} title={name}>
-            {group.items.length > 0 && (
-              <RowGroup>
-                {group.items.map((item, place) =>
-                  renderItem(group, item, place),
-                )}
-              </RowGroup>
+      <FlatList
+        data={groups.flatMap(rowsOfGroup)}
+        renderItem={renderRow}
+        initialNumToRender={20}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+        ListHeaderComponent={
+          <Column gap="lg">
+            {header}
+            {!!error && (
+              <Callout tone="red" icon="alert-circle-outline" message={error} />
             )}
-            <Row spread>
-              <Button
-                variant="secondary"
-                icon="plus"
-                label={t('addItems')}
-                spokenLabel={joinDetails(t('addItems'), name)}
-                onPress={() => setAddingTo(group)}
-              />
-              {at < filled.length && filled.length > 1 && (
-                <Arrows
-                  name={name}
-                  at={at}
-                  count={filled.length}
-                  onMove={step => setGroups(moved(filled, at, step))}
-                />
-              )}
-            </Row>
-          </Section>
-        );
-      })}
+          </Column>
+        }
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+      />
       {addingTo && (
         <AddItemsDialog
           area={areaOf(addingTo)}
@@ -177,3 +240,26 @@ export function ItemsEditor({ form, areas }: ItemsEditorProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { ...centred('form'), paddingVertical: space.lg },
+  heading: { paddingTop: space.lg, paddingBottom: space.sm },
+  item: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  firstItem: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: corners.card,
+    borderTopRightRadius: corners.card,
+  },
+  lastItem: {
+    marginBottom: space.sm,
+    borderBottomLeftRadius: corners.card,
+    borderBottomRightRadius: corners.card,
+  },
+  footer: { paddingTop: space.xxl },
+});

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Checklist } from '../../../../core/contract/checklists.contract';
 import {
@@ -12,16 +12,24 @@ import { Button, Callout } from '../../../shared/components/ui';
 import { useNow } from '../../../shared/hooks';
 import { toggled } from '../../../shared/utils/toggled';
 import { space } from '../../../theme';
-import { coverOf } from '../checklist-writes';
 import { useChecklistWork } from '../hooks/useChecklistWork';
 import type { ShownItem } from '../shown-items';
-import { AreaHeading } from './AreaHeading';
 import { StepDialog } from './StepDialog';
-import { TaskRow } from './TaskRow';
+import {
+  keyOfPlace,
+  renderPlace,
+  WorkRowsContext,
+  type Place,
+  type RowActions,
+} from './WorkRow';
 
 type Group = AreaGroup<ShownItem>;
 type AreaId = Group['areaId'];
-type ListRow = Group | ShownItem;
+
+interface ListView {
+  first: AreaId | undefined;
+  folded: AreaId[];
+}
 
 interface WorkListProps {
   list: Checklist;
@@ -31,14 +39,9 @@ interface WorkListProps {
 
 const isUnfinished = ({ items }: Group): boolean =>
   items.some(({ tick }) => !tick);
-const keyOf = (row: ListRow): string =>
-  'items' in row ? `area/${row.areaId}` : row.id;
 
 /** One area comes first and the finished ones fold. That happens only when asked, so no row moves under a thumb. */
-function viewOn(
-  groups: readonly Group[],
-  first: AreaId | undefined,
-): { first: AreaId | undefined; folded: AreaId[] } {
+function viewOn(groups: readonly Group[], first: AreaId | undefined): ListView {
   return {
     first,
     folded: groups
@@ -47,13 +50,26 @@ function viewOn(
   };
 }
 
+function placesOf({ items }: Checklist, { first, folded }: ListView): Place[] {
+  const groups = groupByArea(
+    items.map(({ id, areaId }, at) => ({ id, areaId, at })),
+  );
+  return [
+    ...groups.filter(({ areaId }) => areaId === first),
+    ...groups.filter(({ areaId }) => areaId !== first),
+  ].flatMap(({ areaId, items: own }) => [
+    { areaId },
+    ...(folded.includes(areaId) ? [] : own),
+  ]);
+}
+
 export function WorkList({
   list,
   items,
   isClockedIn,
 }: WorkListProps): ReactElement {
   const t = useChecklistTexts();
-  const scroller = useRef<FlatList<ListRow>>(null);
+  const scroller = useRef<FlatList<Place>>(null);
   const groups = groupByArea(items);
   const next = groups.find(isUnfinished);
   const [view, setView] = useState(() => viewOn(groups, next?.areaId));
@@ -71,66 +87,39 @@ export function WorkList({
   const work = useChecklistWork(list, jumpTo);
   const latestWork = useRef(work);
   latestWork.current = work;
-  const press = useCallback(
-    (item: ShownItem) => latestWork.current.press(item),
-    [],
-  );
-  const offerMore = useCallback(
-    (item: ShownItem) => latestWork.current.offerMore(item),
-    [],
-  );
-  const toggle = useCallback(
-    (areaId: AreaId) =>
+  const [actions] = useState<RowActions>({
+    press: item => latestWork.current.press(item),
+    offerMore: item => latestWork.current.offerMore(item),
+    toggle: areaId =>
       setView(shown => ({ ...shown, folded: toggled(shown.folded, areaId) })),
-    [],
-  );
-
+  });
+  // Ticks reach the rows by context, so the list itself is not drawn again for one.
+  const places = useMemo(() => placesOf(list, view), [list, view]);
   const first = groups.find(({ areaId }) => areaId === view.first);
-  const rows = [
-    ...(first ? [first] : []),
-    ...groups.filter(group => group !== first),
-  ].flatMap((group): ListRow[] =>
-    view.folded.includes(group.areaId) ? [group] : [group, ...group.items],
-  );
-
-  function renderRow({ item: row }: { item: ListRow }): ReactElement {
-    if ('items' in row) {
-      const { done, total } = progressOf(row.items);
-      return (
-        <AreaHeading
-          areaId={row.areaId}
-          name={nameOf(row.areaId)}
-          done={done}
-          total={total}
-          folded={view.folded.includes(row.areaId)}
-          onToggle={toggle}
-        />
-      );
-    }
-    return (
-      <TaskRow
-        item={row}
-        covered={
-          !row.tick && coverOf(list, row.areaId)?.scannedAt !== undefined
-        }
-        disabled={!isClockedIn}
-        onPress={press}
-        onMore={offerMore}
-      />
-    );
-  }
 
   return (
     <View style={styles.fill}>
-      <FlatList
-        ref={scroller}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        initialNumToRender={14}
-        windowSize={3}
-        contentContainerStyle={[centred('reading'), styles.rows]}
-      />
+      <WorkRowsContext
+        value={{
+          ...actions,
+          list,
+          items,
+          groups,
+          nameOf,
+          isClockedIn,
+          folded: view.folded,
+        }}
+      >
+        <FlatList
+          ref={scroller}
+          data={places}
+          keyExtractor={keyOfPlace}
+          renderItem={renderPlace}
+          initialNumToRender={14}
+          windowSize={3}
+          contentContainerStyle={styles.rows}
+        />
+      </WorkRowsContext>
       <ActionBar>
         {!isClockedIn && (
           <Callout
@@ -170,5 +159,5 @@ export function WorkList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  rows: { paddingVertical: space.sm },
+  rows: { ...centred('reading'), paddingVertical: space.sm },
 });

@@ -6,10 +6,12 @@ import { goBack, useScreenParams } from '../../../services/navigation';
 import { confirm } from '../../../shared/components/dialog';
 import {
   FormGroup,
-  FormPage,
+  SubmitButton,
   SwitchField,
   TextField,
+  useLeaveQuestion,
 } from '../../../shared/components/form';
+import { ActionBar, KeyboardSafeView } from '../../../shared/components/layout';
 import { Loaded, rowsOf } from '../../../shared/components/list';
 import { Button } from '../../../shared/components/ui';
 import { useAreas } from '../../areas';
@@ -30,6 +32,7 @@ function TemplateForm({ siteId, template }: TemplateFormProps): ReactElement {
   const common = useCommonTexts();
   const form = useTemplateForm(siteId, template);
   const areas = useAreas(siteId);
+  useLeaveQuestion(form, true);
 
   async function remove(id: string): Promise<void> {
     if (
@@ -45,23 +48,39 @@ function TemplateForm({ siteId, template }: TemplateFormProps): ReactElement {
   }
 
   return (
-    <FormPage form={form} submitLabel={common('save')}>
-      <FormGroup title={t('details')}>
-        <TextField form={form} name="name" label={t('name')} />
-        <SwitchField form={form} name="isDefault" label={t('isDefault')} />
-      </FormGroup>
-      <Loaded inline query={areas}>
-        {() => <ItemsEditor form={form} areas={rowsOf(areas.data)} />}
-      </Loaded>
-      {template && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('remove')}
-          onPress={() => remove(template.id)}
-        />
+    <Loaded query={areas}>
+      {() => (
+        <KeyboardSafeView>
+          <ItemsEditor
+            form={form}
+            areas={rowsOf(areas.data)}
+            header={
+              <FormGroup title={t('details')}>
+                <TextField form={form} name="name" label={t('name')} />
+                <SwitchField
+                  form={form}
+                  name="isDefault"
+                  label={t('isDefault')}
+                />
+              </FormGroup>
+            }
+            footer={
+              template && (
+                <Button
+                  variant="danger"
+                  icon="trash-can-outline"
+                  label={t('remove')}
+                  onPress={() => remove(template.id)}
+                />
+              )
+            }
+          />
+          <ActionBar width="form">
+            <SubmitButton form={form} label={common('save')} />
+          </ActionBar>
+        </KeyboardSafeView>
       )}
-    </FormPage>
+    </Loaded>
   );
 }
 

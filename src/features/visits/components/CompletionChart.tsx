@@ -15,9 +15,10 @@ const BAR_SHARE = 0.7;
 const GRID_PERCENTS = [100, 50, 0];
 /** From the foot of a bar to its top. */
 const LAYERS = [
-  { name: 'done', tone: 'green' },
-  { name: 'skipped', tone: 'amber' },
-  { name: 'open', tone: 'red' },
+  { name: 'done', tone: 'green', fill: tones.green.dot },
+  { name: 'skipped', tone: 'amber', fill: tones.amber.dot },
+  // Pale, so that it differs from done by more than hue.
+  { name: 'open', tone: 'red', fill: tones.red.border },
 ] as const;
 
 type Day = SiteHistory['days'][number];
@@ -52,7 +53,7 @@ export function CompletionChart({
     let top = HEIGHT;
     return (
       <G key={day.workday}>
-        {LAYERS.filter(({ name }) => counts[name] > 0).map(({ name, tone }) => {
+        {LAYERS.filter(({ name }) => counts[name] > 0).map(({ name, fill }) => {
           const height = (counts[name] / day.total) * HEIGHT;
           top -= height;
           return (
@@ -62,9 +63,7 @@ export function CompletionChart({
               y={top}
               width={slot * BAR_SHARE}
               height={height}
-              fill={
-                tones[tone][day === picked && name === 'done' ? 'ink' : 'dot']
-              }
+              fill={day === picked && name === 'done' ? tones.green.ink : fill}
             />
           );
         })}
