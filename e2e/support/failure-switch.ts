@@ -59,11 +59,15 @@ function answerWith(failure: Failure, response: ServerResponse): void {
   }
 }
 
-/** A loopback proxy in front of a test's server that fails on demand. */
+/**
+ * A loopback proxy in front of a test's server that fails on demand.
+ * A function chooses a server for each request, or none while all are down.
+ */
 export async function startFailureSwitch(
-  serverUrl: string,
+  serverUrl: string | (() => string | undefined),
 ): Promise<FailureSwitch> {
-  const { host, hostname, port } = new URL(serverUrl);
+  const chooseServer = (): URL | null =>
+    URL.parse(typeof serverUrl === 'string' ? serverUrl : (serverUrl() ?? ''));
   const requests: string[] = [];
   const tunnels = new Set<Duplex>();
   let rules: (Required<Scope> & { failure: Failure })[] = [];
@@ -86,10 +90,12 @@ export async function startFailureSwitch(
 
   const proxy = http.createServer((request, response) => {
     const failure = failureFor(request);
-    if (failure && failure !== 'slow' && failure !== 'replyLost') {
+    const server = chooseServer();
+    if (!server || (failure && failure !== 'slow' && failure !== 'replyLost')) {
       request.resume();
-      return answerWith(failure, response);
+      return answerWith((server && failure) ?? 'unreachable', response);
     }
+    const { host, hostname, port } = server;
     const { method, url: path } = request;
     const headers = { ...request.headers, host };
     const onward = http.request(
@@ -114,10 +120,12 @@ export async function startFailureSwitch(
   });
 
   proxy.on('upgrade', (request, socket) => {
-    if (failureFor(request)) {
+    const server = chooseServer();
+    if (failureFor(request) || !server) {
       socket.destroy();
       return;
     }
+    const { host, hostname, port } = server;
     const onward = net.connect(Number(port), hostname);
     const headers = Object.entries({ ...request.headers, host }).map(
       ([name, value]) => `${name}: ${value}\r\n`,

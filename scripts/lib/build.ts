@@ -7,7 +7,7 @@ import { announce, root, runTool } from './commands';
 export const jsmPath = path.join(root, 'dist', 'server', 'jsm.js');
 
 interface Part {
-  name: string;
+  name: 'server' | 'web';
   /** Files and folders at the root that it is made from. */
   sources: RegExp;
   output: string;
@@ -63,8 +63,8 @@ function fingerprintOf({ sources }: Part): string {
 }
 
 /** Builds each part of `dist/` that is missing or older than its sources. */
-export async function buildWhatIsStale(): Promise<void> {
-  for (const part of parts) {
+export async function buildWhatIsStale(only?: Part['name']): Promise<void> {
+  for (const part of parts.filter(({ name }) => name === (only ?? name))) {
     const stamp = path.join(root, '.cache', `built-${part.name}`);
     const fingerprint = fingerprintOf(part);
     const isCurrent =

@@ -22,11 +22,19 @@ export interface ServerProcess {
 }
 
 /** `jsm serve` as a process of its own. */
-export async function spawnServer(
+export function spawnServer(
   environment: Record<string, string>,
   jsm: string[] = jsmAsBuilt,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [...jsm, 'serve', '--json'], {
+  return spawnJsm('serve', environment, jsm);
+}
+
+export async function spawnJsm(
+  command: 'serve' | 'demo',
+  environment: Record<string, string>,
+  jsm: string[],
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [...jsm, command, '--json'], {
     cwd: ROOT,
     env: {
       PATH: process.env.PATH,
@@ -40,7 +48,7 @@ export async function spawnServer(
   const [line] = await Promise.race([
     once(createInterface(child.stdout), 'line'),
     exited.then(([code]) =>
-      Promise.reject(new Error(`jsm serve exited with ${code}`)),
+      Promise.reject(new Error(`jsm ${command} exited with ${code}`)),
     ),
   ]);
   return {
