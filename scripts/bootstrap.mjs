@@ -66,4 +66,5 @@ if (!isInstalled()) {
 
 const [script] = process.argv.splice(2, 1);
 require('tsx/cjs');
+(await import('tsx/esm/api')).register();
 require(`./${script}`);

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import { isBuiltin } from 'node:module';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { build, type Metafile } from 'esbuild';
 import { announce, root, runTool } from './commands';
 
 export const jsmPath = path.join(root, 'dist', 'server', 'jsm.js');
@@ -14,13 +15,30 @@ interface Part {
   make(): Promise<void>;
 }
 
+/** A checkout also has the development packages, so only an installed server would fail. */
+function requireDeclaredImports({ outputs }: Metafile): void {
+  const declared = Object.keys(require('../../package.json').dependencies);
+  const undeclared = Object.values(outputs)
+    .flatMap(({ imports }) => imports.map(imported => imported.path))
+    .find(
+      name =>
+        !isBuiltin(name) &&
+        !declared.some(known => `${name}/`.startsWith(`${known}/`)),
+    );
+  if (undeclared) {
+    throw new Error(
+      `The server imports ${undeclared}, which is not among the "dependencies" in package.json.`,
+    );
+  }
+}
+
 const parts: Part[] = [
   {
     name: 'server',
     sources: /^(server|core|scripts|package.*\.json)$/,
     output: jsmPath,
     async make() {
-      await build({
+      const { metafile } = await build({
         absWorkingDir: root,
         entryPoints: ['server/cli/jsm.ts'],
         outfile: jsmPath,
@@ -29,7 +47,9 @@ const parts: Part[] = [
         target: 'node20',
         format: 'cjs',
         packages: 'external',
+        metafile: true,
       });
+      requireDeclaredImports(metafile);
     },
   },
   {

@@ -26,7 +26,14 @@ function holdsServer(bin: string): boolean {
   );
 }
 
-function findPostgres(): string | undefined {
+/** The folder of PostgreSQL's programs: PG_BIN, else wherever they are installed. */
+export function findPostgres(): string | undefined {
+  const chosen = process.env.PG_BIN;
+  if (chosen && !holdsServer(chosen)) {
+    throw new Error(
+      `PG_BIN names ${chosen}, which lacks initdb, pg_ctl or postgres.`,
+    );
+  }
   const onPath = findOnPath('initdb');
   const installed = versionFolders.filter(fs.existsSync).flatMap(folder =>
     fs
@@ -35,24 +42,28 @@ function findPostgres(): string | undefined {
       .map(version => path.join(folder, version, 'bin')),
   );
   return [
+    ...(chosen ? [chosen] : []),
     ...(onPath ? [path.dirname(fs.realpathSync(onPath))] : []),
     ...installed,
   ].find(holdsServer);
 }
 
-/** The folder of PostgreSQL's programs: PG_BIN, else found, else installed, else undefined. */
+/** Installs PostgreSQL if it is missing and this machine lets it. */
 export function providePostgres(): string | undefined {
-  const chosen = process.env.PG_BIN;
-  if (chosen && !holdsServer(chosen)) {
-    throw new Error(
-      `PG_BIN names ${chosen}, which lacks initdb, pg_ctl or postgres.`,
-    );
-  }
   return (
-    chosen ||
-    findPostgres() ||
+    findPostgres() ??
     (installSystemPackage('postgresql') ? findPostgres() : undefined)
   );
+}
+
+export function requirePostgres(): string {
+  const bin = providePostgres();
+  if (!bin) {
+    throw new Error(
+      'PostgreSQL could not be found: install it, or set PG_BIN to the folder that holds initdb.',
+    );
+  }
+  return bin;
 }
 
 export interface Cluster {
