@@ -14,6 +14,7 @@ import type { FencedSite } from '../../../../core/rules/clock/place';
 import { snapshotOf } from '../../../../core/rules/clock/snapshot';
 import { keepOffline, queryClient } from '../../cache';
 import { defineQueuedWrite } from '../../outbox';
+import { readEveryPage } from '../builders';
 import { callApi } from '../calls';
 
 /** Punches and claims share it, so that the server learns of them in order. */
@@ -36,20 +37,20 @@ export const clockQuery = queryOptions({
 /** Every fence of the company, because a cleaner may be sent anywhere with no signal. */
 export const fencesQuery = queryOptions({
   queryKey: ['sites', 'fences'],
-  async queryFn() {
-    const fences: FencedSite[] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await callApi(sitesRoutes.listSites, {
-        query: { limit: '200', cursor },
-      });
-      for (const site of page.items.filter(hasFence)) {
-        const { id, name, address, lat, lng, radiusM } = site;
-        fences.push({ id, name, address, lat, lng, radiusM });
-      }
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return fences;
+  async queryFn(): Promise<FencedSite[]> {
+    const sites = await readEveryPage(query =>
+      callApi(sitesRoutes.listSites, { query }),
+    );
+    return sites
+      .filter(hasFence)
+      .map(({ id, name, address, lat, lng, radiusM }) => ({
+        id,
+        name,
+        address,
+        lat,
+        lng,
+        radiusM,
+      }));
   },
 });
 
