@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { createObservable } from '../data-layer/primitives/observable';
 import { notifier } from './notifier';
 import { createPushService } from './push.service';
 import type { PushPermission } from './push.types';
@@ -14,21 +15,26 @@ interface PushPermissionState {
   request(): Promise<void>;
 }
 
+/** Shared, so that allowing alerts on one screen also schedules the reminders. */
+const known = createObservable<PushPermission | undefined>(undefined);
+
+async function look(): Promise<void> {
+  known.set(await pushService.permission());
+}
+
+async function request(): Promise<void> {
+  known.set(await pushService.register());
+}
+
 /** Looks again whenever the app returns, since Settings may have changed it. */
 export function usePushPermission(): PushPermissionState {
-  const [permission, setPermission] = useState<PushPermission>();
-
   useEffect(() => {
-    const look = (): Promise<void> =>
-      pushService.permission().then(setPermission);
     look();
     const subscription = AppState.addEventListener('change', look);
     return () => subscription.remove();
   }, []);
-
-  const request = useCallback(
-    async () => setPermission(await pushService.register()),
-    [],
-  );
-  return { permission, request };
+  return {
+    permission: useSyncExternalStore(known.subscribe, known.get),
+    request,
+  };
 }
