@@ -12,7 +12,7 @@ test('a cleaner requests from a cold start with no signal, corrects it and sees 
   await addSupply(company);
   const soap = await addSupply(company, { name: 'Hand soap', unit: 'gal' });
   const page = await openAs(company.staff);
-  await untilStored(page, ['fences', 'catalogue', '/supply-requests']);
+  await untilStored(page, ['"fences"', 'Hand soap', '/supply-requests']);
   await page.cutNetwork();
   await page.goto('/app/inventory');
 
