@@ -14,7 +14,7 @@ const at = time => server.clock.set(chicago(time));
 const punch = (type, time) =>
   punchAt(server, staff, type, company.site, chicago(time));
 const addShift = day =>
-  company.addShift(chicago(`${day} 18:00`), chicago(`${day} 22:00`));
+  company.addShift(chicago(`${day} 18:00`), chicago(`${day} 21:00`));
 const tick = (itemId, more = {}) =>
   staff.call(checklistsRoutes.createChecklistRun, {
     body: { shiftId: shift.id, itemId, ...more },
@@ -144,7 +144,7 @@ describe("a visit's log", () => {
     });
     expect(await clientSees(photo)).toBe(false);
 
-    await punch('in', '02-08 21:10');
+    await punch('in', '02-08 21:00:30');
     await punch('out', '02-08 21:30');
     expect(await logsOf(client)).toMatchObject([
       { visit: { endedAt: chicagoIso('02-08 21:30') } },

@@ -1,1 +1,3 @@
+export { HeldLogsCard } from './components/HeldLogsCard';
 export { serviceLogsFeature } from './service-logs.feature';
+export { ClientRecords, LogServiceCard } from './today-parts';

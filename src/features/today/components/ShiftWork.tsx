@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { ClockStanding } from '../../../../core/rules/clock/standing';
 import { ChecklistCard } from '../../checklists';
 import { SiteNotices } from '../../messages';
+import { LogServiceCard } from '../../service-logs';
 
 interface ShiftWorkProps {
   open: NonNullable<ClockStanding['open']>;
@@ -13,6 +14,7 @@ export function ShiftWork({ open }: ShiftWorkProps): ReactElement {
     <>
       <SiteNotices siteId={open.siteId} />
       {!!open.shiftId && <ChecklistCard shiftId={open.shiftId} />}
+      <LogServiceCard siteId={open.siteId} since={open.start} />
     </>
   );
 }

@@ -1,13 +1,10 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 import { useMe } from '../../../services/session';
+import { ClientRecords } from '../../service-logs';
 import { CleanerToday } from '../components/CleanerToday';
 
 const ManagerToday = lazy(async () => ({
   default: (await import('../components/ManagerToday')).ManagerToday,
-}));
-
-const ClientToday = lazy(async () => ({
-  default: (await import('../components/ClientToday')).ClientToday,
 }));
 
 export function TodayScreen(): ReactElement {
@@ -16,7 +13,7 @@ export function TodayScreen(): ReactElement {
     <CleanerToday />
   ) : (
     <Suspense>
-      {role === 'manager' ? <ManagerToday /> : <ClientToday />}
+      {role === 'manager' ? <ManagerToday /> : <ClientRecords />}
     </Suspense>
   );
 }
