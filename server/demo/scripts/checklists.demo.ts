@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { areasRoutes } from '../../../core/contract/areas.contract';
 import {
   checklistsRoutes as routes,
@@ -7,33 +6,8 @@ import {
 import type { Shift } from '../../../core/contract/schedule.contract';
 import { groupByArea } from '../../../core/rules/checklists/progress';
 import { MINUTE_MS, SECOND_MS, toIso } from '../../../core/rules/durations';
+import { demoPhoto } from '../demo-photos';
 import type { DemoScript, DemoStage } from '../demo-stage';
-
-/** A mirror, a counter, two sinks and their taps. Not SVG, which the server's photo reader blocks. */
-const SINKS: [string, number, number, number, number][] = [
-  ['#b5d3e2', 60, 40, 520, 200],
-  ['#59656d', 0, 300, 640, 110],
-  ['#c9b9a2', 0, 410, 640, 70],
-  ['#ffffff', 110, 322, 180, 66],
-  ['#ffffff', 350, 322, 180, 66],
-  ['#9aa7ae', 193, 268, 14, 60],
-  ['#9aa7ae', 433, 268, 14, 60],
-];
-
-function drawSinks(): Promise<Buffer> {
-  return sharp({
-    create: { width: 640, height: 480, channels: 3, background: '#dbe7ec' },
-  })
-    .composite(
-      SINKS.map(([background, left, top, width, height]) => ({
-        left,
-        top,
-        input: { create: { width, height, channels: 3, background } },
-      })),
-    )
-    .jpeg()
-    .toBuffer();
-}
 
 /** Every so many shifts, something for a manager to look into. */
 const EVERY = {
@@ -45,14 +19,13 @@ const EVERY = {
 
 interface Props {
   codes: Map<string | null, string | undefined>;
-  picture: Buffer;
 }
 
 function workShift(
   stage: DemoStage,
   shift: Shift,
   count: number,
-  { codes, picture }: Props,
+  { codes }: Props,
 ): void {
   const person = Object.values(stage.cleaners).find(
     ({ id }) => id === shift.userId,
@@ -72,7 +45,11 @@ function workShift(
     isLastRoom: boolean,
   ): Promise<unknown> => {
     const photo = async (): Promise<string> =>
-      (await person.uploadPhoto(picture)).url;
+      (
+        await person.uploadPhoto(
+          await demoPhoto(item.oneOff ? 'doors' : 'sinks'),
+        )
+      ).url;
     const proof =
       isLastRoom && has('lockedRoom')
         ? { outcome: 'skipped', reason: 'The room was locked.' }
@@ -118,7 +95,6 @@ export const checklistsDemo: DemoScript = async stage => {
   });
   const props = {
     codes: new Map(areas.map(({ id, qrCode }) => [id, qrCode])),
-    picture: await drawSinks(),
   };
   // The schedule's script runs after this one, so its shifts are read when the history begins.
   stage.at(stage.localTime(-15, '00:00'), async () =>

@@ -134,7 +134,8 @@ describe("a visit's log", () => {
     await punch('out', '02-08 19:30');
     await punch('in', '02-08 20:00');
     await undo(run);
-    await punch('out', '02-08 21:00');
+    await tick('lock', { outcome: 'skipped', reason: 'Movers are in' });
+    await punch('out', '02-08 20:30');
     const [log, ...others] = await logsOf(admin);
     expect(others).toEqual([]);
     expect(log.status).toBe('held');
@@ -144,7 +145,7 @@ describe("a visit's log", () => {
     });
     expect(await clientSees(photo)).toBe(false);
 
-    await punch('in', '02-08 21:00:30');
+    await punch('in', '02-08 20:40');
     await punch('out', '02-08 21:30');
     expect(await logsOf(client)).toMatchObject([
       { visit: { endedAt: chicagoIso('02-08 21:30') } },

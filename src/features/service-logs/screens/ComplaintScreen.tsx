@@ -95,7 +95,7 @@ function CasePage({ message, customerId, items }: ComplaintCase): ReactElement {
   const sitesQuery = useSites({ customerId });
   const [firstSite, secondSite] = rowsOf(sitesQuery.data);
   // The form waits behind a button once there is a task, so that two managers don't add it twice.
-  const [isAdding, setAdding] = useState(items.length === 0);
+  const [isAdding, setAdding] = useState(false);
   const history = (
     <>
       <QuotedMessage message={message} />
@@ -108,7 +108,7 @@ function CasePage({ message, customerId, items }: ComplaintCase): ReactElement {
       )}
     </>
   );
-  return isAdding ? (
+  return isAdding || items.length === 0 ? (
     <Loaded query={sitesQuery}>
       {() => (
         <TaskForm
