@@ -36,24 +36,29 @@
   background: #fff;
 }
 
-/* On a phone the bar is one line that scrolls sideways, with each title above its buttons. */
-@media (max-width: 760px) {
+/* On a phone each title stands above its buttons, so that two groups share a line. */
+@media (max-width: 600px) {
   #demo-bar {
-    flex-wrap: nowrap;
-    gap: 12px;
-    justify-content: flex-start;
-    overflow-x: auto;
-    white-space: nowrap;
+    gap: 0 8px;
+    justify-content: space-between;
+    font-size: 11px;
   }
 
   #demo-bar [role='group'] {
     position: relative;
-    padding-top: 16px;
+    padding-top: 14px;
   }
 
   #demo-bar span {
     position: absolute;
     top: 0;
-    font-size: 11px;
+  }
+}
+
+/* At a desk it stays above dialogs, so that the label can be changed while the scanner is open. */
+@media (min-width: 900px) {
+  #demo-bar {
+    position: relative;
+    z-index: 10000;
   }
 }

@@ -19,8 +19,8 @@ import { wordingOf, type ShownItem } from '../shown-items';
 
 interface TaskRowProps {
   item: ShownItem;
-  /** Its area was scanned a short while ago. */
-  covered: boolean;
+  /** What stands in for a scan, since its area's label was scanned or reported a short while ago. */
+  cover?: 'scanned' | 'labelReported';
   disabled: boolean;
   onPress: (item: ShownItem) => void;
   onMore: (item: ShownItem) => void;
@@ -28,7 +28,7 @@ interface TaskRowProps {
 
 export const TaskRow = memo(function TaskRowView({
   item,
-  covered,
+  cover,
   disabled,
   onPress,
   onMore,
@@ -39,17 +39,18 @@ export const TaskRow = memo(function TaskRowView({
   const { tick, refused } = item;
   const isMine = tick?.userId === useMe().id;
   const isDone = item.doneAt !== null;
+  // There is always this line, and a tick hides none, so that no row moves under a thumb.
   const detail = tick
     ? joinDetails(
-        isMine ? t('you') : tick.userName,
+        isMine ? !item.waiting && t('you') : tick.userName,
         format.time(tick.doneAt),
         tick.scannedAt !== null && t('scanned'),
         item.waiting && t('waiting'),
       )
     : joinDetails(
-        item.qrRequired && t(covered ? 'scanned' : 'needsScan'),
+        item.qrRequired && t(cover ?? 'needsScan'),
         item.photoRequired && t('needsPhoto'),
-      );
+      ) || t('toDo');
 
   return (
     <View style={[styles.row, isDone && styles.done]}>
@@ -67,7 +68,7 @@ export const TaskRow = memo(function TaskRowView({
               ? 'check-circle'
               : tick
                 ? 'cancel'
-                : item.qrRequired && !covered
+                : item.qrRequired && !cover
                   ? 'qrcode-scan'
                   : item.photoRequired
                     ? 'camera-outline'
@@ -81,14 +82,12 @@ export const TaskRow = memo(function TaskRowView({
         <View style={styles.words}>
           {item.oneOff && <StatusTag label={t('oneOff')} tone="blue" />}
           <AppText variant="strong">{text}</AppText>
-          {!isDone && !!item.instructions && (
+          {!!item.instructions && (
             <AppText variant="detail">{item.instructions}</AppText>
           )}
-          {!!detail && (
-            <AppText variant="detail" ink="secondary">
-              {detail}
-            </AppText>
-          )}
+          <AppText variant="detail" ink="secondary">
+            {detail}
+          </AppText>
           {tick?.outcome === 'skipped' && (
             <AppText variant="label" ink="amber">
               {t('skipped', { reason: tick.reason })}

@@ -51,19 +51,20 @@ function WorkRow({ place }: { place: Place }): ReactElement | null {
     );
   }
   const item = 'at' in place ? rows?.items[place.at] : undefined;
-  return rows && item ? (
+  if (!rows || !item) {
+    return null;
+  }
+  const cover =
+    item.qrRequired && !item.tick ? coverOf(rows.list, areaId) : undefined;
+  return (
     <TaskRow
       item={item}
-      covered={
-        item.qrRequired &&
-        !item.tick &&
-        coverOf(rows.list, areaId)?.scannedAt !== undefined
-      }
+      cover={cover && (cover.scannedAt ? 'scanned' : 'labelReported')}
       disabled={!rows.isClockedIn}
       onPress={rows.press}
       onMore={rows.offerMore}
     />
-  ) : null;
+  );
 }
 
 export function keyOfPlace(place: Place): string {
