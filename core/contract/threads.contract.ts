@@ -20,7 +20,7 @@ export const MOST_GROUP_MEMBERS = 200;
  */
 export type ThreadKind = 'direct' | 'group' | 'company' | 'crew';
 
-export const threadFilters = ['unread', 'clients', 'crew', 'waiting'] as const;
+export const threadFilters = ['unread', 'waiting', 'clients', 'crew'] as const;
 export type ThreadFilter = (typeof threadFilters)[number];
 
 /** Why nothing can be sent in a thread. Each is also the code of the refusal. */

@@ -31,7 +31,7 @@ for (const [role, name, width] of [
     await sender.getByRole('searchbox', { name: 'Search by name' }).fill('cas');
     await button(sender, /Casey Client/).click();
     await expect(
-      sender.getByText(/Client conversation with Acme Offices/),
+      sender.getByText('Client: Acme Offices. Managers can read this.'),
     ).toBeVisible();
     await write(sender, 'We start at six');
 

@@ -10,6 +10,7 @@ import {
 import { addShiftNow } from '../timeclock/clock-steps';
 import {
   bubble,
+  bubbles,
   button,
   chooseFromMenu,
   composer,
@@ -88,7 +89,7 @@ test('a client writes to the company, and waits in the list of every manager unt
   const client = await openAs(company.client, { path: 'messages' });
   await button(client, 'Write to the company').click();
   await expect(
-    client.getByText(/Managers of Brightway Cleaning can read/),
+    client.getByText('Brightway Cleaning managers can read this.'),
   ).toBeVisible();
   await write(client, 'Can you come on Saturday?');
 
@@ -164,17 +165,19 @@ test("a site's notice shows in Spanish at clock-in with no signal, and its autho
   const group = name => desk.getByRole('group', { name, exact: true });
   await expect(group('Acknowledged')).toContainText('Sam Cleaner');
   await expect(group('Not acknowledged yet')).toContainText('Rosa Vega');
+  await expect(group('Not read yet')).not.toContainText('Sam Cleaner');
   await screenshot(desk, 'tally');
   await desk.keyboard.press('Escape');
 
   await phone.getByRole('tab', { name: /Mensajes/ }).click();
   await button(phone, /Acme Tower.*Usa la puerta B/).click();
   await expect(history(phone)).toContainText('Ya lo confirmaste');
-  await button(phone, 'Enviar «Voy con 15 minutos de retraso»').click();
+  await button(phone, 'Enviar «Voy con 15 minutos de retraso»').dblclick();
   await expect(bubble(desk, 'Running 15 minutes late')).toContainText(
     'Sam Cleaner',
   );
   await expect(bubble(phone, 'Voy con 15')).toContainText('Leído por 1');
+  await expect(bubbles(desk)).toHaveCount(2);
   await screenshot(phone, 'notice');
   await chooseFromMenu(desk, 'Use door B', 'Who has read it');
   await expect(group('Read by')).toContainText('Sam Cleaner');

@@ -1,9 +1,9 @@
 import { reportCrash } from '../services/crash';
-import { isShowing, openPath } from '../services/navigation';
+import { isShowing, navigationRef, openPath } from '../services/navigation';
 import { pushService } from '../services/push';
 import { realtime } from '../services/realtime';
 import { session } from '../services/session';
-import { toast } from '../shared/components/ui';
+import { dismissToast, toast } from '../shared/components/ui';
 
 /** Carries an alert from the socket to the person, and a tap on it to its screen. */
 export function startAlerts(): void {
@@ -13,9 +13,11 @@ export function startAlerts(): void {
       .catch(reportCrash);
   });
 
+  let bannerPath: string | undefined;
   pushService.onMessage(({ title, body, path, kind }) => {
     const isAlreadyInView = kind === 'message' && isShowing(path);
     if (!isAlreadyInView) {
+      bannerPath = path;
       toast(title, {
         detail: body,
         tone: 'blue',
@@ -23,6 +25,14 @@ export function startAlerts(): void {
         onPress: () => openPath(path),
       });
     }
+  });
+
+  // Reached another way, as from the list, the screen no longer needs its banner.
+  navigationRef.addListener('state', () => {
+    if (bannerPath && isShowing(bannerPath)) {
+      dismissToast();
+    }
+    bannerPath = undefined;
   });
 
   pushService.onOpen(openPath);

@@ -32,14 +32,16 @@ export function mayEdit(
   return mayDelete(message, userId, now) && !message.phrase;
 }
 
-/** The other members who were there when a message was sent, and have read it. */
+/** The other members who were there when a message was sent and have read it, or who acknowledged it. */
 export function readersOf(
-  { seq, senderId }: Pick<Message, 'seq' | 'senderId'>,
+  { seq, senderId, notice }: Pick<Message, 'seq' | 'senderId' | 'notice'>,
   { members }: Pick<Thread, 'members'>,
 ): ThreadMember[] {
   return members.filter(
     ({ id, readSeq, joinedSeq }) =>
-      id !== senderId && readSeq >= seq && joinedSeq < seq,
+      id !== senderId &&
+      ((readSeq >= seq && joinedSeq < seq) ||
+        notice?.acknowledgements.some(({ userId }) => userId === id)),
   );
 }
 

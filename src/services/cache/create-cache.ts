@@ -7,11 +7,16 @@ import type { Topic } from '../../../core/contract/socket';
 import { SECOND_MS } from '../../../core/rules/durations';
 import { isApiError } from '../api/api-error';
 import type { Shelf } from '../storage/shelf';
-import { keptOffline, persistQueries, type Persistence } from './persistence';
+import {
+  keptOffline,
+  persistQueries,
+  type Abridge,
+  type Persistence,
+} from './persistence';
 
 export interface Cache {
   queryClient: QueryClient;
-  keepOffline(keyPrefix: QueryKey): void;
+  keepOffline(keyPrefix: QueryKey, abridge?: Abridge): void;
   /** Marks these topics stale, or all of them, and fetches what is on screen. */
   invalidate(topics?: readonly Topic[]): void;
   open(account: string): Promise<void>;
@@ -72,7 +77,11 @@ export function createCache(
 
   return {
     queryClient,
-    keepOffline: key => queryClient.setQueryDefaults(key, keptOffline),
+    keepOffline: (key, abridge) =>
+      queryClient.setQueryDefaults(key, {
+        ...keptOffline,
+        meta: { ...keptOffline.meta, abridge },
+      }),
     invalidate(topics) {
       const filters: QueryFilters = {
         predicate: ({ queryKey }) =>

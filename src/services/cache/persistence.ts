@@ -15,6 +15,9 @@ export const cacheBounds = {
 export const keptOffline = { meta: { keepOffline: true }, gcTime: Infinity };
 export const notKeptOffline = { meta: {}, gcTime: 5 * MINUTE_MS };
 
+/** Gives the part of a query's data that is worth keeping. */
+export type Abridge = (data: never) => unknown;
+
 const FORMAT_VERSION = 1;
 const WRITE_DELAY_MS = 200;
 
@@ -82,7 +85,10 @@ export function persistQueries(
     const query = queries.get(hash);
     const isWorthKeeping =
       query && query.state.data !== undefined && !isRefusal(query.state.error);
-    const text = isWorthKeeping ? serialize(query) : null;
+    const abridge = query?.meta?.abridge as Abridge | undefined;
+    const text = isWorthKeeping
+      ? serialize(query, abridge?.(query.state.data as never))
+      : null;
     if (!text) {
       return forget(hash);
     }

@@ -40,12 +40,17 @@ export interface Conversations {
 const keyOf = ({ threadId, aroundSeq }: Place): (string | number)[] =>
   aroundSeq ? [...WINDOW, threadId, aroundSeq] : [...TAIL, threadId];
 
+const newestOf = (transcript: Transcript): Transcript => ({
+  ...transcript,
+  messages: transcript.messages.slice(-KEPT_WHEN_CLOSED),
+});
+
 export function createConversations(
   { client, cache }: DataLayer,
   live: LiveCache,
 ): Conversations {
   const { queryClient } = cache;
-  cache.keepOffline(TAIL);
+  cache.keepOffline(TAIL, newestOf);
 
   const held = (place: Place): Transcript | undefined =>
     queryClient.getQueryData(keyOf(place));
@@ -163,7 +168,7 @@ export function createConversations(
       for (const query of live.find(keyOf({ threadId }))) {
         live.amend<Transcript>(query, now =>
           now.messages.length > KEPT_WHEN_CLOSED && !query.isActive()
-            ? { ...now, messages: now.messages.slice(-KEPT_WHEN_CLOSED) }
+            ? newestOf(now)
             : now,
         );
       }

@@ -2,6 +2,7 @@ export {
   acknowledgeNotice,
   deleteMessage,
   editMessage,
+  listedThreads,
   markRead,
   noteTyping,
   sendMessage,

@@ -12,6 +12,8 @@ export const {
   sendMessage,
 } = messaging;
 
+export const listedThreads = messaging.threads.listed;
+
 /** For when this module loads after the socket has opened. */
 export function startMessaging(): void {
   if (dataLayer.realtime.isOpen()) {

@@ -33,16 +33,21 @@ export interface Threads {
   counts: Fetched<ThreadCounts>;
   /** Whichever copy the device holds. */
   held(id: string): Thread | undefined;
+  /** Those of the lists that the device holds. */
+  listed(): Thread[];
   /** Applies news to every copy of a thread, and fetches those that it cannot settle. */
   apply(id: string, news: ThreadNews, isWhole?: boolean): void;
   recount(unreadChange?: number): void;
   forget(id: string): void;
 }
 
+const threadsIn = (query: Query): Thread[] =>
+  (query.state.data as ThreadPages | undefined)?.pages.flatMap(
+    ({ items }) => items,
+  ) ?? [];
+
 const threadIn = (query: Query, id: string): Thread | undefined =>
-  (query.state.data as ThreadPages | undefined)?.pages
-    .flatMap(({ items }) => items)
-    .find(thread => thread.id === id);
+  threadsIn(query).find(thread => thread.id === id);
 
 const rankOf = ({ lastMessageAt, id }: Thread): string => lastMessageAt + id;
 
@@ -69,7 +74,7 @@ export function createThreads(
   live: LiveCache,
 ): Threads {
   const { queryClient } = cache;
-  [LIST, ONE, COUNTS].forEach(cache.keepOffline);
+  [LIST, ONE, COUNTS].forEach(key => cache.keepOffline(key));
 
   function recount(unreadChange = 0): void {
     for (const query of live.find(COUNTS)) {
@@ -101,6 +106,7 @@ export function createThreads(
     held: id =>
       queryClient.getQueryData<Thread>([...ONE, id]) ??
       live.find(LIST).flatMap(query => threadIn(query, id) ?? [])[0],
+    listed: () => live.find(LIST).flatMap(threadsIn),
     apply(id, news, isWhole = true) {
       for (const query of live.find([...ONE, id])) {
         const before = query.state.data as Thread | undefined;

@@ -36,9 +36,13 @@ export function createTyping(realtime: Realtime): Typing {
     const expiry = setTimeout(end, SHOWN_FOR_MS);
     typists.set([...typists.get(), { ...frame, expiry }]);
   });
-  realtime.subscribe('message.new', ({ message }) =>
-    stop(message.threadId, message.senderId),
-  );
+  realtime.subscribe('message.new', ({ message }) => {
+    stop(message.threadId, message.senderId);
+    // Readers have just dropped its sender, who may be the one typing here.
+    if (message.threadId === last.threadId) {
+      last.at = 0;
+    }
+  });
 
   return {
     typists,

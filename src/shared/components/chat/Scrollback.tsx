@@ -1,4 +1,11 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { END_SLACK, type ScrollbackProps } from './scrollback.types';
 
@@ -21,6 +28,10 @@ export function Scrollback<Item extends { id: string }>({
   // Only a row that has been laid out can be scrolled to.
   const [firstRows] = useState(startAt + FIRST_ROWS);
   const hasStarted = useRef(startAt <= 0);
+
+  // It opens at the end, and reports any move from there by scrolling.
+  const reportOpening = useEffectEvent(() => onAtEndChange(true));
+  useEffect(() => reportOpening(), []);
 
   function start(): void {
     if (!hasStarted.current && startAt >= 0) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { quoteOf } from '../../../../../core/rules/messages';
 import { useConversationTexts } from '../../../../i18n/texts/conversation.texts';
 import { dropPhoto } from '../../../../services/storage';
-import { GrowingInput } from '../../../../shared/components/chat';
+import { TextBox } from '../../../../shared/components/form';
 import { Column, Row } from '../../../../shared/components/layout';
 import { PhotoStrip } from '../../../../shared/components/photos';
 import {
@@ -77,13 +77,14 @@ export function NoticeOptions({
     changeDraft(threadId, { notice: { ...notice, ...changes } });
   return (
     <Column gap="xs" style={styles.inset}>
-      <Row>
-        <GrowingInput
-          label={t('spanishOptional')}
-          value={notice.spanishText}
-          onChangeText={spanishText => change({ spanishText })}
-        />
-      </Row>
+      <TextBox
+        optional
+        multiline
+        label={t('spanishWording')}
+        value={notice.spanishText}
+        onChangeText={spanishText => change({ spanishText })}
+        style={styles.spanish}
+      />
       <Checkbox
         label={t('askAcknowledgement')}
         value={notice.asksAcknowledgement}
@@ -94,5 +95,6 @@ export function NoticeOptions({
 }
 
 const styles = StyleSheet.create({
+  spanish: { maxHeight: 96 },
   inset: { paddingLeft: space.xs, paddingBottom: space.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { limits } from '../../../../../core/contract/limits';
 import type { Thread } from '../../../../../core/contract/threads.contract';
@@ -34,10 +34,11 @@ import { QuickStrip } from './QuickStrip';
 import { ThreadStanding } from './ThreadStanding';
 
 const PHOTOS_AT_ONCE = 6;
+const DOUBLE_TAP_MS = 600;
 
 interface ComposerProps {
   thread: Thread;
-  input: Ref<TextInput>;
+  input: RefObject<TextInput | null>;
   onSend: () => void;
 }
 
@@ -72,10 +73,27 @@ function Writing({
       : chooser.problem;
 
   function send(phrase?: QuickPhrase): void {
+    sendDraft(id, phrase).catch(toastRefusal);
+    onSend();
+  }
+
+  function sendWritten(): void {
     // The stored draft, which a first tap has emptied before a second is drawn.
-    if (phrase || (hasContent(draftOf(id)) && extra <= 0)) {
-      sendDraft(id, phrase).catch(toastRefusal);
-      onSend();
+    const written = draftOf(id);
+    if (hasContent(written) && extra <= 0) {
+      send();
+    }
+    // In a browser the button takes the focus, which would close the keyboard.
+    if (written.text !== '') {
+      input.current?.focus();
+    }
+  }
+
+  const phraseSentAt = useRef(0);
+  function sendPhrase(phrase: QuickPhrase): void {
+    if (Math.abs(Date.now() - phraseSentAt.current) > DOUBLE_TAP_MS) {
+      phraseSentAt.current = Date.now();
+      send(phrase);
     }
   }
 
@@ -85,7 +103,7 @@ function Writing({
         threadId={id}
         isUrgent={draft.urgent}
         isNotice={!!draft.notice}
-        onPhrase={hasContent(draft) || draft.notice ? undefined : send}
+        onPhrase={hasContent(draft) || draft.notice ? undefined : sendPhrase}
       />
       <Attachments threadId={id} draft={draft} />
       {!!problem && <Callout tone="red" message={problem} />}
@@ -109,7 +127,7 @@ function Writing({
           label={t(draft.notice ? 'notice' : 'message')}
           value={draft.text}
           autoFocus={isWide}
-          onEnter={isWide ? send : undefined}
+          onEnter={isWide ? sendWritten : undefined}
           onChangeText={text => {
             changeDraft(id, { text });
             noteTyping(id);
@@ -120,7 +138,7 @@ function Writing({
           icon="send"
           label={t('send')}
           disabled={!hasContent(draft) || extra > 0}
-          onPress={send}
+          onPress={sendWritten}
           style={styles.send}
         />
       </Row>

@@ -19,7 +19,7 @@ import { corners } from '../../../../theme';
 import type { RowFacts } from '../../hooks/useRowFacts';
 import { AcknowledgeButton } from '../NoticeCard';
 
-const PHOTO_WIDTH = 232;
+export const PHOTO_WIDTH = 256;
 const [TALLEST, WIDEST] = [3 / 4, 2];
 
 const workLooks: Record<WorkUpdate['status'], Omit<StatusTagProps, 'label'>> = {

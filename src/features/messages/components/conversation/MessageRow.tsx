@@ -16,7 +16,12 @@ import { colors, corners, sizes, space, tones } from '../../../../theme';
 import { useReader } from '../../hooks/useReader';
 import type { RowFacts } from '../../hooks/useRowFacts';
 import { DayLine, UnreadLine } from './HistoryMarks';
-import { MessagePhoto, MessageTags, NoticeFoot } from './MessageParts';
+import {
+  MessagePhoto,
+  MessageTags,
+  NoticeFoot,
+  PHOTO_WIDTH,
+} from './MessageParts';
 import { QuoteBox } from './QuoteBox';
 import { FailureFoot, Receipt } from './Receipt';
 
@@ -104,6 +109,7 @@ function Row(props: MessageRowProps): ReactElement {
             styles.bubble,
             isMine ? styles.mine : styles.theirs,
             message.urgent && styles.urgent,
+            !!message.photoUrl && styles.withPhoto,
           ]}
         >
           {showsSender && (
@@ -164,6 +170,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brandTint,
   },
   urgent: { borderWidth: 2, borderColor: tones.amber.dot },
+  withPhoto: { maxWidth: PHOTO_WIDTH + 2 * space.md },
   deleted: { fontStyle: 'italic' },
   options: {
     width: sizes.touch,
