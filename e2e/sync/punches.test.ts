@@ -2,6 +2,8 @@ import { peopleRoutes } from '../../core/contract/people.contract';
 import { timeclockRoutes } from '../../core/contract/timeclock.contract';
 import { MINUTE_MS, toIso } from '../../core/rules/durations';
 import { until } from '../support/simulated-phone';
+import { messagesIn, startThread } from '../../server/client/chat';
+import { openChat } from '../messages/chat-phone';
 import { setUpRig } from './rig';
 
 const rig = setUpRig();
@@ -99,6 +101,38 @@ test.each([403, 422] as const)(
     expect(await stored()).toMatchObject([{ id: next.id }]);
   },
 );
+
+test('a punch that cannot get through holds up no message, nor does a refused message the next', async () => {
+  const { manager, staff } = rig.company;
+  const thread = await startThread(manager, staff);
+  const chat = openChat(rig.phone, thread.id);
+  await rig.goOffline();
+  const { id } = await punch('in');
+  const first = await chat.sendMessage(thread.id, { text: 'First' });
+  await chat.sendMessage(thread.id, { text: 'Second' });
+
+  rig.wire.heal();
+  // With the socket held back, messages go by HTTP, where the refusal is staged.
+  rig.wire.fail('slow', { only: 'POST /auth/socket-token' });
+  rig.wire.fail(503, { ...PUNCHES, times: 1 });
+  rig.wire.fail('portal', PUNCHES);
+  rig.wire.fail(403, { only: `POST /threads/${thread.id}/messages`, times: 1 });
+  const attemptsBefore = attempts();
+  await until(async () => {
+    await rig.phone.network.check();
+    return (
+      attempts() >= attemptsBefore + 2 &&
+      rig.phone.outbox.items.get().length === 2
+    );
+  });
+
+  expect(rig.phone.outbox.items.get()).toMatchObject([
+    { id, refusal: null },
+    { id: first, refusal: { status: 403 } },
+  ]);
+  expect(await messagesIn(manager, thread)).toMatchObject([{ text: 'Second' }]);
+  expect(await stored()).toEqual([]);
+});
 
 test("the next person on the phone neither sees nor sends the first one's punch", async () => {
   await rig.goOffline();

@@ -8,3 +8,4 @@ export {
 export { useCustomers, usePeople, usePerson } from './hooks/usePeople';
 export { WithCustomer } from './components/WithCustomer';
 export { dial } from './contact-links';
+export { phoneText } from './phone-text';

@@ -69,6 +69,7 @@ export function useRequestActions(): RequestActions {
         value: 'approve',
         label: t('approve'),
         icon: 'check',
+        tone: 'green',
         gives: 'approved',
       },
       { value: 'reject', label: t('reject'), icon: 'close', gives: 'rejected' },
@@ -78,7 +79,12 @@ export function useRequestActions(): RequestActions {
       message: request.siteName,
       choices: [
         ...answers.filter(({ gives }) => isManager && gives !== request.status),
-        { value: 'edit', label: titles('editRequest'), icon: 'pencil-outline' },
+        {
+          value: 'edit',
+          label: titles('editRequest'),
+          icon: 'pencil-outline',
+          tone: 'blue',
+        },
         {
           value: 'withdraw',
           label: t('withdraw'),

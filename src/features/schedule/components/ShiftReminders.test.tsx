@@ -1,5 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, render, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  render,
+  renderHook,
+  waitFor,
+} from '@testing-library/react-native';
 import notifee, {
   AuthorizationStatus,
   type TimestampTrigger,
@@ -8,6 +13,7 @@ import { scheduleRoutes } from '../../../../core/contract/schedule.contract';
 import { HOUR_MS, MINUTE_MS, toIso } from '../../../../core/rules/durations';
 import { invalidateTopics, queryClient } from '../../../services/cache';
 import { signInToScriptedServer } from '../../../services/data-layer/testing/scripted-app';
+import { usePushPermission } from '../../../services/push';
 import { ShiftReminders } from './ShiftReminders';
 
 const native = jest.mocked(notifee);
@@ -78,11 +84,19 @@ test('a phone schedules its reminders with the system, follows changes, and tell
   expect(phone.due).toEqual(shifts.map(halfAnHourBefore));
 });
 
-test('a phone that may not notify leaves the reminder to email', async () => {
+test('a phone that may not notify leaves the reminder to email, until any screen is allowed to', async () => {
   const phone = await openWith([shiftIn('tonight', 5)], {
     authorizationStatus: AuthorizationStatus.DENIED,
   });
   await waitFor(() => expect(phone.promised).toEqual([]));
+
+  const otherScreen = renderHook(usePushPermission);
+  await act(async () => {});
+  const allowed = { authorizationStatus: AuthorizationStatus.AUTHORIZED };
+  native.requestPermission.mockResolvedValue(allowed as never);
+  native.getNotificationSettings.mockResolvedValue(allowed as never);
+  await act(otherScreen.result.current.request);
+  await waitFor(() => expect(phone.promised).toEqual(['tonight']));
 });
 
 test('with reminders switched off, none is scheduled', async () => {

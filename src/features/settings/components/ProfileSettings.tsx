@@ -13,6 +13,7 @@ import {
 } from '../../../shared/components/form';
 import { Fact, toast, toastRefusal } from '../../../shared/components/ui';
 import { LanguageChoice } from '../../auth';
+import { phoneText } from '../../people';
 
 function saveLanguage(language: Language): void {
   peopleApi.editMe({ body: { language } }).catch(toastRefusal);
@@ -24,7 +25,7 @@ export function ProfileSettings(): ReactElement {
   const me = useMe();
   const form = useRouteForm({
     schema: peopleRoutes.editMe.body,
-    values: { phone: me.phone ?? '' },
+    values: { phone: phoneText(me.phone) },
     onSubmit: body => peopleApi.editMe({ body }),
     onSaved: () => toast(common('saved')),
   });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useDeviceTexts } from '../../../i18n/texts/device.texts';
 import { colors, corners, sizes, space } from '../../../theme';
 import { useFormat } from '../../hooks';
@@ -63,11 +63,15 @@ export function DrawnMap({
     ...dots.map(({ x, y }) => ({ x: x - 8, y: y - 8, width: 16, height: 16 })),
   ]);
   const captions = [
-    ...dots.map(dot => ({ at: dot, text: captionOf(dot) })),
-    ...pins.map(pin => ({ at: pin, text: pin.name })),
-  ].flatMap(({ at, text }) => {
+    ...dots.map(dot => ({ at: dot, text: captionOf(dot), open: undefined })),
+    ...pins.map(pin => ({
+      at: pin,
+      text: pin.name,
+      open: onPressFence && (() => onPressFence(pin.id)),
+    })),
+  ].flatMap(({ at, text, open }) => {
     const box = text ? placeCaption(spotsBeside(at, text)) : undefined;
-    return box ? [{ text, box }] : [];
+    return box ? [{ text, box, open }] : [];
   });
 
   // A pin that lies under another gets no target of its own.
@@ -86,8 +90,12 @@ export function DrawnMap({
       <View accessible role="img" aria-label={description} style={{ height }}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <MapShapes {...{ fences, positions, projection, size }} />
-          {captions.map(({ text, box }, index) => (
-            <View
+          {captions.map(({ text, box, open }, index) => (
+            // A name opens its site as the pin does. Keyboards and screen readers use the pin.
+            <Pressable
+              tabIndex={-1}
+              disabled={!open}
+              onPress={open}
               key={index}
               style={[
                 styles.caption,
@@ -102,7 +110,7 @@ export function DrawnMap({
               >
                 {text}
               </AppText>
-            </View>
+            </Pressable>
           ))}
           <View style={styles.scale}>
             <AppText variant="caption" ink="secondary">
