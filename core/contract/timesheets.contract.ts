@@ -10,6 +10,7 @@ import {
   text,
 } from './fields';
 import { limits } from './limits';
+import type { ErrorReply } from './refusal';
 import { replies, repliesWithFile, route, type Page } from './route';
 import {
   entryFilter,
@@ -152,7 +153,7 @@ export interface LockReadiness {
 export interface TravelDecisions {
   decided: number;
   /** Offers left as they were, each with its refusal. */
-  skipped: { id: string; code: string; message: string }[];
+  skipped: ({ id: string } & ErrorReply)[];
 }
 
 const range = {

@@ -157,8 +157,7 @@ export async function decideTravelOffers(
       if (!(error instanceof Refusal) || error.code === 'not_found') {
         throw error;
       }
-      const { code, message } = error.toReply();
-      outcome.skipped.push({ id, code, message });
+      outcome.skipped.push({ id, ...error.toReply() });
     }
     await rest();
   }

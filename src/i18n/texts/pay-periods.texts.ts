@@ -107,7 +107,7 @@ export const { useTexts: usePayPeriodTexts } = defineTexts('payPeriods', {
     lockMessage:
       'Sus horas ya no cambiarán, salvo que un administrador lo reabra. Lo que llegue después se paga en el periodo siguiente.',
     lockTravel: 'Quedan sin pagar {{hours}} de traslados sin decidir.',
-    lockConfirm: 'Cerrar',
+    lockConfirm: 'Cerrar periodo',
     lockedToast: '{{period}} está cerrado',
     lockedBy: 'Cerrado por {{name}}, {{when}}',
     reopenedBy: 'Reabierto por {{name}}, {{when}}: {{reason}}',

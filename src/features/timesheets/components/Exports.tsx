@@ -13,7 +13,7 @@ import {
   MenuRow,
   RowGroup,
 } from '../../../shared/components/ui';
-import { useAction, useFormat, useIsWide } from '../../../shared/hooks';
+import { useAction, useFormat } from '../../../shared/hooks';
 import { colors } from '../../../theme';
 import { useReadiness } from '../hooks/useTimesheets';
 import type { RangeProps } from './WithRange';
@@ -123,7 +123,7 @@ export function ExportButton(props: ExportsProps): ReactElement {
       <Button
         variant="secondary"
         icon="tray-arrow-down"
-        grow={!useIsWide()}
+        grow
         label={t('export')}
         onPress={() => setOpen(true)}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LockReadiness } from '../../../../core/contract/timesheets.contract';
 import { usePayPeriodTexts } from '../../../i18n/texts/pay-periods.texts';
-import { openPath, openScreen } from '../../../services/navigation';
+import { openScreen } from '../../../services/navigation';
 import { Button, MenuRow, RowGroup } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { usePeriodActions } from '../hooks/usePeriodActions';
@@ -38,7 +38,7 @@ export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
           tone="amber"
           label={t('review', { count: unsettled.needs_review })}
           detail={t('reviewHint')}
-          onPress={() => openPath('time/review')}
+          onPress={() => openScreen('ReviewQueue')}
         />
       ) : (
         <Done label={t('reviewed')} />
@@ -50,7 +50,11 @@ export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
           label={t('open', { count: unsettled.open })}
           detail={t('openHint')}
           onPress={() =>
-            openPath(`time?status=open&from=${unsettledFrom}&to=${range.to}`)
+            openScreen('TimePunches', {
+              status: 'open',
+              from: unsettledFrom,
+              to: range.to,
+            })
           }
         />
       )}
@@ -90,7 +94,7 @@ export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
           tone="blue"
           label={t('late', { count: lateCount })}
           detail={t('lateHint')}
-          onPress={() => openPath('time/review')}
+          onPress={() => openScreen('ReviewQueue')}
         />
       )}
       {withoutId > 0 && (

@@ -14,7 +14,7 @@ import {
   totalSeconds,
 } from '../../../../core/rules/hours/overtime';
 import { useTimesheetTexts } from '../../../i18n/texts/timesheets.texts';
-import { openPath } from '../../../services/navigation';
+import { openScreen } from '../../../services/navigation';
 import { Column, Row, Section } from '../../../shared/components/layout';
 import {
   AppText,
@@ -57,7 +57,7 @@ function LineRow({ line }: { line: TimesheetLine }): ReactElement {
           <Icon name="chevron-right" ink="muted" />
         </>
       }
-      onPress={() => openPath(`time/entries/${line.entryId}`)}
+      onPress={() => openScreen('TimeEntry', { entryId: line.entryId })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { SiteHours } from '../../../../core/contract/timesheets.contract';
 import { useTimesheetTexts } from '../../../i18n/texts/timesheets.texts';
-import { openPath } from '../../../services/navigation';
+import { openScreen } from '../../../services/navigation';
 import { RecordList } from '../../../shared/components/list';
 import { AppText, ProgressBar, StatusTag } from '../../../shared/components/ui';
 import type { StatusTagProps } from '../../../shared/components/ui/StatusTag';
@@ -51,9 +51,7 @@ export function SiteHoursList({ range, top, footer }: ViewProps): ReactElement {
           {t('sitesHint')}
         </AppText>
       }
-      onOpen={({ siteId }) =>
-        openPath(`time?siteId=${siteId}&from=${range.from}&to=${range.to}`)
-      }
+      onOpen={({ siteId }) => openScreen('TimePunches', { siteId, ...range })}
       card={site => ({
         icon: 'office-building-outline',
         title: site.siteName,

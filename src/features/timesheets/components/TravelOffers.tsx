@@ -45,7 +45,6 @@ function OfferButtons({ offer, range }: OfferButtonsProps): ReactElement {
 export function TravelOffers({ range, top, footer }: ViewProps): ReactElement {
   const t = useTimesheetTexts();
   const format = useFormat();
-  const grow = !useIsWide();
   const all = useReadiness(range).data?.travel;
   const { decide, decideAll } = useTravelDecisions(range);
   const when = ({ start, end }: TravelOffer): string =>
@@ -102,14 +101,14 @@ export function TravelOffers({ range, top, footer }: ViewProps): ReactElement {
           <Row>
             <Button
               variant="secondary"
-              grow={grow}
+              grow
               label={t('declineAll')}
               onPress={() => decideAll(false, all)}
             />
             <Button
               variant="green"
               icon="check-all"
-              grow={grow}
+              grow
               label={t('payAll')}
               onPress={() => decideAll(true, all)}
             />

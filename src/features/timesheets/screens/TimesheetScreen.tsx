@@ -8,7 +8,6 @@ import { totalSeconds } from '../../../../core/rules/hours/overtime';
 import { weeksOf } from '../../../../core/rules/hours/pay-ranges';
 import { useTimesheetTexts } from '../../../i18n/texts/timesheets.texts';
 import {
-  openPath,
   openScreen,
   useScreenParams,
   useScreenTitle,
@@ -51,7 +50,7 @@ function AdjustmentCard({
           adjustment[field] !== 0 &&
           `${t(name)} ${clockDuration(adjustment[field])}`,
       )}
-      onPress={() => openPath(`time/entries/${adjustment.entryId}`)}
+      onPress={() => openScreen('TimeEntry', { entryId: adjustment.entryId })}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTimesheetTexts } from '../../../i18n/texts/timesheets.texts';
 import {
   returnToScreen,
@@ -61,12 +62,12 @@ function Timesheets({ range }: RangeProps): ReactElement {
         </Bar>
       }
       footer={
-        <Row>
+        <Row style={isWide && styles.deskFooter}>
           <ExportButton range={range} />
           <Button
             variant={isLocked ? 'secondary' : 'primary'}
             icon="lock-outline"
-            grow={!isWide}
+            grow
             label={t(isLocked ? 'locked' : 'closePeriod')}
             onPress={() => returnToScreen('PayPeriods', range)}
           />
@@ -79,3 +80,7 @@ function Timesheets({ range }: RangeProps): ReactElement {
 export function TimesheetsScreen(): ReactElement {
   return <WithRange>{range => <Timesheets range={range} />}</WithRange>;
 }
+
+const styles = StyleSheet.create({
+  deskFooter: { width: 400 },
+});
