@@ -1,10 +1,22 @@
+import { afterAll, beforeAll, beforeEach } from '@jest/globals';
 import { companyRoutes } from '../../../../core/contract/company.contract';
+import type { BodyOf } from '../../../../core/contract/route';
 import { timeReviewRoutes as routes } from '../../../../core/contract/time-review.contract';
-import { startTestServer } from '../../../testing/test-server';
-import { chicago, chicagoIso as iso } from '../../../testing/test-time';
+import type { Hours } from '../../../../core/contract/timesheets.contract';
+import { HOUR_MS, toIso } from '../../../../core/rules/durations';
+import type { PayRange } from '../../../../core/rules/hours/pay-ranges';
+import type { TestCompany } from '../../../testing/test-company';
+import { startTestServer, type TestServer } from '../../../testing/test-server';
+import { chicago, chicagoIso } from '../../../testing/test-time';
+
+type EntryBody = BodyOf<typeof routes.addTimeEntry>;
 
 // A test file that imports this gets a server, and a new company on 1 March for each test.
-export let server, company, admin, staff, site;
+export let server: TestServer;
+export let company: TestCompany;
+export let admin: TestCompany['admin'];
+export let staff: TestCompany['staff'];
+export let site: TestCompany['site'];
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -16,28 +28,40 @@ beforeEach(async () => {
   ({ admin, staff, site } = company);
 });
 
-export const days = (from, to) => ({ from: `2027-${from}`, to: `2027-${to}` });
+export const days = (from: string, to: string) => ({
+  from: `2027-${from}`,
+  to: `2027-${to}`,
+});
 export const WEEK_1 = days('02-01', '02-07');
 export const WEEK_2 = days('02-08', '02-14');
 export const reason = 'From the log';
-export const setRules = body => admin.call(companyRoutes.editCompany, { body });
+export const setRules = (body: BodyOf<typeof companyRoutes.editCompany>) =>
+  admin.call(companyRoutes.editCompany, { body });
 
-export function entryBody(start, hours, details?) {
-  const end = new Date(chicago(start) + hours * 3_600_000).toISOString();
+export function entryBody(
+  start: string,
+  hours: number,
+  details?: Partial<EntryBody>,
+): EntryBody {
   return {
     userId: staff.id,
     siteId: site.id,
-    start: iso(start),
-    end,
+    start: chicagoIso(start),
+    end: toIso(chicago(start) + hours * HOUR_MS),
     reason,
     approve: true,
     ...details,
   };
 }
-export const work = (start, hours, details?) =>
-  admin.call(routes.addTimeEntry, { body: entryBody(start, hours, details) });
 
-export async function workDays(firstDay, hoursEach, time = '06:00') {
+export const work = (...entry: Parameters<typeof entryBody>) =>
+  admin.call(routes.addTimeEntry, { body: entryBody(...entry) });
+
+export async function workDays(
+  firstDay: number,
+  hoursEach: number[],
+  time = '06:00',
+) {
   for (const [offset, hours] of hoursEach.entries()) {
     await work(
       `02-${String(firstDay + offset).padStart(2, '0')} ${time}`,
@@ -46,20 +70,22 @@ export async function workDays(firstDay, hoursEach, time = '06:00') {
   }
 }
 
-export const sheet = async range =>
+export const sheet = async (range: PayRange) =>
   (
     await admin.call(routes.listTimesheets, {
       query: { ...range, userId: staff.id },
     })
-  ).items[0];
-export const inHours = ({ regularSeconds, overtimeSeconds, doubleSeconds }) =>
-  [regularSeconds, overtimeSeconds, doubleSeconds].map(
+  ).items[0]!;
+export const inHours = (hours: Hours) =>
+  [hours.regularSeconds, hours.overtimeSeconds, hours.doubleSeconds].map(
     seconds => seconds / 3600,
   );
-export const hoursIn = async range => inHours(await sheet(range));
-export const download = async (route, query) =>
-  (await admin.call(route, { query })).toString();
-export const lock = range =>
+export const hoursIn = async (range: PayRange) => inHours(await sheet(range));
+export const download = async (
+  route: typeof routes.exportTimesheetsCsv,
+  query: PayRange,
+) => String(await admin.call(route, { query }));
+export const lock = (range: PayRange) =>
   admin.attempt(routes.lockPayPeriod, { body: range });
-export const reopen = id =>
+export const reopen = (id: string) =>
   admin.attempt(routes.reopenPayPeriod, { params: { id }, body: { reason } });
