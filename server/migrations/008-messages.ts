@@ -46,6 +46,7 @@ export async function up(db: Schema): Promise<void> {
     .execute();
   await index(db, 'threads', ['uniqueKey'], 'unique');
   await index(db, 'threads', ['companyId', 'kind']);
+  await index(db, 'threads', ['searchKey'], 'unique');
   await sparseIndex(db, 'threads', ['companyId'], 'waitingSince');
 
   await db.schema
@@ -80,6 +81,7 @@ export async function up(db: Schema): Promise<void> {
     .addColumn('extras', 'text')
     .addColumn('replyToSeq', 'integer')
     .addColumn('asksAcknowledgement', 'integer', required)
+    .addColumn('unindexed', 'integer', required)
     .addColumn('sentAt', 'bigint', required)
     .execute();
   await index(db, 'messages', ['threadId', 'seq'], 'unique');
@@ -90,6 +92,7 @@ export async function up(db: Schema): Promise<void> {
     ['threadId', 'sentAt'],
     'asksAcknowledgement',
   );
+  await sparseIndex(db, 'messages', ['unindexed'], 'unindexed');
 
   await db.schema
     .createTable('messageStems')
@@ -97,6 +100,7 @@ export async function up(db: Schema): Promise<void> {
     .addColumn('stem', 'text', required)
     .addColumn('sentAt', 'bigint', required)
     .addColumn('seq', 'integer', required)
+    .addColumn('companyKey', 'integer', required)
     .addPrimaryKeyConstraint('messageStems_key', [
       'searchKey',
       'stem',
@@ -105,4 +109,11 @@ export async function up(db: Schema): Promise<void> {
     ])
     .modifyEnd(storedInKeyOrder)
     .execute();
+  await index(db, 'messageStems', [
+    'companyKey',
+    'stem',
+    'sentAt',
+    'searchKey',
+    'seq',
+  ]);
 }

@@ -8,7 +8,8 @@ import type {
   ReplyOf,
   Route,
 } from '../../core/contract/route';
-import { claimId, redirectId } from './receipts';
+import { isDuplicateKey } from './database/faults';
+import { claimFreshIds, claimId, redirectId } from './receipts';
 import { inTransaction, type Caller, type Work } from './work';
 
 /** A request's parts, already checked against the route's schemas. */
@@ -73,6 +74,10 @@ interface Creation<R extends Route, Created> {
   read(caller: Caller, id: string, input: Input<R>): Promise<Created>;
 }
 
+function idGivenIn({ body }: { body: unknown }): string | undefined {
+  return (body as { id?: string } | undefined)?.id;
+}
+
 /** Creates a record under the caller's id, once, however often the request is sent. */
 export function createOnce<R extends Route, Created extends { id: string }>(
   caller: Caller,
@@ -80,7 +85,7 @@ export function createOnce<R extends Route, Created extends { id: string }>(
   input: Input<R>,
   { create, read }: Creation<R, Created>,
 ): Promise<Outcome<Created>> {
-  const givenId = (input.body as { id?: string } | undefined)?.id;
+  const givenId = idGivenIn(input);
   const id = givenId ?? randomUUID();
   return inTransaction(caller, async writing => {
     const earlierId = givenId && (await claimId(writing, id, route, input));
@@ -93,6 +98,36 @@ export function createOnce<R extends Route, Created extends { id: string }>(
     }
     return { value, existed: value.id !== id };
   });
+}
+
+/**
+ * `createOnce` with one round trip fewer, as it asks whether the id is new only after that
+ * has failed. `create` must keep the id, and read something before it refuses.
+ */
+export async function createOnceEagerly<
+  R extends Route,
+  Created extends { id: string },
+>(
+  caller: Caller,
+  route: R,
+  input: Input<R>,
+  creation: Creation<R, Created>,
+): Promise<Outcome<Created>> {
+  const id = idGivenIn(input);
+  if (id && !caller.db.isTransaction) {
+    try {
+      return await inTransaction(caller, async writing => {
+        const { userId } = caller;
+        await claimFreshIds(writing, route, [{ id, userId, request: input }]);
+        return { value: await creation.create(writing, { ...input, id }) };
+      });
+    } catch (error) {
+      if (!isDuplicateKey(error)) {
+        throw error;
+      }
+    }
+  }
+  return createOnce(caller, route, input, creation);
 }
 
 export function serveCreate<R extends Route>(

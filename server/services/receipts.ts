@@ -1,6 +1,6 @@
 import { Refusal } from '../../core/contract/refusal';
 import type { Route } from '../../core/contract/route';
-import { prepared } from './database/prepared';
+import { prepared, preparedWrite } from './database/prepared';
 import type { Tables } from './database/tables';
 import { digestOf } from './secrets';
 import type { Caller, Work } from './work';
@@ -20,6 +20,11 @@ const insertReceipt = prepared((db, receipt: Tables['receipts']) =>
     .values(receipt)
     .onConflict(conflict => conflict.doNothing())
     .returning('id'),
+);
+
+const insertFreshReceipts = preparedWrite(
+  (db, { receipts }: { receipts: Tables['receipts'][] }) =>
+    db.insertInto('receipts').values(receipts),
 );
 
 /** Sorted and without absent values, so that equal requests serialise alike. */
@@ -91,9 +96,9 @@ export async function redirectId(
     .execute();
 }
 
-/** Takes several ids with one statement, which fails as a duplicate key if any is a resend. */
+/** Takes several ids with one statement. The transaction fails with a duplicate key if any is a resend. */
 export async function claimFreshIds(
-  { db }: Work,
+  work: Work,
   route: Route,
   claims: readonly { id: string; userId: string; request: Request }[],
 ): Promise<void> {
@@ -104,6 +109,6 @@ export async function claimFreshIds(
     recordId: null,
   }));
   if (receipts.length > 0) {
-    await db.insertInto('receipts').values(receipts).execute();
+    await insertFreshReceipts(work, { receipts });
   }
 }

@@ -1,6 +1,5 @@
-import type { SelectQueryBuilder } from 'kysely';
 import { prepared } from '../../services/database/prepared';
-import type { Db, Tables } from '../../services/database/tables';
+import type { Tables } from '../../services/database/tables';
 import type { Work } from '../../services/work';
 import type { UserRow } from '../people';
 import type { SessionRow } from './auth.tables';
@@ -14,44 +13,33 @@ export interface Identity
   userName: string;
 }
 
-function identities(
-  db: Db,
-): SelectQueryBuilder<Tables, 'sessions' | 'users' | 'companies', Identity> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .innerJoin('companies', 'companies.id', 'users.companyId')
-    .selectAll('sessions')
-    .select([
-      'users.companyId',
-      'users.role',
-      'users.isAdmin',
-      'users.customerId',
-      'users.language',
-      'users.name as userName',
-    ])
-    .select([
-      'companies.name',
-      'subscriptionStatus',
-      'timezone',
-      'weekStartsOn',
-      'dayStartsAt',
-      'overtimeRule',
-      'graceMinutes',
-      'staffClientThreads',
-    ]);
-}
-
-export const selectIdentity = prepared((db, { id }: { id: string }) =>
-  identities(db).where('sessions.id', '=', id),
+export const selectIdentities = prepared<{ ids: string[] }, Identity>(
+  (db, { ids }) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .innerJoin('companies', 'companies.id', 'users.companyId')
+      .selectAll('sessions')
+      .select([
+        'users.companyId',
+        'users.role',
+        'users.isAdmin',
+        'users.customerId',
+        'users.language',
+        'users.name as userName',
+      ])
+      .select([
+        'companies.name',
+        'subscriptionStatus',
+        'timezone',
+        'weekStartsOn',
+        'dayStartsAt',
+        'overtimeRule',
+        'graceMinutes',
+        'staffClientThreads',
+      ])
+      .where('sessions.id', 'in', ids),
 );
-
-export function selectIdentities(
-  { db }: Work,
-  ids: string[],
-): Promise<Identity[]> {
-  return identities(db).where('sessions.id', 'in', ids).execute();
-}
 
 export async function insertSession(
   { db }: Work,

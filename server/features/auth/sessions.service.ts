@@ -4,6 +4,7 @@ import type { Route } from '../../../core/contract/route';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/rules/durations';
 import { companyFactsOf } from '../../services/company-scope';
 import { recheckSockets } from '../../services/events/audience';
+import { createLines } from '../../services/line';
 import { digestOf, newSecret } from '../../services/secrets';
 import type { Caller, Work } from '../../services/work';
 import {
@@ -13,7 +14,6 @@ import {
   insertSocketToken,
   markSessionUsed,
   selectIdentities,
-  selectIdentity,
   takeSocketToken,
   type Identity,
 } from './sessions.queries';
@@ -22,6 +22,7 @@ const LAPSES_AFTER_MS = 90 * DAY_MS;
 const UPLOADS_AFTER_DEACTIVATION_MS = 30 * DAY_MS;
 /** Noting every use would turn each read into a write. */
 const NOTE_USE_EVERY_MS = HOUR_MS;
+const MOST_LOOKED_UP_TOGETHER = 32;
 
 function admit(
   work: Work,
@@ -67,13 +68,22 @@ export function sessionIdOf(bearerToken: string): string {
   return digestOf(bearerToken);
 }
 
+const lookUp = createLines<{ work: Work; id: string }, Identity | undefined>({
+  fits: (_, batch) => batch.length < MOST_LOOKED_UP_TOGETHER,
+  serve: async batch => {
+    const ids = batch.map(({ id }) => id);
+    const identities = await selectIdentities(batch[0].work, { ids });
+    return ids.map(id => identities.find(identity => identity.id === id));
+  },
+});
+
 /** Who holds this session, read afresh so that any change takes effect at once. */
 export async function identify(
   work: Work,
   sessionId: string,
   admits?: Route['admits'],
 ): Promise<Caller> {
-  const [identity] = await selectIdentity(work, { id: sessionId });
+  const identity = await lookUp(work.db, { work, id: sessionId });
   const caller = admit(work, identity, admits);
   if (caller instanceof Refusal) {
     throw caller;
@@ -90,7 +100,7 @@ export async function identifyAll(
   sessionIds: string[],
 ): Promise<(sessionId: string) => Caller | Refusal> {
   const byId = new Map(
-    (await selectIdentities(work, sessionIds)).map(identity => [
+    (await selectIdentities(work, { ids: sessionIds })).map(identity => [
       identity.id,
       identity,
     ]),

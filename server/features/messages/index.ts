@@ -10,6 +10,7 @@ import {
   settleEveryCrew,
   welcomeUser,
 } from './follow-changes.service';
+import { catchUpSearchIndex } from './indexing.service';
 import { messagesEndpoints, messagesFrames } from './messages.routes';
 import { findMessage } from './reading.service';
 import { PHOTO_HOLDER } from './send.service';
@@ -17,7 +18,7 @@ import { PHOTO_HOLDER } from './send.service';
 export { toMessageRow } from './message-row';
 export { readMessage } from './reading.service';
 export { postWorkUpdate } from './send.service';
-export { stemsOf } from './stems';
+export { stemRowsOf } from './stems';
 
 export const messagesFeature: ServerFeature = {
   endpoints: messagesEndpoints,
@@ -35,6 +36,7 @@ export const messagesFeature: ServerFeature = {
   ],
   dueJobs: [
     { name: 'unread mail', everyMs: 30 * SECOND_MS, run: mailUnreadMessages },
+    { name: 'search index', everyMs: SECOND_MS, run: catchUpSearchIndex },
     { name: 'crew threads', everyMs: HOUR_MS, run: settleEveryCrew },
   ],
   photoHolders: {

@@ -33,6 +33,7 @@ export function toMessageRow(message: Message): MessageRow {
     extras: extras.length ? JSON.stringify(Object.fromEntries(extras)) : null,
     replyToSeq: message.replyTo?.seq ?? null,
     asksAcknowledgement: toBit(message.notice?.asksAcknowledgement ?? false),
+    unindexed: 1,
     sentAt: Date.parse(message.sentAt),
   };
 }

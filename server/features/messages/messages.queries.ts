@@ -3,14 +3,14 @@ import type { messagesRoutes } from '../../../core/contract/messages.contract';
 import { idOfPhoto } from '../../../core/contract/photos.contract';
 import type { Page, QueryOf } from '../../../core/contract/route';
 import { readPage } from '../../services/database/paging';
-import { prepared } from '../../services/database/prepared';
+import { prepared, preparedWrite } from '../../services/database/prepared';
 import type { Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope, Work } from '../../services/work';
 import type { MessageRow, SeatRow } from './messages.tables';
 
 type ReadPosition = Pick<SeatRow, 'threadId' | 'userId' | 'readSeq'>;
 
-export const insertMessage = prepared((db, row: MessageRow) =>
+export const insertMessage = preparedWrite((db, row: MessageRow) =>
   db.insertInto('messages').values(row),
 );
 

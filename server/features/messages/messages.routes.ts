@@ -3,7 +3,12 @@ import {
   messagesRoutes as routes,
 } from '../../../core/contract/messages.contract';
 import { isRefusalCode, refusals } from '../../../core/contract/refusals';
-import { serve, serveCreate } from '../../services/endpoint';
+import {
+  createOnceEagerly,
+  serve,
+  serveCreate,
+  serveUnwrapped,
+} from '../../services/endpoint';
 import { onFrame } from '../../services/sockets/frame-handler';
 import {
   listMessages,
@@ -33,10 +38,12 @@ import {
   selectRecipients,
 } from './threads.service';
 
-const sending = serveCreate(
-  routes.sendMessage,
-  (caller, { id, params, body }) => sendMessage(caller, id, params.id, body),
-  async (caller, id) => (await readMessage(caller, id)).message,
+const sending = serveUnwrapped(routes.sendMessage, (caller, input) =>
+  createOnceEagerly(caller, routes.sendMessage, input, {
+    create: (writing, { id, params, body }) =>
+      sendMessage(writing, id, params.id, body),
+    read: async (reading, id) => (await readMessage(reading, id)).message,
+  }),
 );
 
 export const messagesEndpoints = [

@@ -59,10 +59,13 @@ export interface MessageRow {
   extras: string | null;
   replyToSeq: number | null;
   asksAcknowledgement: Bit;
+  /** Its words may still be missing from `messageStems`. */
+  unindexed: Bit;
   sentAt: number;
 }
 
 export interface StemRow {
+  companyKey: number;
   searchKey: number;
   stem: string;
   sentAt: number;

@@ -132,13 +132,16 @@ test("search ignores case and accents, keeps to one's threads and pages newest f
     server.clock.advance(1);
     await say(co.staff, threads[at % 2], text);
   }
-  const all = [];
-  for (let cursor; cursor !== null;) {
-    const page = await search(co.staff, { search: 'BÁÑO', limit: '1', cursor });
-    all.push(...page.items.map(hit => hit.message.text));
-    cursor = page.nextCursor;
-  }
-  expect(all).toEqual(texts.filter(text => text !== 'Banana').reverse());
+  const pageThrough = async (person, cursor) => {
+    const page = await search(person, { search: 'BÁÑO', limit: '1', cursor });
+    const rest =
+      page.nextCursor && (await pageThrough(person, page.nextCursor));
+    return [...page.items.map(hit => hit.message.text), ...(rest ?? [])];
+  };
+  expect(await pageThrough(co.staff)).toEqual(
+    texts.filter(text => text !== 'Banana').reverse(),
+  );
+  expect(await pageThrough(co.admin)).toEqual(['banó 5', 'BANOS 2']);
   expect(await textsFound(co.manager, 'limp bano')).toEqual(['baño limpio']);
   expect(await textsFound(co.client, 'bano')).toEqual([]);
   expect(await textsFound(co.staff, '%')).toEqual([]);

@@ -22,10 +22,10 @@ import {
   updateMessage,
 } from './messages.queries';
 import type { ThreadRow } from './messages.tables';
-import { deleteStems, insertStems } from './search.queries';
 import { idsOf } from './seating.service';
 import { selectAudience } from './seats.queries';
 import { PHOTO_HOLDER } from './send.service';
+import { deleteStems } from './stems.queries';
 import { enterThread } from './thread-view.service';
 import { updateThread } from './threads.queries';
 
@@ -89,7 +89,6 @@ async function reword(
   const replies = (await selectReplies(caller, message)).map(toMessage);
   const revised = await revise(caller, held, changes, replies);
   await deleteStems(caller, thread, toMessageRow(message));
-  await insertStems(caller, thread, toMessageRow(revised));
   if (message.notice?.asksAcknowledgement) {
     const seats = await selectAudience(caller, { threadId: thread.id });
     markChanged(caller, { userIds: idsOf(seats) }, 'notices');

@@ -1,51 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Caller, CompanyScope } from '../../services/work';
-import type { MessageRow, StemRow, ThreadRow } from './messages.tables';
-import { stemsOf, stemToLookUp } from './stems';
+import type { Caller } from '../../services/work';
+import type { MessageRow, StemRow } from './messages.tables';
+import { companyKeyOf, stemToLookUp } from './stems';
 
-const SAMPLED_PAGES = 5;
-
-export async function insertStems(
-  { db }: CompanyScope,
-  { searchKey }: ThreadRow,
-  { searchText, sentAt, seq }: MessageRow,
-): Promise<void> {
-  const stems = stemsOf(searchText);
-  if (stems.length === 0) {
-    return;
-  }
-  // Padded to a power of two, so that a dozen prepared statements serve every length.
-  const slots = Array.from(
-    { length: 2 ** Math.ceil(Math.log2(stems.length)) },
-    (_, at) => stems[at] ?? null,
-  );
-  await sql`
-    insert into "messageStems" ("searchKey", "stem", "sentAt", "seq")
-    select ${searchKey}, "column1", ${sentAt}, ${seq}
-    from (values (${sql.join(slots, sql`), (`)})) as "stems"
-    where "column1" is not null
-    on conflict do nothing`.execute(db);
-}
-
-export async function deleteStems(
-  { db }: CompanyScope,
-  { searchKey }: ThreadRow,
-  { searchText, sentAt, seq }: MessageRow,
-): Promise<void> {
-  const stems = stemsOf(searchText);
-  if (stems.length > 0) {
-    await db
-      .deleteFrom('messageStems')
-      .where('searchKey', '=', searchKey)
-      .where('stem', 'in', stems)
-      .where('sentAt', '=', sentAt)
-      .where('seq', '=', seq)
-      .execute();
-  }
-}
+/** A stem with this many hits is common, and is counted no further. */
+const COMMON_STEM_HITS = 1_000;
 
 /** Hits are ordered by these three, descending. */
-export type HitPosition = Omit<StemRow, 'stem'>;
+export type HitPosition = Pick<StemRow, 'sentAt' | 'searchKey' | 'seq'>;
 
 export interface Search {
   /** Folded, and at least one. */
@@ -55,112 +17,120 @@ export interface Search {
   size: number;
 }
 
-interface ThreadWithHits {
-  id: string;
-  searchKey: number;
-  newestHitAt: number;
+interface StemSearch extends Search {
+  stem: string;
 }
 
-/** One thread's hits, newest first, read straight off the index. */
+/** Which rows of the index to walk, and the id of the thread that a row is in. */
+interface Reach {
+  rows: RawBuilder<unknown>;
+  threadId: unknown;
+}
+
+/** Of the words' stems, the one that leaves the fewest candidates to check. */
+async function rarestStem(
+  { db, companyId }: Caller,
+  words: string[],
+): Promise<string> {
+  const [first = '', ...others] = new Set(words.map(stemToLookUp));
+  if (others.length === 0) {
+    return first;
+  }
+  const counts = [first, ...others].map(
+    stem => sql`select cast(${stem} as text) as "stem", count(*) as "hits" from (
+      select 1 from "messageStems" where "companyKey" = ${companyKeyOf(companyId)} and "stem" = ${stem}
+      limit ${COMMON_STEM_HITS}) as "sample"`,
+  );
+  const { rows } = await sql<{ stem: string }>`
+    ${sql.join(counts, sql` union all `)} order by "hits" limit 1`.execute(db);
+  return rows[0]?.stem ?? first;
+}
+
+/** Hits, newest first, read straight off an index. */
 function hitsIn(
-  thread: { id: unknown; searchKey: unknown },
-  { words, before }: Search,
-  since: number,
+  { rows, threadId }: Reach,
+  { stem, words, before }: StemSearch,
 ): RawBuilder<unknown> {
-  const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
-  const stem = stemToLookUp(longest);
   const unproven = words
     .filter(word => word !== stem)
     .map(word => sql`"searchText" like ${`% ${word}%`}`);
   const conditions = [
-    sql`"hit"."searchKey" = ${thread.searchKey} and "hit"."stem" = ${stem} and "hit"."sentAt" >= ${since}`,
+    sql`${rows} and "hit"."stem" = ${stem}`,
     before &&
       sql`"hit"."sentAt" <= ${before.sentAt} and ("hit"."sentAt", "hit"."searchKey", "hit"."seq") < (${before.sentAt}, ${before.searchKey}, ${before.seq})`,
     unproven.length > 0 &&
-      sql`(select ${sql.join(unproven, sql` and `)} from "messages" where "threadId" = ${thread.id} and "seq" = "hit"."seq")`,
+      sql`(select ${sql.join(unproven, sql` and `)} from "messages" where "threadId" = ${threadId} and "seq" = "hit"."seq")`,
   ].filter(Boolean);
   return sql`from "messageStems" as "hit" where ${sql.join(conditions, sql` and `)}
-    order by "hit"."sentAt" desc, "hit"."seq" desc`;
+    order by "hit"."sentAt" desc, "hit"."searchKey" desc, "hit"."seq" desc`;
 }
 
-interface Recency {
-  /** Only so many of the caller's latest threads. */
-  latest: number;
-  activeSince: number;
+function topHits(
+  reach: Reach,
+  search: StemSearch,
+  count: number,
+): RawBuilder<unknown> {
+  return sql`select * from (
+    select cast(${reach.threadId} as text) as "threadId", "hit".* ${hitsIn(reach, search)}
+    limit ${count}) as "top"`;
 }
 
-/** The threads with the newest hits. One without any has `newestHitAt` 0. */
-function rankThreads(
+/** For someone who sees a large share of the threads: the company's hits, less those of other threads. */
+function acrossCompany(
+  { companyId, userId }: Caller,
+  search: StemSearch,
+): RawBuilder<unknown>[] {
+  const threadId = sql`(select "id" from "threads" where "searchKey" = "hit"."searchKey" and (
+    select "standing" from "seats" where "threadId" = "threads"."id" and "userId" = ${userId}) != 'former')`;
+  const rows = sql`"hit"."companyKey" = ${companyKeyOf(companyId)} and ${threadId} is not null`;
+  return [topHits({ rows, threadId }, search, search.size)];
+}
+
+/** For someone with a few threads: looks up each one's newest hit, and keeps those that can reach the page. */
+async function threadByThread(
   { db, userId }: Caller,
-  search: Search,
-  { latest, activeSince }: Recency,
-): Promise<ThreadWithHits[]> {
-  const thread = {
-    id: sql.ref('own.id'),
-    searchKey: sql.ref('own.searchKey'),
-  };
-  const newestHitAt = sql<number>`coalesce((select "hit"."sentAt" ${hitsIn(thread, search, 0)} limit 1), 0)`;
-  const own = db
+  search: StemSearch,
+): Promise<RawBuilder<unknown>[]> {
+  const within = (threadId: unknown, searchKey: unknown): Reach => ({
+    rows: sql`"hit"."searchKey" = ${searchKey}`,
+    threadId,
+  });
+  const own = within(sql.ref('threads.id'), sql.ref('threads.searchKey'));
+  const newestHitAt = sql<number>`coalesce((select "hit"."sentAt" ${hitsIn(own, search)} limit 1), 0)`;
+  const threads = await db
     .selectFrom('seats')
     .innerJoin('threads', 'threads.id', 'seats.threadId')
-    .select(['threads.id', 'threads.searchKey'])
+    .select(['threads.id', 'threads.searchKey', newestHitAt.as('newestHitAt')])
     .where('seats.userId', '=', userId)
     .where('seats.standing', '!=', 'former')
-    .where('seats.lastMessageAt', '>=', activeSince)
-    .$if(search.threadId !== undefined, seats =>
-      seats.where('seats.threadId', '=', search.threadId ?? ''),
-    )
-    .orderBy('seats.lastMessageAt', 'desc')
-    .limit(latest);
-  return db
-    .selectFrom(own.as('own'))
-    .select(['own.id', 'own.searchKey', newestHitAt.as('newestHitAt')])
+    .where(eb => eb.and({ 'seats.threadId': search.threadId }))
     .orderBy('newestHitAt', 'desc')
-    .orderBy('own.searchKey', 'desc')
+    .orderBy('threads.searchKey', 'desc')
     .limit(search.size)
     .execute();
+  return threads
+    .filter(thread => thread.newestHitAt > 0)
+    .map(({ id, searchKey }, rank) =>
+      topHits(within(id, searchKey), search, search.size - rank),
+    );
 }
 
-/** Once the latest threads fill a page, any that went quiet before its last hit can be skipped. */
-async function selectThreadsWithHits(
-  caller: Caller,
-  search: Search,
-): Promise<ThreadWithHits[]> {
-  const sample = await rankThreads(caller, search, {
-    latest: SAMPLED_PAGES * search.size,
-    activeSince: 0,
-  });
-  const last = sample[search.size - 1];
-  const threads = last
-    ? await rankThreads(caller, search, {
-        latest: Number.MAX_SAFE_INTEGER,
-        activeSince: last.newestHitAt,
-      })
-    : sample;
-  return threads.filter(({ newestHitAt }) => newestHitAt > 0);
-}
-
-/**
- * Looks up each thread's newest hit, then merges only the threads that can
- * reach the page. The cost follows the caller's threads, not their history.
- */
+/** The newest matches in the caller's threads, at a cost that does not follow their history. */
 export async function selectHits(
   caller: Caller,
-  search: Search,
+  asked: Search,
 ): Promise<MessageRow[]> {
-  const threads = await selectThreadsWithHits(caller, search);
-  if (threads.length === 0) {
+  const search = { ...asked, stem: await rarestStem(caller, asked.words) };
+  const candidates =
+    caller.role === 'manager' && search.threadId === undefined
+      ? acrossCompany(caller, search)
+      : await threadByThread(caller, search);
+  if (candidates.length === 0) {
     return [];
   }
-  const since = threads[search.size - 1]?.newestHitAt ?? 0;
-  const perThread = threads.map(
-    (thread, rank) => sql`select * from (
-      select cast(${thread.id} as text) as "threadId", "hit".* ${hitsIn(thread, search, since)}
-      limit ${search.size - rank}) as "top"`,
-  );
   const { rows } = await sql<MessageRow>`
     select "messages".* from (
-      select * from (${sql.join(perThread, sql` union all `)}) as "merged"
+      select * from (${sql.join(candidates, sql` union all `)}) as "merged"
       order by "sentAt" desc, "searchKey" desc, "seq" desc limit ${search.size}
     ) as "page" cross join "messages"
     where "messages"."threadId" = "page"."threadId" and "messages"."seq" = "page"."seq"

@@ -7,6 +7,7 @@ import type { Page, QueryOf } from '../../../core/contract/route';
 import { searchWords } from '../../../core/rules/search-text';
 import { pageSizeOf } from '../../services/database/paging';
 import type { Caller } from '../../services/work';
+import { catchUpSearchIndex } from './indexing.service';
 import { toMessage } from './message-row';
 import { selectMessage } from './messages.queries';
 import { selectHits, type HitPosition } from './search.queries';
@@ -34,6 +35,7 @@ export async function searchMessages(
 ): Promise<Page<SearchHit>> {
   const words = searchWords(query.search).slice(0, MOST_WORDS);
   const size = pageSizeOf(query);
+  await catchUpSearchIndex(caller);
   const rows = words.length
     ? await selectHits(caller, {
         words,

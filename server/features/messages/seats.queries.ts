@@ -1,5 +1,5 @@
-import { sql, type AliasedRawBuilder } from 'kysely';
-import { prepared } from '../../services/database/prepared';
+import { sql } from 'kysely';
+import { prepared, preparedWrite } from '../../services/database/prepared';
 import type { CompanyScope, Work } from '../../services/work';
 import type { UserRow } from '../people';
 import type { SeatRow, ThreadRow } from './messages.tables';
@@ -33,38 +33,48 @@ export const selectAudience = prepared(
       .where('standing', '!=', 'former'),
 );
 
-/** Counts a new message as unread for all but its sender, and gives everyone who gets it. */
-export const noteArrival = prepared(
-  (
-    db,
-    args: {
-      threadId: string;
-      senderId: string;
-      sentAt: number;
-      mailDueAt: number;
-    },
-  ) => {
-    const ofUser = <Column extends keyof UserRow>(
-      column: Column,
-    ): AliasedRawBuilder<UserRow[Column], Column> =>
-      sql<
-        UserRow[Column]
-      >`(select ${sql.ref(column)} from "users" where "users"."id" = "userId")`.as(
-        column,
-      );
-    const isSender = sql`"userId" = ${args.senderId}`;
-    return db
-      .updateTable('seats')
-      .set({
-        lastMessageAt: args.sentAt,
-        unreadCount: sql`"unreadCount" + case when ${isSender} then 0 else 1 end`,
-        mailDueAt: sql`case when ${isSender} or "standing" = 'reader' or "muted" = 1 then "mailDueAt" else coalesce("mailDueAt", ${args.mailDueAt}) end`,
-      })
-      .where('threadId', '=', args.threadId)
-      .where('standing', '!=', 'former')
-      .returning(['userId', 'standing', 'muted'])
-      .returning([ofUser('role'), ofUser('language'), ofUser('mutedAlerts')]);
-  },
+interface Arrival {
+  threadId: string;
+  companyId: string;
+  senderId: string;
+  mailAfterMs: number;
+}
+
+/** Counts the thread's newest message as unread for all but its sender. */
+export const noteArrival = preparedWrite((db, args: Arrival) => {
+  const thread = db
+    .selectFrom('threads')
+    .where('id', '=', args.threadId)
+    .where('companyId', '=', args.companyId);
+  const sentAt = thread.select('threads.lastMessageAt');
+  const isSender = sql`"userId" = ${args.senderId}`;
+  return db
+    .updateTable('seats')
+    .set({
+      lastMessageAt: sentAt,
+      unreadCount: sql`"unreadCount" + case when ${isSender} then 0 else 1 end`,
+      mailDueAt: sql`case when ${isSender} or "standing" = 'reader' or "muted" = 1 then "mailDueAt" else coalesce("mailDueAt", ${sentAt} + ${args.mailAfterMs}) end`,
+    })
+    .where('threadId', '=', thread.select('id'))
+    .where('standing', '!=', 'former');
+});
+
+/** Everyone who gets a thread's messages. */
+export const selectAddressees = prepared<{ threadId: string }, Addressee>(
+  (db, { threadId }) =>
+    db
+      .selectFrom('seats')
+      .innerJoin('users', 'users.id', 'seats.userId')
+      .select([
+        'userId',
+        'standing',
+        'muted',
+        'role',
+        'language',
+        'mutedAlerts',
+      ])
+      .where('threadId', '=', threadId)
+      .where('standing', '!=', 'former'),
 );
 
 /** Seats people with nothing unread. One who has a seat already only changes standing. */

@@ -15,6 +15,7 @@ import {
   wordingOf,
   type MessageContent,
 } from '../../../core/rules/messages';
+import { toBit } from '../../services/database/tables';
 import { emit, markChanged } from '../../services/events/audience';
 import { found, type Caller, type CompanyScope } from '../../services/work';
 import { attachPhotos, sharePhotos } from '../photos';
@@ -26,11 +27,15 @@ import {
   selectPhotoSize,
 } from './messages.queries';
 import type { ThreadRow } from './messages.tables';
-import { insertStems } from './search.queries';
 import { idsOf } from './seating.service';
-import { noteArrival, updateSeats, type Addressee } from './seats.queries';
+import {
+  noteArrival,
+  selectAddressees,
+  updateSeats,
+  type Addressee,
+} from './seats.queries';
 import { publishThread } from './thread-view.service';
-import { advanceThread } from './threads.queries';
+import { advanceThread, selectThread } from './threads.queries';
 
 export const PHOTO_HOLDER = 'message';
 
@@ -52,15 +57,20 @@ async function takeSlot(
   threadId: string,
   sender: Sender,
 ): Promise<Slot> {
-  const isFromClient = sender.role === 'client';
-  const thread = found(await advanceThread(scope, threadId, isFromClient));
-  const addressees = await noteArrival(scope, {
+  const { companyId, now } = scope;
+  const isFromClient = toBit(sender.role === 'client');
+  await advanceThread(scope, { id: threadId, companyId, now, isFromClient });
+  await noteArrival(scope, {
     threadId,
+    companyId,
     senderId: sender.id,
-    sentAt: thread.lastMessageAt,
-    mailDueAt: thread.lastMessageAt + MAIL_AFTER_MS,
+    mailAfterMs: MAIL_AFTER_MS,
   });
-  return { sender, thread, addressees };
+  const [[thread], addressees] = await Promise.all([
+    selectThread(scope, { id: threadId, companyId }),
+    selectAddressees(scope, { threadId }),
+  ]);
+  return { sender, thread: found(thread), addressees };
 }
 
 async function fillSlot(
@@ -84,7 +94,6 @@ async function fillSlot(
   };
   const row = toMessageRow(message);
   await insertMessage(scope, row);
-  await insertStems(scope, thread, row);
   const audience = { userIds: idsOf(addressees) };
   emit(scope, audience, { type: 'message.new', message });
   if (row.asksAcknowledgement && thread.kind === 'crew') {

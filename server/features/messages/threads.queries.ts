@@ -5,7 +5,7 @@ import type {
   threadsRoutes,
 } from '../../../core/contract/threads.contract';
 import { readPage } from '../../services/database/paging';
-import { prepared } from '../../services/database/prepared';
+import { prepared, preparedWrite } from '../../services/database/prepared';
 import type { Db, Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope } from '../../services/work';
 import type { SeatRow, ThreadRow } from './messages.tables';
@@ -98,6 +98,14 @@ export async function selectCounts(caller: Caller): Promise<ThreadCounts> {
   };
 }
 
+export const selectThread = prepared((db, { id, companyId }: ThreadKey) =>
+  db
+    .selectFrom('threads')
+    .selectAll()
+    .where('id', '=', id)
+    .where('companyId', '=', companyId),
+);
+
 const touchThread = prepared((db, { id, companyId }: ThreadKey) =>
   db
     .updateTable('threads')
@@ -114,7 +122,8 @@ export async function lockThread(
   return (await touchThread(scope, { id, companyId: scope.companyId }))[0];
 }
 
-const advance = prepared(
+/** Locks the thread and takes its next `seq` and `rev` for a new message. */
+export const advanceThread = preparedWrite(
   (db, args: ThreadKey & { now: number; isFromClient: number }) => {
     // A server whose clock lags must not date a message before the last one.
     const sentAt = sql<number>`case when "lastMessageAt" > ${args.now} then "lastMessageAt" else ${args.now} end`;
@@ -127,21 +136,9 @@ const advance = prepared(
         waitingSince: sql`case when ${args.isFromClient} = 1 then coalesce("waitingSince", ${sentAt}) end`,
       })
       .where('id', '=', args.id)
-      .where('companyId', '=', args.companyId)
-      .returningAll();
+      .where('companyId', '=', args.companyId);
   },
 );
-
-/** Locks the thread and takes its next `seq` and `rev` for a new message. */
-export async function advanceThread(
-  scope: CompanyScope,
-  id: string,
-  isFromClient: boolean,
-): Promise<ThreadRow | undefined> {
-  const { companyId, now } = scope;
-  const args = { id, companyId, now, isFromClient: Number(isFromClient) };
-  return (await advance(scope, args))[0];
-}
 
 /** False when a thread with that unique key exists already. */
 export async function insertThread(

@@ -37,6 +37,7 @@ export {
 } from './entries.service';
 export { breaksOf, lateForOf, toEntryRow, toMark } from './entry-rows';
 export { unpackFlags } from './flag-bits';
+export { punchedIn, SHARED_PHONE_WITHIN_MS } from './phones.queries';
 export { newPunchRow, toPunch } from './punch-rows';
 export { selectPunchesOf } from './punches.queries';
 export type { EntryRow, PayPeriodRow, PunchRow } from './timeclock.tables';
@@ -52,10 +53,8 @@ export {
 } from './timeline';
 export {
   inStatements,
-  punchedIn,
   selectJoinableShifts,
   selectLocks,
-  SHARED_PHONE_WITHIN_MS,
 } from './timeline.queries';
 export { whoseTime } from './whose-time';
 

@@ -15,6 +15,7 @@ import {
   type PunchDecision,
 } from './decide-punch';
 import type { MarkedEntryRow } from './entry-rows';
+import { selectPhoneUsers } from './phones.queries';
 import { lockPeople, selectFencedSites } from './punches.queries';
 import {
   instantSpan,
@@ -24,7 +25,6 @@ import {
   type Timeline,
 } from './timeline';
 import {
-  punchesByPhone,
   selectJoinableShifts,
   selectLastEntries,
   selectLocks,
@@ -55,24 +55,24 @@ async function readFacts(
   const requests = arrivals.map(({ input }) => input.body);
   const deviceIds = requests.flatMap(({ deviceId }) => deviceId ?? []);
   const present = widen(instantSpan(scope.now), CLOCK_TOLERANCE_MS);
-  await lockPeople(scope, userIds);
-  return {
-    sites: await selectFencedSites(
+  await lockPeople(scope, { userIds, now: scope.now });
+  const [sites, shifts, lastEntries, locks, phoneUses] = await Promise.all([
+    selectFencedSites(
       scope,
       requests.map(({ siteId }) => siteId),
     ),
-    shifts: requests.some(({ type, shiftId }) => type === 'in' || shiftId)
-      ? await selectJoinableShifts(scope, userIds, present)
-      : [],
-    lastEntries: await selectLastEntries(scope, userIds),
-    locks: await selectLocks(scope, widen(present, 2 * LONGEST_ENTRY_MS)),
+    selectJoinableShifts(scope, userIds, present),
+    selectLastEntries(scope, { userIds }),
+    selectLocks(scope, widen(present, 2 * LONGEST_ENTRY_MS)),
+    selectPhoneUsers(scope, deviceIds, present),
+  ]);
+  return {
+    sites,
+    shifts,
+    lastEntries,
+    locks,
     phoneUses: [
-      ...(deviceIds.length
-        ? await punchesByPhone(scope, deviceIds, present)
-            .select(['deviceId', 'userId'])
-            .distinct()
-            .execute()
-        : []),
+      ...phoneUses,
       ...arrivals.map(({ caller, input }) => ({
         deviceId: input.body.deviceId ?? null,
         userId: caller.userId,

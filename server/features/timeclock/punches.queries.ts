@@ -1,25 +1,23 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Page, QueryOf } from '../../../core/contract/route';
 import type { timeclockRoutes } from '../../../core/contract/timeclock.contract';
+import type { Span } from '../../../core/rules/durations';
 import { spanOfWorkdays } from '../../../core/rules/workdays';
-import { readPage } from '../../services/database/paging';
-import type { Tables } from '../../services/database/tables';
+import { preparedPage } from '../../services/database/paging';
+import { prepared, preparedWrite } from '../../services/database/prepared';
+import type { Db, Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope } from '../../services/work';
 import type { FencedSite } from './decide-punch';
 import type { Holder } from './punch-rows';
 import type { PunchRow } from './timeclock.tables';
-import { timeWithin } from './time-scope';
+import { timeWithin, type TimeScope } from './time-scope';
 import { whoseTime } from './whose-time';
 
 type HeldPunch = PunchRow & Holder;
 
-function punches({
-  db,
-}: CompanyScope): SelectQueryBuilder<
-  Tables,
-  'punches' | 'timeEntries',
-  HeldPunch
-> {
+function punches(
+  db: Db,
+): SelectQueryBuilder<Tables, 'punches' | 'timeEntries', HeldPunch> {
   return db
     .selectFrom('punches')
     .innerJoin('timeEntries', 'timeEntries.id', 'punches.entryId')
@@ -37,7 +35,7 @@ export function selectOwnPunch(
   caller: Caller,
   id: string,
 ): Promise<HeldPunch | undefined> {
-  return punches(caller)
+  return punches(caller.db)
     .where('punches.id', '=', id)
     .where('punches.userId', '=', caller.userId)
     .executeTakeFirst();
@@ -47,12 +45,21 @@ export function selectPunchesOf(
   scope: CompanyScope,
   entryIds: readonly string[],
 ): Promise<HeldPunch[]> {
-  return punches(scope)
+  return punches(scope.db)
     .where('punches.entryId', 'in', entryIds)
     .orderBy('punches.serverTime')
     .orderBy('punches.at')
     .execute();
 }
+
+const punchPage = preparedPage(
+  (db, args: TimeScope & Span & { companyId: string }) =>
+    punches(db)
+      .where(timeWithin('punches', args.companyId, args))
+      .where('punches.at', '>=', args.start)
+      .where('punches.at', '<', args.end),
+  { by: { 'punches.at': 'integer', 'punches.id': 'text' }, direction: 'desc' },
+);
 
 export function selectPunchPage(
   caller: Caller,
@@ -60,31 +67,24 @@ export function selectPunchPage(
 ): Promise<Page<HeldPunch>> {
   const { start, end } = spanOfWorkdays(filter, caller.company);
   const userId = whoseTime(caller, filter.userId);
-  const listed = punches(caller)
-    .where(
-      timeWithin('punches', caller.companyId, {
-        userId,
-        siteId: filter.siteId,
-      }),
-    )
-    .where('punches.at', '>=', start)
-    .where('punches.at', '<', end);
-  return readPage(listed, filter, {
-    by: { 'punches.at': 'integer', 'punches.id': 'text' },
-    direction: 'desc',
-  });
+  const { companyId } = caller;
+  const { siteId } = filter;
+  return punchPage(caller, { companyId, userId, siteId, start, end }, filter);
 }
 
-export async function selectFencedSites(
-  { db, companyId }: CompanyScope,
-  ids: readonly string[],
-): Promise<FencedSite[]> {
-  const sites = await db
+const sitesById = prepared((db, { ids }: { ids: readonly string[] }) =>
+  db
     .selectFrom('sites')
     .select(['id', 'companyId', 'name', 'lat', 'lng', 'radiusM', 'archived'])
-    .where('id', 'in', ids)
-    .execute();
-  return sites.filter(site => site.companyId === companyId);
+    .where('id', 'in', ids),
+);
+
+export async function selectFencedSites(
+  scope: CompanyScope,
+  ids: readonly string[],
+): Promise<FencedSite[]> {
+  const sites = await sitesById(scope, { ids });
+  return sites.filter(site => site.companyId === scope.companyId);
 }
 
 export async function isOwnShift(
@@ -101,13 +101,7 @@ export async function isOwnShift(
 }
 
 /** Takes the locks of several people with one statement. */
-export async function lockPeople(
-  { db, now }: CompanyScope,
-  userIds: readonly string[],
-): Promise<void> {
-  await db
-    .updateTable('users')
-    .set({ lockedAt: now })
-    .where('id', 'in', userIds)
-    .execute();
-}
+export const lockPeople = preparedWrite(
+  (db, { userIds, now }: { userIds: readonly string[]; now: number }) =>
+    db.updateTable('users').set({ lockedAt: now }).where('id', 'in', userIds),
+);

@@ -10,11 +10,12 @@ import { found, type Caller } from '../../services/work';
 import { lockUser } from '../people';
 import { selectSite } from '../sites';
 import { admitPunch, decidePunch, type PunchRequest } from './decide-punch';
+import { selectOthersPunches } from './phones.queries';
 import { toPunch } from './punch-rows';
 import { isOwnShift, selectOwnPunch, selectPunchPage } from './punches.queries';
 import type { PunchRow } from './timeclock.tables';
 import { instantSpan, readTimeline, revise, saveRevisions } from './timeline';
-import { punchesByPhone, selectJoinableShifts } from './timeline.queries';
+import { selectJoinableShifts } from './timeline.queries';
 
 /** Flags the entries of others who punched with this punch's phone, and says whether there were any. */
 async function flagOthersOnPhone(
@@ -24,10 +25,7 @@ async function flagOthersOnPhone(
   if (deviceId === null) {
     return false;
   }
-  const others = await punchesByPhone(caller, [deviceId], instantSpan(at))
-    .select(['id', 'userId', 'at'])
-    .where('userId', '!=', caller.userId)
-    .execute();
+  const others = await selectOthersPunches(caller, deviceId, instantSpan(at));
   for (const other of others) {
     await lockUser(caller, other.userId);
     const timeline = await readTimeline(

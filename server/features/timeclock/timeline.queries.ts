@@ -1,10 +1,5 @@
-import {
-  sql,
-  type Expression,
-  type SelectQueryBuilder,
-  type SqlBool,
-} from 'kysely';
-import { HOUR_MS, type Span } from '../../../core/rules/durations';
+import { sql } from 'kysely';
+import type { Span } from '../../../core/rules/durations';
 import type { JoinedShift } from '../../../core/rules/entries/entry';
 import type { Lock } from '../../../core/rules/hours/pay-calendar';
 import {
@@ -12,14 +7,12 @@ import {
   type SiteSpan,
 } from '../../../core/rules/shift-match';
 import { LONGEST_SHIFT_MS } from '../../../core/rules/shift-status';
-import { prepared } from '../../services/database/prepared';
-import type { Tables } from '../../services/database/tables';
+import { prepared, preparedWrite } from '../../services/database/prepared';
 import type { CompanyScope } from '../../services/work';
 import type { MarkedEntryRow } from './entry-rows';
 import type { EntryRow, PunchRow } from './timeclock.tables';
 
 export const TAIL_LENGTH = 3;
-export const SHARED_PHONE_WITHIN_MS = HOUR_MS;
 /** Keeps a statement under both engines' limits on parameters. */
 const ROWS_PER_STATEMENT = 500;
 
@@ -63,16 +56,15 @@ const lastEntryIds = sql.raw(
 );
 
 /** The last few entries of each of these callers. */
-export async function selectLastEntries(
-  { db }: CompanyScope,
-  userIds: readonly string[],
-): Promise<MarkedEntryRow[]> {
-  const { rows } = await sql<MarkedEntryRow>`
-    with crew as (select id from users where id in (${sql.join(userIds)}))
-    select e.*, ${markColumns} from "timeEntries" e ${markJoins}
-    where e.id in (${lastEntryIds})`.execute(db);
-  return rows;
-}
+export const selectLastEntries = prepared(
+  (db, { userIds }: { userIds: readonly string[] }) => ({
+    compile: () =>
+      sql<MarkedEntryRow>`
+        with crew as (select id from users where id in (${sql.join(userIds)}))
+        select e.*, ${markColumns} from "timeEntries" e ${markJoins}
+        where e.id in (${lastEntryIds})`.compile(db),
+  }),
+);
 
 const locksOverlapping = prepared(
   (db, { companyId, start, end }: Span & { companyId: string }) =>
@@ -101,38 +93,27 @@ export function selectLocks(
   return locksOverlapping(scope, { companyId: scope.companyId, start, end });
 }
 
+const shiftsStarting = prepared(
+  (db, { userIds, start, end }: Span & { userIds: readonly string[] }) =>
+    db
+      .selectFrom('shifts')
+      .select(['id', 'userId', 'siteId', 'startAt as start', 'endAt as end'])
+      .where('userId', 'in', userIds)
+      .where('startAt', '>', start)
+      .where('startAt', '<=', end),
+);
+
 /** The shifts that an "in" made during `span` could join. */
 export function selectJoinableShifts(
-  { db }: CompanyScope,
+  scope: CompanyScope,
   userIds: readonly string[],
   span: Span,
 ): Promise<OwnShift[]> {
-  return db
-    .selectFrom('shifts')
-    .select(['id', 'userId', 'siteId', 'startAt as start', 'endAt as end'])
-    .where('userId', 'in', userIds)
-    .where('startAt', '>', span.start - LONGEST_SHIFT_MS)
-    .where('startAt', '<=', span.end + EARLIEST_ARRIVAL_MS)
-    .execute();
-}
-
-/** Written so that it cannot lead SQLite away from the index by phone. */
-export function punchedIn(companyId: string): Expression<SqlBool> {
-  return sql`punches."companyId" || '' = ${companyId}`;
-}
-
-/** Punches made with these phones within an hour of `span`. */
-export function punchesByPhone(
-  { db, companyId }: CompanyScope,
-  deviceIds: readonly string[],
-  span: Span,
-): SelectQueryBuilder<Tables, 'punches', object> {
-  return db
-    .selectFrom('punches')
-    .where(punchedIn(companyId))
-    .where('punches.deviceId', 'in', deviceIds)
-    .where('punches.at', '>=', span.start - SHARED_PHONE_WITHIN_MS)
-    .where('punches.at', '<=', span.end + SHARED_PHONE_WITHIN_MS);
+  return shiftsStarting(scope, {
+    userIds,
+    start: span.start - LONGEST_SHIFT_MS,
+    end: span.end + EARLIEST_ARRIVAL_MS,
+  });
 }
 
 export async function inStatements<Row>(
@@ -144,13 +125,15 @@ export async function inStatements<Row>(
   }
 }
 
+const insertSomePunches = preparedWrite((db, { rows }: { rows: PunchRow[] }) =>
+  db.insertInto('punches').values(rows),
+);
+
 export function insertPunches(
-  { db }: CompanyScope,
-  rows: readonly PunchRow[],
+  scope: CompanyScope,
+  punches: readonly PunchRow[],
 ): Promise<void> {
-  return inStatements(rows, some =>
-    db.insertInto('punches').values(some).execute(),
-  );
+  return inStatements(punches, rows => insertSomePunches(scope, { rows }));
 }
 
 export async function movePunch(
@@ -165,21 +148,26 @@ export async function movePunch(
     .execute();
 }
 
-export function upsertEntries(
-  { db }: CompanyScope,
-  rows: readonly EntryRow[],
-): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}).filter(column => column !== 'id');
-  const incoming = Object.fromEntries(
-    columns.map(column => [column, sql.raw(`excluded."${column}"`)]),
-  );
-  return inStatements(rows, some =>
-    db
+const upsertSomeEntries = preparedWrite(
+  (db, { rows }: { rows: EntryRow[] }) => {
+    const columns = Object.keys(rows[0] ?? {}).filter(
+      column => column !== 'id',
+    );
+    const incoming = Object.fromEntries(
+      columns.map(column => [column, sql.raw(`excluded."${column}"`)]),
+    );
+    return db
       .insertInto('timeEntries')
-      .values(some)
-      .onConflict(conflict => conflict.column('id').doUpdateSet(incoming))
-      .execute(),
-  );
+      .values(rows)
+      .onConflict(conflict => conflict.column('id').doUpdateSet(incoming));
+  },
+);
+
+export function upsertEntries(
+  scope: CompanyScope,
+  entries: readonly EntryRow[],
+): Promise<void> {
+  return inStatements(entries, rows => upsertSomeEntries(scope, { rows }));
 }
 
 export function deleteEntries(

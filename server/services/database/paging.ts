@@ -3,6 +3,9 @@ import type { Paging } from '../../../core/contract/fields';
 import { limits } from '../../../core/contract/limits';
 import { Refusal } from '../../../core/contract/refusal';
 import type { Page } from '../../../core/contract/route';
+import type { Work } from '../work';
+import { prepared } from './prepared';
+import type { Db } from './tables';
 
 /**
  * Columns that order a list and together are unique, as `table.column`. Each
@@ -35,21 +38,33 @@ export function pageSizeOf({ limit }: Paging): number {
   return limit ? Number(limit) : limits.pageSize;
 }
 
-/** One page by keyset, so the thousandth costs what the first does. */
-export async function readPage<DB, Table extends keyof DB, Row>(
+/** How many rows to read, and under each column of the order, where the last page ended. */
+interface Bounds extends Record<string, unknown> {
+  rowsToRead: number;
+}
+
+function boundsOf(paging: Paging, order: PageOrder): Bounds {
+  const key = paging.cursor ? readCursor(paging.cursor, order) : [];
+  const bounds: Bounds = { rowsToRead: pageSizeOf(paging) + 1 };
+  Object.keys(order.by).forEach(
+    (column, at) => (bounds[`past ${column}`] = key[at]),
+  );
+  return bounds;
+}
+
+function bounded<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
-  paging: Paging,
-  order: PageOrder,
-): Promise<Page<Row>> {
-  const columns = Object.keys(order.by);
-  const direction = order.direction ?? 'asc';
-  const size = pageSizeOf(paging);
-  let page = query.limit(size + 1);
-  if (paging.cursor) {
+  bounds: Bounds,
+  { by, direction = 'asc' }: PageOrder,
+): SelectQueryBuilder<DB, Table, Row> {
+  const columns = Object.keys(by);
+  let page = query.limit(bounds.rowsToRead);
+  if (bounds[`past ${columns[0]}`] !== undefined) {
     const past = sql.raw(direction === 'asc' ? '>' : '<');
-    const key = readCursor(paging.cursor, order).map(part =>
-      typeof part === 'number' ? sql`cast(${part} as bigint)` : part,
-    );
+    const key = columns.map(column => {
+      const part = bounds[`past ${column}`];
+      return by[column] === 'integer' ? sql`cast(${part} as bigint)` : part;
+    });
     page = page.where(
       sql<SqlBool>`(${sql.join(columns.map(sql.ref))}) ${past} (${sql.join(key)})`,
     );
@@ -57,17 +72,56 @@ export async function readPage<DB, Table extends keyof DB, Row>(
   for (const column of columns) {
     page = page.orderBy(sql.ref(column), direction);
   }
-  const rows = await page.execute();
-  const items = rows.slice(0, size) as Row[];
+  return page;
+}
+
+function toPage<Row>(
+  rows: Row[],
+  paging: Paging,
+  { by }: PageOrder,
+): Page<Row> {
+  const items = rows.slice(0, pageSizeOf(paging));
   const last = items.at(-1) as Record<string, unknown>;
   const keyOfLast = (): unknown[] =>
-    columns.map(column => last[column.replace(/.*\./, '')]);
+    Object.keys(by).map(column => last[column.replace(/.*\./, '')]);
   return {
     items,
     nextCursor:
-      rows.length > size
+      rows.length > items.length
         ? Buffer.from(JSON.stringify(keyOfLast())).toString('base64url')
         : null,
+  };
+}
+
+/** One page by keyset, so the thousandth costs what the first does. */
+export async function readPage<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  paging: Paging,
+  order: PageOrder,
+): Promise<Page<Row>> {
+  const rows = await bounded(query, boundsOf(paging, order), order).execute();
+  return toPage(rows as Row[], paging, order);
+}
+
+/** `readPage` for a hot list, under the terms of `prepared`. */
+export function preparedPage<
+  Args extends object,
+  DB,
+  Table extends keyof DB,
+  Row,
+>(
+  build: (db: Db, args: Args) => SelectQueryBuilder<DB, Table, Row>,
+  order: PageOrder,
+): (work: Work, args: Args, paging: Paging) => Promise<Page<Row>> {
+  const select = prepared((db, args: Args & Bounds) =>
+    bounded(build(db, args), args, order),
+  );
+  return async (work, args, paging) => {
+    const rows = await select(
+      work,
+      Object.assign(boundsOf(paging, order), args),
+    );
+    return toPage(rows as Row[], paging, order);
   };
 }
 

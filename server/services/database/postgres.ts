@@ -1,12 +1,50 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { UNAWAITED } from './prepared';
 
 const MOST_NAMED_STATEMENTS = 1_000;
 
 // Instants, counts and sums all fit a double; decimals are stored as text.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const NO_REPLY = { rows: [] };
+
+/**
+ * Sends statements without waiting for earlier replies, those of one tick in one packet.
+ * Replies come in order, and PostgreSQL commits nothing after a statement has failed,
+ * so an unawaited statement's error is known by the next awaited one, which throws it.
+ */
+function pipelined(
+  client: pg.PoolClient,
+  nameOf: (sql: string) => string | undefined,
+): PostgresPoolClient {
+  let failure: unknown;
+  const query = async (text: string, values: unknown[]): Promise<object> => {
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    const name = values.length ? nameOf(text) : undefined;
+    const reply = client.query({ text, values, name });
+    if (text === 'begin' || text.startsWith(UNAWAITED)) {
+      reply.catch((error: unknown) => (failure ??= error));
+      return NO_REPLY;
+    }
+    return reply.finally(() => {
+      if (failure && text !== 'rollback') {
+        throw failure;
+      }
+    });
+  };
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: () => {
+      failure = undefined;
+      client.release();
+    },
+  };
+}
 
 export function postgresDialect(
   connectionString: string,
@@ -15,6 +53,7 @@ export function postgresDialect(
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
+    pipeline: true,
   });
   const reportLoss = (error: Error): void =>
     log.warn({ cause: error.message }, 'database connection lost');
@@ -32,16 +71,7 @@ export function postgresDialect(
   const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   pool.on('connect', client => {
     client.on('error', reportLoss);
-    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-      client.query({
-        text,
-        values,
-        name: values.length ? nameOf(text) : undefined,
-      });
-    wrappers.set(client, {
-      query: query as unknown as PostgresPoolClient['query'],
-      release: () => client.release(),
-    });
+    wrappers.set(client, pipelined(client, nameOf));
   });
 
   return new PostgresDialect({
