@@ -84,8 +84,12 @@ function logExtra(
   });
 }
 
-/** Each morning but the last, so that some are left for whoever tries the demo. */
-async function releaseHeldLogs({ supervisor }: DemoStage): Promise<void> {
+/** Each morning but the last two, so that some are left for whoever tries the demo. */
+async function releaseHeldLogs({
+  supervisor,
+  runDueJob,
+}: DemoStage): Promise<void> {
+  await runDueJob('end-visits');
   const { items } = await supervisor.call(routes.listServiceLogs, {
     query: { status: 'held' },
   });
@@ -128,7 +132,8 @@ function complain(stage: DemoStage): void {
 export const serviceLogsDemo: DemoScript = async stage => {
   EXTRAS.forEach(extra => logExtra(stage, extra));
   complain(stage);
-  for (let day = -14; day < 0; day += 1) {
+  for (let day = -14; day < -1; day += 1) {
     stage.at(stage.localTime(day, '08:40'), () => releaseHeldLogs(stage));
   }
+  stage.at(stage.now, () => stage.runDueJob('end-visits'));
 };
