@@ -17,7 +17,7 @@ import { entryOf, pressIn, test, typeMoment } from './steps';
 const reasonBox = page => page.getByRole('textbox', { name: 'Reason' });
 
 async function expectRefusal(page, cause: string | RegExp) {
-  await pressIn(page, 'Save and approve');
+  await page.getByRole('button', { name: /^Save/ }).click();
   await expect(
     page.getByRole('alert').filter({ hasText: cause }),
   ).toBeVisible();
@@ -56,9 +56,11 @@ test('a correction names each mistake, keeps what was typed and leaves the origi
 
   await pressIn(page, 'Correct');
   await typeMoment(page, 'End', '02-01 17:00');
-  await expectRefusal(page, /required|Fill/);
+  await expectRefusal(page, 'This is required.');
   await reasonBox(page).fill('Stayed to strip the lobby floor');
   await expectRefusal(page, 'The end must be after the start.');
+  await page.getByLabel('End: time').fill('');
+  await expectRefusal(page, 'This is required.');
   await typeMoment(page, 'End', '02-02 19:00');
   await expectRefusal(page, 'at most 24 hours');
   await typeMoment(page, 'End', '02-02 13:00');
@@ -79,7 +81,7 @@ test('a correction names each mistake, keeps what was typed and leaves the origi
   await expectAccessible(page);
   await screenshot(page, 'correct');
   await page.cutNetwork();
-  await expectRefusal(page, /connection|reach/);
+  await expectRefusal(page, 'This needs a connection.');
   await page.restoreNetwork();
   await pressIn(page, 'Save and approve');
 

@@ -23,7 +23,7 @@ interface EntryWords {
 
 /** A card's details then wrap at a dot, and never inside a time. */
 export function unbroken(detail: string): string {
-  return detail.replace(/ /g, '\u00a0');
+  return detail.replace(/–/g, '–\u2060').replace(/ /g, '\u00a0');
 }
 
 export function useEntryWords(): EntryWords {

@@ -9,7 +9,9 @@ import type {
 } from '../../../../core/contract/time-review.contract';
 import type { TimeEntry } from '../../../../core/contract/timeclock.contract';
 import { MINUTE_MS } from '../../../../core/rules/durations';
+import { itemsOf } from '../../../services/api';
 import { timeReviewApi } from '../../../services/api/endpoints/time-review.api';
+import { timesheetsApi } from '../../../services/api/endpoints/timesheets.api';
 import type { ListQuery, QueryLike } from '../../../shared/components/list';
 import type { DateRange } from '../../../shared/components/pickers';
 
@@ -36,8 +38,8 @@ export function useReviewQueue(
 }
 
 export function useLastPayPeriod(): DateRange | undefined {
-  const periods = useQuery(timeReviewApi.periods({ query: {} })).data;
-  const last = periods?.items.find(({ status }) => status === 'locked');
+  const periods = useInfiniteQuery(timesheetsApi.periods({ query: {} })).data;
+  const last = itemsOf(periods).find(({ status }) => status === 'locked');
   return last && { from: last.from, to: last.to };
 }
 

@@ -15,6 +15,7 @@ import {
   useManagerToday,
 } from '../../time-review';
 import { OwnClock, useClock } from '../../timeclock';
+import { TonightCard } from '../../visits';
 import { ShiftWork } from './ShiftWork';
 
 export function ManagerToday(): ReactElement {
@@ -53,7 +54,12 @@ export function ManagerToday(): ReactElement {
               <AwaitingReview />
             </>
           }
-          second={<OnSiteNow today={today} />}
+          second={
+            <>
+              <OnSiteNow today={today} />
+              <TonightCard />
+            </>
+          }
         />
       ) : (
         <NotLoaded query={query} rows={2} />

@@ -12,7 +12,6 @@ export const timeReviewApi = {
   entries: pagedRead('time', timeclockRoutes.listTimeEntries),
   totals: read('time', routes.getEntryTotals),
   entry: read('time', routes.getTimeEntry),
-  periods: read('time', routes.listPayPeriods),
   add: write(routes.addTimeEntry, afterChange),
   correct: write(routes.correctTimeEntry, afterChange),
   approve: write(routes.approveTimeEntry, afterChange),
