@@ -7,6 +7,7 @@ import { joinDetails } from '../../../shared/components/ui';
 import { useFormat, useNow } from '../../../shared/hooks';
 import { mayClockOut } from '../../checklists';
 import { GettingStartedCard } from '../../schedule';
+import { HeldLogsCard } from '../../service-logs';
 import {
   AwaitingReview,
   LateOrMissing,
@@ -52,6 +53,7 @@ export function ManagerToday(): ReactElement {
             <>
               <LateOrMissing today={today} />
               <AwaitingReview />
+              <HeldLogsCard />
             </>
           }
           second={
