@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import type { Checklist } from '../../../../core/contract/checklists.contract';
 import { progressOf } from '../../../../core/rules/checklists/progress';
 import { useChecklistTitles } from '../../../i18n/texts/checklist-titles.texts';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
@@ -6,21 +7,20 @@ import { openScreen } from '../../../services/navigation';
 import { Column, Row, Section } from '../../../shared/components/layout';
 import { AppText, Button, Card, IconTile } from '../../../shared/components/ui';
 import { useChecklist } from '../hooks/useChecklist';
+import type { ShownItem } from '../shown-items';
 import { ProgressLine } from './ProgressLine';
 
-interface ChecklistCardProps {
-  shiftId: string;
+interface SummaryProps {
+  list: Checklist;
+  items: readonly ShownItem[];
 }
 
-export function ChecklistCard({
-  shiftId,
-}: ChecklistCardProps): ReactElement | null {
+const Summary = memo(function SummaryView({
+  list,
+  items,
+}: SummaryProps): ReactElement {
   const t = useChecklistTexts();
   const titles = useChecklistTitles();
-  const { list, items } = useChecklist(shiftId);
-  if (!list || items.length === 0) {
-    return null;
-  }
   const next = items.find(({ tick }) => !tick);
   const area =
     list.areas.find(({ id }) => id === next?.areaId)?.name ?? t('noArea');
@@ -43,10 +43,25 @@ export function ChecklistCard({
             variant="secondary"
             icon="format-list-checks"
             label={t('open')}
-            onPress={() => openScreen('Checklist', { shiftId })}
+            onPress={() => openScreen('Checklist', { shiftId: list.shiftId })}
           />
         </Column>
       </Card>
     </Section>
   );
+});
+
+interface ChecklistCardProps {
+  shiftId: string;
+}
+
+export function ChecklistCard({
+  shiftId,
+}: ChecklistCardProps): ReactElement | null {
+  const { list, items } = useChecklist(shiftId);
+  // Today stays mounted beneath the checklist, where a tick must not wait for it.
+  const shown = useDeferredValue(items);
+  return list && shown.length > 0 ? (
+    <Summary list={list} items={shown} />
+  ) : null;
 }

@@ -7,20 +7,19 @@ import {
   type AreaGroup,
 } from '../../../../core/rules/checklists/progress';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
-import { ActionBar, centred } from '../../../shared/components/layout';
-import { Button, Callout } from '../../../shared/components/ui';
+import { centred } from '../../../shared/components/layout';
 import { useNow } from '../../../shared/hooks';
 import { toggled } from '../../../shared/utils/toggled';
 import { space } from '../../../theme';
 import { useChecklistWork } from '../hooks/useChecklistWork';
 import type { ShownItem } from '../shown-items';
 import { StepDialog } from './StepDialog';
+import { WorkBar } from './WorkBar';
 import {
   keyOfPlace,
   renderPlace,
   WorkRowsContext,
   type Place,
-  type RowActions,
 } from './WorkRow';
 
 type Group = AreaGroup<ShownItem>;
@@ -83,14 +82,17 @@ export function WorkList({
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  // Rows get functions that never change, so that a tick draws one row again.
+  // Parts get functions that never change, so that a tick draws one row again.
   const work = useChecklistWork(list, jumpTo);
-  const latestWork = useRef(work);
-  latestWork.current = work;
-  const [actions] = useState<RowActions>({
-    press: item => latestWork.current.press(item),
-    offerMore: item => latestWork.current.offerMore(item),
-    toggle: areaId =>
+  const goNext = (): void => next && jumpTo(next.areaId);
+  const latest = useRef({ work, goNext });
+  latest.current = { work, goNext };
+  const [actions] = useState({
+    press: (item: ShownItem) => latest.current.work.press(item),
+    offerMore: (item: ShownItem) => latest.current.work.offerMore(item),
+    scan: () => latest.current.work.setStep({ need: 'scan' }),
+    goNext: () => latest.current.goNext(),
+    toggle: (areaId: AreaId) =>
       setView(shown => ({ ...shown, folded: toggled(shown.folded, areaId) })),
   });
   // Ticks reach the rows by context, so the list itself is not drawn again for one.
@@ -120,39 +122,19 @@ export function WorkList({
           contentContainerStyle={styles.rows}
         />
       </WorkRowsContext>
-      <ActionBar>
-        {!isClockedIn && (
-          <Callout
-            tone="blue"
-            icon="clock-outline"
-            message={t('clockInFirst')}
-          />
-        )}
-        {isClockedIn && next && !(first && isUnfinished(first)) && (
-          <Button
-            variant="secondary"
-            icon="arrow-right"
-            label={t('next', { area: nameOf(next.areaId) })}
-            onPress={() => jumpTo(next.areaId)}
-          />
-        )}
-        {isClockedIn && !next && (
-          <Callout
-            tone="green"
-            icon="check-circle-outline"
-            message={t('allDone')}
-          />
-        )}
-        {isClockedIn && list.areas.length > 0 && (
-          <Button
-            large
-            icon="qrcode-scan"
-            label={t('scan')}
-            onPress={() => work.setStep({ need: 'scan' })}
-          />
-        )}
-      </ActionBar>
-      <StepDialog work={work} areas={list.areas} />
+      <WorkBar
+        isClockedIn={isClockedIn}
+        isAllDone={!next}
+        nextArea={
+          next && !(first && isUnfinished(first))
+            ? nameOf(next.areaId)
+            : undefined
+        }
+        canScan={list.areas.length > 0}
+        onNext={actions.goNext}
+        onScan={actions.scan}
+      />
+      {work.step && <StepDialog work={work} areas={list.areas} />}
     </View>
   );
 }

@@ -15,13 +15,10 @@ type AreaId = ShownItem['areaId'];
 export type Place =
   { areaId: AreaId } | { areaId: AreaId; id: string; at: number };
 
-export interface RowActions {
+interface WorkRows {
   press: (item: ShownItem) => void;
   offerMore: (item: ShownItem) => void;
   toggle: (areaId: AreaId) => void;
-}
-
-interface WorkRows extends RowActions {
   list: Checklist;
   items: readonly ShownItem[];
   groups: readonly AreaGroup<ShownItem>[];

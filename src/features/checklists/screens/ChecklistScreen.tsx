@@ -1,4 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { progressOf } from '../../../../core/rules/checklists/progress';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
@@ -13,13 +19,55 @@ import { useClock } from '../../timeclock';
 import { ProgressLine } from '../components/ProgressLine';
 import { WorkList } from '../components/WorkList';
 import { useChecklist } from '../hooks/useChecklist';
+import type { ShownItem } from '../shown-items';
+
+interface TopBarProps {
+  items: readonly ShownItem[];
+  sop: string | undefined;
+}
+
+const TopBar = memo(function TopBarView({
+  items,
+  sop,
+}: TopBarProps): ReactElement {
+  const t = useChecklistTexts();
+  const [showsSop, setShowsSop] = useState(false);
+  return (
+    <>
+      {' '}
+      <View style={styles.top}>
+        <View style={centred('reading')}>
+          <Row>
+            <ProgressLine progress={progressOf(items)} />
+            {!!sop && (
+              <IconButton
+                variant="secondary"
+                icon="book-open-outline"
+                label={t('sop')}
+                onPress={() => setShowsSop(true)}
+              />
+            )}
+          </Row>
+        </View>
+      </View>
+      <Dialog
+        open={showsSop}
+        title={t('sop')}
+        onClose={() => setShowsSop(false)}
+      >
+        <AppText selectable>{sop}</AppText>
+      </Dialog>
+    </>
+  );
+});
 
 export function ChecklistScreen(): ReactElement {
   const t = useChecklistTexts();
   const { shiftId } = useScreenParams<'Checklist'>();
   const { query, list, items } = useChecklist(shiftId);
   const clock = useClock();
-  const [showsSop, setShowsSop] = useState(false);
+  // On a slow phone the row answers a tap first, and the total follows.
+  const counted = useDeferredValue(items);
   useScreenTitle(list?.siteName);
   useEffect(warmUpScanner, []);
 
@@ -41,33 +89,12 @@ export function ChecklistScreen(): ReactElement {
   const sop = clock?.sites.find(({ id }) => id === list.siteId)?.sop;
   return (
     <View style={styles.screen}>
-      <View style={styles.top}>
-        <View style={centred('reading')}>
-          <Row>
-            <ProgressLine progress={progressOf(items)} />
-            {!!sop && (
-              <IconButton
-                variant="secondary"
-                icon="book-open-outline"
-                label={t('sop')}
-                onPress={() => setShowsSop(true)}
-              />
-            )}
-          </Row>
-        </View>
-      </View>
+      <TopBar items={counted} sop={sop} />
       <WorkList
         list={list}
         items={items}
         isClockedIn={clock?.open?.shiftId === shiftId}
       />
-      <Dialog
-        open={showsSop}
-        title={t('sop')}
-        onClose={() => setShowsSop(false)}
-      >
-        <AppText selectable>{sop}</AppText>
-      </Dialog>
     </View>
   );
 }
