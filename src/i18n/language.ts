@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { languages, type Language } from '../../core/contract/language';
 
 function supported(tag: string): Language {
@@ -35,10 +35,14 @@ export function setLanguage(language: Language): void {
   i18n.changeLanguage(language);
 }
 
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 /** The reader's language. The component renders again when it changes. */
 export function useLanguage(): Language {
-  useTranslation(undefined, { i18n, useSuspense: false });
-  return currentLanguage();
+  return useSyncExternalStore(onLanguageChange, currentLanguage);
 }
 
 /** Both languages use US conventions: dollars, a decimal point, a 12-hour clock. */

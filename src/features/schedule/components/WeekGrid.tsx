@@ -118,7 +118,8 @@ export function WeekGrid(): ReactElement {
         data={employees}
         keyExtractor={({ userId }) => userId}
         initialNumToRender={10}
-        maxToRenderPerBatch={4}
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={16}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         onEndReached={() => loadMore(query)}
