@@ -1,7 +1,7 @@
 import type { FastifyError } from 'fastify';
 import type { Logger } from 'pino';
 import { Refusal } from '../../core/contract/refusal';
-import { isDuplicateKey } from '../services/database/faults';
+import { isDuplicateKey, isStorageFull } from '../services/database/faults';
 
 /** What the caller is told of an error. One that is our own fault is logged, and says nothing of its cause. */
 export function toRefusal(error: unknown, log: Logger): Refusal {
@@ -28,5 +28,5 @@ export function toRefusal(error: unknown, log: Logger): Refusal {
     return new Refusal('unreadable_request', { cause: message });
   }
   log.error({ err: error }, 'request failed');
-  return new Refusal('server_fault');
+  return new Refusal(isStorageFull(error) ? 'storage_full' : 'server_fault');
 }

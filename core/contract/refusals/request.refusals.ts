@@ -56,4 +56,9 @@ export const requestRefusals = {
     en: 'The server ran into a problem. Try again.',
     es: 'El servidor tuvo un problema. Inténtalo de nuevo.',
   },
+  storage_full: {
+    status: 507,
+    en: 'The server has no room to save this. Tell your admin, and try again later.',
+    es: 'El servidor no tiene espacio para guardar esto. Avisa a tu administrador e inténtalo más tarde.',
+  },
 } satisfies RefusalWordings;

@@ -10,6 +10,18 @@ export function isDuplicateKey(error: unknown): boolean {
   ]);
 }
 
+/** No room on a disk, in a quota or under a file size limit, which SQLite reports as a failed write. */
+export function isStorageFull(error: unknown): boolean {
+  return hasCode(error, [
+    '53100',
+    'SQLITE_FULL',
+    'SQLITE_IOERR_WRITE',
+    'ENOSPC',
+    'EDQUOT',
+    'EFBIG',
+  ]);
+}
+
 export function isDeadlock(error: unknown): boolean {
   return hasCode(error, ['40P01']);
 }

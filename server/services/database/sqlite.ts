@@ -7,17 +7,34 @@ import {
   type DatabaseConnection,
   type Dialect,
   type SqliteDatabase,
+  type SqliteDialectConfig,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 const BEGIN_WRITING = CompiledQuery.raw('begin immediate');
 
 class WritingDriver extends SqliteDriver {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly isInTransaction: () => boolean,
+  ) {
+    super(config);
+  }
+
   // A deferred transaction fails outright if a `jsm` command writes meanwhile.
   override async beginTransaction(
     connection: DatabaseConnection,
   ): Promise<void> {
     await connection.executeQuery(BEGIN_WRITING);
+  }
+
+  // On a full disk SQLite has already rolled back, and a second try would hide the cause.
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    if (this.isInTransaction()) {
+      await super.rollbackTransaction(connection);
+    }
   }
 }
 
@@ -47,7 +64,8 @@ export function sqliteDialect(file: string): Dialect {
   const config = { database: withStatementCache(connection) };
   const standard = new SqliteDialect(config);
   return {
-    createDriver: () => new WritingDriver(config),
+    createDriver: () =>
+      new WritingDriver(config, () => connection.inTransaction),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => standard.createQueryCompiler(),
     createIntrospector: db => standard.createIntrospector(db),
