@@ -1,10 +1,14 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { openSync } from 'node:fs';
 import { peopleRoutes } from '../../core/contract/people.contract';
 import { photosRoutes } from '../../core/contract/photos.contract';
 import { findOnPath } from '../../scripts/lib/commands';
 import { ApiUser } from '../../server/client/api-user';
+import { jsmAsBuilt } from '../../server/testing/server-process';
 import { createEmptyCompany } from '../../server/testing/test-company';
+import { createTestStorage } from '../../server/testing/test-database';
 import { plainJpeg } from '../../server/testing/test-photo';
 import { runOrdeal } from './ordeal';
 
@@ -78,3 +82,18 @@ onLinux(
   },
   240_000,
 );
+
+onLinux('a log that cannot be written does not stop the server', async () => {
+  const storage = await createTestStorage('sqlite');
+  const child = spawn(process.execPath, [...jsmAsBuilt, 'serve', '--json'], {
+    env: { ...storage.environment, PORT: '0', LOG_LEVEL: 'debug' },
+    stdio: ['ignore', 'pipe', openSync('/dev/full', 'w')],
+    timeout: 30_000,
+    killSignal: 'SIGKILL',
+  });
+  const exited = once(child, 'exit').finally(storage.remove);
+  const { url } = JSON.parse(await once(child.stdout, 'data'));
+  expect((await fetch(`${url}/health`)).status).toBe(200);
+  child.kill('SIGTERM');
+  expect(await exited).toEqual([0, null]);
+});

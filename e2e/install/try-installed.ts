@@ -69,7 +69,11 @@ async function tryDemo(jsm: string[], browser: Browser): Promise<void> {
   const demo = await spawnJsm('demo', {}, jsm);
   try {
     for (const role of ['staff', 'manager', 'client']) {
-      await expectPage(browser, `${demo.url}/demo/sign-in/${role}`, /Messages/);
+      await expectPage(
+        browser,
+        `${demo.url}/demo/sign-in/${role}`,
+        /Messages|Mensajes/,
+      );
     }
   } finally {
     assert.equal(await demo.stop(), 0);

@@ -34,7 +34,7 @@ export async function openPlatform(
         }),
       },
     },
-    options.logTo ?? pino.destination(2),
+    options.logTo ?? process.stderr,
   );
   return {
     settings,

@@ -1,3 +1,4 @@
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { requireInput } from '../../core/contract/check-input';
 import { Refusal } from '../../core/contract/refusal';
@@ -10,6 +11,14 @@ export interface RequestInput {
   file?: Buffer;
 }
 
+/** Left to itself, the parser reads to the end of a file that is too large before it says so. */
+function readFilePart(part: MultipartFile): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    part.file.once('limit', () => reject(new Refusal('photo_too_heavy')));
+    part.toBuffer().then(resolve, reject);
+  });
+}
+
 async function readUpload(
   request: FastifyRequest,
 ): Promise<{ fields: object; file?: Buffer }> {
@@ -20,12 +29,12 @@ async function readUpload(
       if (part.type === 'field') {
         fields.push([part.fieldname, part.value]);
       } else {
-        file = await part.toBuffer();
+        file = await readFilePart(part);
       }
     }
   } catch (error) {
     // The multipart parser's own errors have no status.
-    throw 'statusCode' in (error as Error)
+    throw error instanceof Refusal || 'statusCode' in (error as Error)
       ? error
       : new Refusal('unreadable_request', { cause: (error as Error).message });
   }

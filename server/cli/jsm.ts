@@ -7,6 +7,9 @@ import { addAccountCommands } from './account.commands';
 import { addBackupCommands } from './backup.commands';
 import { addServeCommands } from './serve.commands';
 
+// A log that cannot be written, as on a full disk, must not stop the server.
+process.stderr.on('error', () => {});
+
 const program = new Command('jsm')
   .description(
     'The Janitorial Staff Management server. Settings come from the environment.',
