@@ -46,6 +46,13 @@ test('marked queries come back stale after a restart, one key each', async () =>
   );
 });
 
+test('a query can keep only a part of what it holds', async () => {
+  cache.keepOffline(['threads'], messages => messages.slice(-2));
+  put(['threads'], [1, 2, 3]);
+  await coldStart();
+  expect(get(['threads'])).toEqual([2, 3]);
+});
+
 test("another account's queries are not restored", async () => {
   put(['shifts'], 'mine');
   await coldStart('omar');

@@ -7,7 +7,7 @@ import {
 import { END_SLACK, type ScrollbackProps } from './scrollback.types';
 
 const FIRST_ROWS = 20;
-const ROWS_PER_STEP = 3;
+const ROWS_PER_STEP = 2;
 /** Rows are drawn this many screens ahead, and dropped at twice the distance. */
 const SCREENS_AHEAD = 1.5;
 /** The next page is asked for while this many loaded rows are still undrawn. */
@@ -169,7 +169,7 @@ export class Scrollback<Item extends { id: string }> extends Component<
       >
         <div ref={this.rows} role="list">
           {items.slice(from, to + 1).map((item, at) => (
-            <div key={item.id} role="listitem">
+            <div key={item.id} role="listitem" style={styles.row}>
               {renderItem(item, from + at)}
             </div>
           ))}
@@ -190,5 +190,8 @@ const styles = {
     overscrollBehavior: 'contain',
     contain: 'strict',
     outlineOffset: -2,
+    // Its own layer, so that neither scrolling nor typing below paints the rows again.
+    willChange: 'scroll-position',
   },
+  row: { contain: 'content' },
 } satisfies Record<string, CSSProperties>;

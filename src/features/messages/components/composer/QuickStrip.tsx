@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
   phrasesFor,
@@ -22,7 +22,7 @@ interface QuickStripProps {
 }
 
 /** The marks that a message can carry, then the phrases that go with one tap. */
-export function QuickStrip({
+function Strip({
   threadId,
   isUrgent,
   isNotice,
@@ -88,6 +88,8 @@ export function QuickStrip({
     </ScrollView>
   );
 }
+
+export const QuickStrip = memo(Strip);
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.sm },
