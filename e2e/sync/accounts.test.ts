@@ -22,6 +22,18 @@ test('a wrong code ends no session, and the right one signs in', async () => {
   expect(state()).toMatchObject({ status: 'ready', me: { id } });
 });
 
+test('a sign-in whose signal drops after the code is accepted succeeds when tried again', async () => {
+  const { email, id } = rig.company.manager;
+  const [code] = (await mailFor({ email })).match(/\b\d{6}\b/);
+  rig.wire.fail('unreachable', { only: 'GET /me' });
+  await expect(rig.phone.session.signIn({ email, code })).rejects.toMatchObject(
+    { code: 'unreachable' },
+  );
+  rig.wire.heal();
+  await rig.phone.session.signIn({ email, code });
+  expect(state()).toMatchObject({ status: 'ready', me: { id } });
+});
+
 test('a link that a mail scanner opened twice still works, once', async () => {
   const [link, linkToken] = (await mailFor(rig.company.client)).match(
     /http\S+#token=(\S+)/,

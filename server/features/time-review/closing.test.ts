@@ -18,7 +18,13 @@ import {
   workDays,
   hoursIn,
   lock,
+  startServer,
+  newCompanyOnFirstOfMarch,
 } from './testing/payroll-office';
+
+beforeAll(startServer);
+afterAll(() => server.close());
+beforeEach(newCompanyOnFirstOfMarch);
 
 const HOUR = 3600;
 const readiness = query => admin.call(routes.getLockReadiness, { query });

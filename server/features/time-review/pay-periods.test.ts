@@ -20,7 +20,14 @@ import {
   download,
   lock,
   reopen,
+  startServer,
+  newCompanyOnFirstOfMarch,
+  server,
 } from './testing/payroll-office';
+
+beforeAll(startServer);
+afterAll(() => server.close());
+beforeEach(newCompanyOnFirstOfMarch);
 
 describe('a pay period', () => {
   async function punchLate(start, end) {

@@ -14,7 +14,13 @@ import {
   sheet,
   hoursIn,
   download,
+  startServer,
+  newCompanyOnFirstOfMarch,
 } from './testing/payroll-office';
+
+beforeAll(startServer);
+afterAll(() => server.close());
+beforeEach(newCompanyOnFirstOfMarch);
 
 describe('hours', () => {
   test('weeks are not averaged, and part of a week keeps its overtime', async () => {

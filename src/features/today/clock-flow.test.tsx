@@ -6,9 +6,11 @@ import { sitesRoutes } from '../../../core/contract/sites.contract';
 import { timeclockRoutes } from '../../../core/contract/timeclock.contract';
 import { north, siteAt } from '../../../core/rules/clock/testing/examples';
 import { HOUR_MS, toIso } from '../../../core/rules/durations';
+import { punchWrites } from '../../services/api/endpoints/timeclock.api';
 import { queryClient } from '../../services/cache';
 import { signInToScriptedServer } from '../../services/data-layer/testing/scripted-app';
 import { refusal } from '../../services/data-layer/testing/scripted-server';
+import { outbox } from '../../services/outbox';
 import { renderScreen } from '../../shared/testing/render-screen';
 import { device } from '../../testing/device';
 import { timeclockFeature } from '../timeclock';
@@ -169,6 +171,36 @@ test("the server's refusal undoes the clock-in and says why", async () => {
   await press('OK');
   expect(screen.getByRole('button', { name: 'Clock In' })).toBeTruthy();
 });
+
+test.each([
+  [1_000, 0],
+  [10_000, 1],
+])(
+  'a refusal after %i ms leaves %i punches in the outbox to be seen',
+  async (delay, kept) => {
+    device.moveTo(north(40));
+    const { server } = await openToday();
+    server.answer(timeclockRoutes.createPunch, async () => {
+      await new Promise(resolve => setTimeout(resolve, delay));
+      throw refusal('outside_fence', {
+        distanceM: 700,
+        radiusM: 50,
+        siteName: 'Acme Tower',
+      });
+    });
+    await press('Clock In');
+    await pass(delay + 1_000);
+    await press('OK');
+    await pass(1_000);
+    expect(punchWrites.getItems().filter(item => item.refusal)).toHaveLength(
+      kept,
+    );
+    expect(screen.queryAllByText(/You are 700 m/)).toHaveLength(kept);
+    await act(() =>
+      Promise.all(punchWrites.getItems().map(({ id }) => outbox.discard(id))),
+    );
+  },
+);
 
 test('a sent punch stays on show when the network goes before the next fetch', async () => {
   device.moveTo(north(40));

@@ -1,4 +1,3 @@
-import { afterAll, beforeAll, beforeEach } from '@jest/globals';
 import { companyRoutes } from '../../../../core/contract/company.contract';
 import type { BodyOf } from '../../../../core/contract/route';
 import { timeReviewRoutes as routes } from '../../../../core/contract/time-review.contract';
@@ -11,22 +10,21 @@ import { chicago, chicagoIso } from '../../../testing/test-time';
 
 type EntryBody = BodyOf<typeof routes.addTimeEntry>;
 
-// A test file that imports this gets a server, and a new company on 1 March for each test.
 export let server: TestServer;
 export let company: TestCompany;
 export let admin: TestCompany['admin'];
 export let staff: TestCompany['staff'];
 export let site: TestCompany['site'];
 
-beforeAll(async () => {
+export async function startServer() {
   server = await startTestServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
+}
+
+export async function newCompanyOnFirstOfMarch() {
   server.clock.set(chicago('03-01 12:00'));
   company = await server.newCompany();
   ({ admin, staff, site } = company);
-});
+}
 
 export const days = (from: string, to: string) => ({
   from: `2027-${from}`,
