@@ -9,7 +9,6 @@ import {
   shape,
   text,
 } from './fields';
-import { limits } from './limits';
 import type { ErrorReply } from './refusal';
 import { replies, repliesWithFile, route, type Page } from './route';
 import {
@@ -156,6 +155,9 @@ export interface TravelDecisions {
   skipped: ({ id: string } & ErrorReply)[];
 }
 
+/** Few enough to be decided well within a request's time. */
+export const MOST_TRIPS_AT_ONCE = 50;
+
 const range = {
   from: calendarDate().required(),
   to: calendarDate().required(),
@@ -248,13 +250,14 @@ export const timesheetsRoutes = {
   decideTravelOffers: route({
     method: 'POST',
     path: '/travel-offers/decisions',
-    summary:
-      'Pay or decline the travel offered in the range: all of it, or that which led to `entryIds`.',
+    summary: 'Pay the travel that led to these entries, or decline to.',
     access: 'manager',
     body: shape({
-      ...range,
       pay: flag().required(),
-      entryIds: array(reference().required()).min(1).max(limits.listItems),
+      entryIds: array(reference().required())
+        .min(1)
+        .max(MOST_TRIPS_AT_ONCE)
+        .required(),
     }),
     reply: replies<TravelDecisions>(),
   }),

@@ -82,9 +82,9 @@ test('a messy fortnight goes from the queue to a lock, and screen, CSV and PDF a
   await expect(shown(page, '9 entries await approval')).toBeVisible();
   await pressAndConfirm(page, 'Approve all', 'Approve all');
   await button(page, '1 trip between sites is undecided').click();
-  await expect(button(page, 'Pay all')).toBeVisible();
+  await expect(button(page, /^Pay Zoë Muñoz/)).toBeVisible();
   await screenshot(page, 'travel');
-  await button(page, /^Pay Zoë Muñoz/).click();
+  await pressAndConfirm(page, 'Pay all', 'Pay');
   await expect(shown(page, 'No travel to decide')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Employees' }).click();

@@ -116,7 +116,7 @@ test("one person's sheet shows the lines of each day, and the hours earlier in i
   expect((await detail(staff, admin.id, WEEK_1)).status).toBe(403);
 });
 
-test("travel is decided for a selection or a whole range, leaving a manager's own", async () => {
+test("travel is decided for many trips at once, leaving a manager's own", async () => {
   const { manager } = company;
   const other = await company.addSite();
   const trips = [];
@@ -132,8 +132,7 @@ test("travel is decided for a selection or a whole range, leaving a manager's ow
       await workAt(server, person, other, `${day} 18:30`, `${day} 19:30`),
     );
   }
-  const decide = body =>
-    manager.call(routes.decideTravelOffers, { body: { ...WEEK_1, ...body } });
+  const decide = body => manager.call(routes.decideTravelOffers, { body });
   expect((await readiness(WEEK_1)).travel).toEqual({
     count: 4,
     seconds: 2 * HOUR,
@@ -142,7 +141,9 @@ test("travel is decided for a selection or a whole range, leaving a manager's ow
     decided: 1,
     skipped: [],
   });
-  expect(await decide({ pay: true })).toMatchObject({
+  expect(
+    await decide({ pay: true, entryIds: trips.slice(1, 4) }),
+  ).toMatchObject({
     decided: 2,
     skipped: [{ id: trips[2], code: 'own_time' }],
   });

@@ -137,17 +137,11 @@ export async function* allTravelOffers(
 /** Each offer has a transaction of its own, so that one refusal leaves the rest decided. */
 export async function decideTravelOffers(
   caller: Caller,
-  { pay, entryIds, ...range }: BodyOf<Routes['decideTravelOffers']>,
+  { pay, entryIds }: BodyOf<Routes['decideTravelOffers']>,
 ): Promise<TravelDecisions> {
-  const ids = [...new Set(entryIds)];
-  if (!entryIds) {
-    for await (const { entryId } of allTravelOffers(caller, range)) {
-      ids.push(entryId);
-    }
-  }
   const outcome: TravelDecisions = { decided: 0, skipped: [] };
   const rest = createPacer();
-  for (const id of ids) {
+  for (const id of new Set(entryIds)) {
     try {
       await inTransaction(caller, writing =>
         decideTravel(writing, id, { pay }),

@@ -86,7 +86,6 @@ export const timeReviewProbes: Probe[] = [
   probe(routes.getLockReadiness, readingWeek),
   probe(routes.decideTravelOffers, async (company, server) => ({
     body: {
-      ...week,
       pay: true,
       entryIds: [await workEvening(company, server)],
     },

@@ -1,7 +1,15 @@
-import type { TravelOffer } from '../../../../core/contract/time-review.contract';
-import type { LockReadiness } from '../../../../core/contract/timesheets.contract';
+import { limits } from '../../../../core/contract/limits';
+import {
+  timeReviewRoutes,
+  type TravelOffer,
+} from '../../../../core/contract/time-review.contract';
+import {
+  MOST_TRIPS_AT_ONCE,
+  type LockReadiness,
+} from '../../../../core/contract/timesheets.contract';
 import type { PayRange } from '../../../../core/rules/hours/pay-ranges';
 import { useTimesheetTexts } from '../../../i18n/texts/timesheets.texts';
+import { callApi } from '../../../services/api';
 import { timesheetsApi } from '../../../services/api/endpoints/timesheets.api';
 import { confirm } from '../../../shared/components/dialog';
 import { useFormat } from '../../../shared/hooks';
@@ -13,6 +21,21 @@ interface TravelDecisions {
   decideAll: (pay: boolean, all: LockReadiness['travel']) => Promise<boolean>;
 }
 
+async function fetchAllOffers(
+  range: PayRange,
+  cursor?: string,
+): Promise<TravelOffer[]> {
+  const { items, nextCursor } = await callApi(
+    timeReviewRoutes.listTravelOffers,
+    {
+      query: { ...range, cursor, limit: String(limits.largestPage) },
+    },
+  );
+  return nextCursor
+    ? [...items, ...(await fetchAllOffers(range, nextCursor))]
+    : items;
+}
+
 export function useTravelDecisions(range: PayRange): TravelDecisions {
   const t = useTimesheetTexts();
   const format = useFormat();
@@ -20,13 +43,21 @@ export function useTravelDecisions(range: PayRange): TravelDecisions {
 
   async function decide(
     pay: boolean,
-    offers?: readonly TravelOffer[],
+    offers: readonly TravelOffer[],
   ): Promise<void> {
-    const entryIds = offers?.map(({ entryId }) => entryId);
-    const { decided, skipped } = await timesheetsApi.decideTravel({
-      body: { ...range, pay, entryIds },
-    });
-    report(t(pay ? 'tripsPaid' : 'tripsDeclined', { count: decided }), skipped);
+    const ids = offers.map(({ entryId }) => entryId);
+    const outcomes = [];
+    for (let at = 0; at < ids.length; at += MOST_TRIPS_AT_ONCE) {
+      const entryIds = ids.slice(at, at + MOST_TRIPS_AT_ONCE);
+      outcomes.push(
+        await timesheetsApi.decideTravel({ body: { pay, entryIds } }),
+      );
+    }
+    const count = outcomes.reduce((sum, { decided }) => sum + decided, 0);
+    report(
+      t(pay ? 'tripsPaid' : 'tripsDeclined', { count }),
+      outcomes.flatMap(({ skipped }) => skipped),
+    );
   }
 
   return {
@@ -40,7 +71,7 @@ export function useTravelDecisions(range: PayRange): TravelDecisions {
           ? t('payTripsMessage', { hours: format.durationInWords(seconds) })
           : t('declineTripsMessage'),
         confirmLabel: t(pay ? 'pay' : 'decline'),
-        action: () => decide(pay),
+        action: async () => decide(pay, await fetchAllOffers(range)),
       }),
   };
 }
