@@ -141,7 +141,7 @@ export interface ClockState {
   serverTime: string;
   /** What they are clocked in on, for less than 16 hours. */
   openEntry: TimeEntry | null;
-  /** Their latest entry, if it never got an "out" and they have not reported that. */
+  /** A recent entry that never got an "out", until they report that or a manager decides it. */
   forgottenEntry: TimeEntry | null;
   /** Their latest entry that has ended, if it did so in the last 16 hours. */
   lastEntry: TimeEntry | null;

@@ -7,10 +7,15 @@ import { shiftsOfPerson } from '../schedule';
 import { getSite } from '../sites';
 import { selectLatestEntries, type ListedEntry } from './entries.queries';
 import { flagOverdueEntries, toTimeEntry } from './entries.service';
+import { unpackFlags } from './flag-bits';
 
 const DAYS_AHEAD = 8;
 /** Enough to see past a few held punches. */
 const ENTRIES_READ = 10;
+
+function wasLeftOpen({ endAt, flags }: ListedEntry): boolean {
+  return endAt === null && unpackFlags(flags).includes('over_16h');
+}
 
 export async function getClockState(caller: Caller): Promise<ClockState> {
   const { now, userId } = caller;
@@ -21,7 +26,7 @@ export async function getClockState(caller: Caller): Promise<ClockState> {
     ({ startAt }) => startAt !== null && startAt <= now,
   );
   const isForgotten = latest?.endAt === null && !latest.abandoned && !open;
-  const forgotten = isForgotten ? latest : undefined;
+  const forgotten = isForgotten ? latest : entries.find(wasLeftOpen);
   const last = entries.find(
     ({ startAt, endAt }) =>
       startAt && endAt && endAt > now - LONGEST_ORDINARY_MS,
