@@ -15,7 +15,7 @@ export const { useTexts: useDeviceTexts, translate: deviceText } = defineTexts(
         'The app needs the camera to scan area labels and take photos of the work.',
       notifications_title: 'Notifications are off',
       notifications_why:
-        'Without them you will not be told of new messages or upcoming shifts.',
+        'Without them, alerts show only while the app is on screen.',
       openSettings: 'Open Settings',
       browserSettings: 'Allow it in your browser’s settings',
       stepOpen:
@@ -75,7 +75,7 @@ export const { useTexts: useDeviceTexts, translate: deviceText } = defineTexts(
         'La app necesita la cámara para escanear las etiquetas de las áreas y tomar fotos del trabajo.',
       notifications_title: 'Las notificaciones están desactivadas',
       notifications_why:
-        'Sin ellas no te avisaremos de mensajes nuevos ni de tus próximos turnos.',
+        'Sin ellas, los avisos solo aparecen mientras la app está en pantalla.',
       openSettings: 'Abrir Ajustes',
       browserSettings: 'Permítelo en los ajustes del navegador',
       stepOpen:

@@ -8,12 +8,12 @@ import { useCommonTexts } from '../../../i18n';
 import { useInventoryTitles } from '../../../i18n/texts/inventory-titles.texts';
 import { useInventoryTexts } from '../../../i18n/texts/inventory.texts';
 import { openScreen } from '../../../services/navigation';
-import { Row } from '../../../shared/components/layout';
 import { FilterPills, RecordList } from '../../../shared/components/list';
-import { StatusTag, type StatusTagProps } from '../../../shared/components/ui';
+import type { StatusTagProps } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { useOrders } from '../hooks/useStock';
 import { linesBySite, orderTones } from '../order-look';
+import { statusCell } from './status-cell';
 
 interface OrdersTabProps {
   tabs: ReactNode;
@@ -87,11 +87,7 @@ export function OrdersTab({ tabs }: OrdersTabProps): ReactElement {
         {
           title: t('status'),
           width: 140,
-          cell: order => (
-            <Row>
-              <StatusTag {...statusOf(order)} />
-            </Row>
-          ),
+          cell: order => statusCell(statusOf(order)),
         },
       ]}
     />

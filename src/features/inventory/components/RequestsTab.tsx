@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   requestStatuses,
   type RequestStatus,
@@ -14,12 +15,13 @@ import {
   rowsOf,
   type BulkAction,
 } from '../../../shared/components/list';
-import { Button, joinDetails, StatusTag } from '../../../shared/components/ui';
+import { Button, joinDetails } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { useRequestActions } from '../hooks/useRequestActions';
 import { useRequestLook } from '../hooks/useRequestLook';
 import { useRequests } from '../hooks/useSupplies';
 import { useUnsentRequests } from '../hooks/useUnsentRequests';
+import { statusCell } from './status-cell';
 import { UnsentRequests } from './UnsentRequests';
 
 interface RequestsTabProps {
@@ -49,7 +51,7 @@ export function RequestsTab({ tabs }: RequestsTabProps): ReactElement {
     },
   };
   const answers = (request: SupplyRequest): ReactElement => (
-    <>
+    <Row style={styles.answers}>
       <Button
         grow
         variant="secondary"
@@ -64,7 +66,7 @@ export function RequestsTab({ tabs }: RequestsTabProps): ReactElement {
         spokenLabel={t('approveThis', { name: request.itemName })}
         onPress={() => approve(request)}
       />
-    </>
+    </Row>
   );
 
   return (
@@ -135,17 +137,14 @@ export function RequestsTab({ tabs }: RequestsTabProps): ReactElement {
           title: t('status'),
           width: 240,
           interactive: isPending,
-          cell: request => (
-            <Row>
-              {isPending ? (
-                answers(request)
-              ) : (
-                <StatusTag {...lookOf(request).status} />
-              )}
-            </Row>
-          ),
+          cell: request =>
+            isPending ? answers(request) : statusCell(lookOf(request).status),
         },
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { width: '100%' },
+});

@@ -6,12 +6,12 @@ import type {
 import { useInventoryTitles } from '../../../i18n/texts/inventory-titles.texts';
 import { useInventoryTexts } from '../../../i18n/texts/inventory.texts';
 import { openScreen } from '../../../services/navigation';
-import { Row } from '../../../shared/components/layout';
 import { RecordList } from '../../../shared/components/list';
-import { StatusTag, type StatusTagProps } from '../../../shared/components/ui';
+import type { StatusTagProps } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { useAmountWords } from '../hooks/useAmountWords';
 import { useCounts, useStock } from '../hooks/useStock';
+import { statusCell } from './status-cell';
 
 interface SiteTabProps {
   tabs: ReactNode;
@@ -111,11 +111,7 @@ export function ReconcileTab({
         {
           title: t('status'),
           width: 180,
-          cell: count => (
-            <Row>
-              <StatusTag {...outcomeOf(count)} />
-            </Row>
-          ),
+          cell: count => statusCell(outcomeOf(count)),
         },
       ]}
     />
