@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import type {
   Thread,
@@ -6,10 +5,8 @@ import type {
 } from '../../../../core/contract/threads.contract';
 import { useCommonTexts } from '../../../i18n';
 import { useThreadTexts } from '../../../i18n/texts/threads.texts';
-import { messagesApi } from '../../../services/api/endpoints/messages.api';
-import { openScreen, useScreenParams } from '../../../services/navigation';
+import { useScreenParams } from '../../../services/navigation';
 import { useMe } from '../../../services/session';
-import { confirm } from '../../../shared/components/dialog';
 import { Column, Page, Row, Section } from '../../../shared/components/layout';
 import {
   AppText,
@@ -22,47 +19,41 @@ import {
   RowGroup,
   StatusTag,
   SwitchRow,
-  toastRefusal,
 } from '../../../shared/components/ui';
 import { useNow } from '../../../shared/hooks';
 import { AddPeopleSheet, RenameDialog } from '../components/GroupDialogs';
 import { ThreadAvatar } from '../components/ThreadAvatar';
 import { WithThread } from '../components/WithThread';
 import { useThreadTitles } from '../hooks/useReader';
+import { useThreadSettings } from '../hooks/useThreadSettings';
 import { useThreadTags } from '../hooks/useThreadTags';
 
 interface DetailsProps {
   thread: Thread;
 }
 
-function MemberRow({
-  thread,
-  member: { id, name, role },
-}: DetailsProps & { member: ThreadMember }): ReactElement {
+interface MemberRowProps {
+  member: ThreadMember;
+  onRemove?: (member: ThreadMember) => void;
+}
+
+function MemberRow({ member, onRemove }: MemberRowProps): ReactElement {
+  const { id, name, role } = member;
   const t = useThreadTexts();
   const common = useCommonTexts();
   const me = useMe();
-  const remove = (): Promise<boolean> =>
-    confirm({
-      title: t('removeTitle', { name }),
-      message: t('removeMessage'),
-      icon: 'account-minus-outline',
-      confirmLabel: common('remove'),
-      action: () =>
-        messagesApi.removeMember({ params: { id: thread.id, userId: id } }),
-    });
   return (
     <MenuRow
       label={name}
       detail={joinDetails(common(`role_${role}`), id === me.id && t('you'))}
       leading={<Avatar name={name} size={36} />}
       trailing={
-        thread.mayRemoveMembers &&
+        onRemove &&
         id !== me.id && (
           <IconButton
             icon="account-minus-outline"
             label={t('removeNamed', { name })}
-            onPress={remove}
+            onPress={() => onRemove(member)}
           />
         )
       }
@@ -72,31 +63,12 @@ function MemberRow({
 
 function Details({ thread }: DetailsProps): ReactElement {
   const t = useThreadTexts();
-  const me = useMe();
   const title = useThreadTitles()(thread);
   const { client } = useThreadTags(thread, useNow());
   const [dialog, setDialog] = useState<'rename' | 'add'>();
   const close = (): void => setDialog(undefined);
-  const { id, kind, members } = thread;
-  const mute = useMutation({
-    mutationFn: (muted: boolean) =>
-      messagesApi.edit({ params: { id }, body: { muted } }),
-    scope: { id: `mute ${id}` },
-    onError: toastRefusal,
-  });
-
-  async function leave(): Promise<void> {
-    const hasLeft = await confirm({
-      title: t('leaveTitle'),
-      message: t('leaveMessage'),
-      icon: 'exit-to-app',
-      confirmLabel: t('leaveConfirm'),
-      action: () => messagesApi.removeMember({ params: { id, userId: me.id } }),
-    });
-    if (hasLeft) {
-      openScreen('Messages', { threadId: undefined });
-    }
-  }
+  const { kind, members } = thread;
+  const { isMuted, setMuted, remove, leave } = useThreadSettings(thread);
 
   return (
     <Page width="form">
@@ -121,8 +93,8 @@ function Details({ thread }: DetailsProps): ReactElement {
           inset
           label={t('mute')}
           hint={t('muteHint')}
-          value={mute.isPending ? mute.variables : thread.muted}
-          onChange={mute.mutate}
+          value={isMuted}
+          onChange={setMuted}
         />
         {thread.mayEdit && (
           <MenuRow
@@ -142,7 +114,11 @@ function Details({ thread }: DetailsProps): ReactElement {
       <Section title={t('memberCount', { count: members.length })}>
         <RowGroup>
           {members.map(member => (
-            <MemberRow key={member.id} thread={thread} member={member} />
+            <MemberRow
+              key={member.id}
+              member={member}
+              onRemove={thread.mayRemoveMembers ? remove : undefined}
+            />
           ))}
         </RowGroup>
       </Section>

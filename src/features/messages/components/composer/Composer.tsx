@@ -34,7 +34,7 @@ import { QuickStrip } from './QuickStrip';
 import { ThreadStanding } from './ThreadStanding';
 
 const PHOTOS_AT_ONCE = 6;
-const DOUBLE_TAP_MS = 600;
+const DOUBLE_TAP_MS = 2_000;
 
 interface ComposerProps {
   thread: Thread;
@@ -89,10 +89,11 @@ function Writing({
     }
   }
 
-  const phraseSentAt = useRef(0);
+  const lastTap = useRef({ phrase: '', at: 0 });
   function sendPhrase(phrase: QuickPhrase): void {
-    if (Math.abs(Date.now() - phraseSentAt.current) > DOUBLE_TAP_MS) {
-      phraseSentAt.current = Date.now();
+    const { phrase: last, at } = lastTap.current;
+    if (phrase !== last || Math.abs(Date.now() - at) > DOUBLE_TAP_MS) {
+      lastTap.current = { phrase, at: Date.now() };
       send(phrase);
     }
   }
