@@ -76,6 +76,20 @@ export async function inTransaction<Scope extends Work, Result>(
   }
 }
 
+/** For writes that do not depend on each other. A failure is thrown only once all have stopped, so none outlives the rollback. */
+export async function sideBySide<Item>(
+  items: readonly Item[],
+  write: (item: Item) => Promise<void>,
+): Promise<void> {
+  const faults: unknown[] = [];
+  await Promise.all(
+    items.map(item => write(item).catch(fault => faults.push(fault))),
+  );
+  if (faults.length > 0) {
+    throw faults[0];
+  }
+}
+
 /** A record that is unknown and one that is out of scope get the same 404. */
 export function found<Row>(row: Row | undefined | null, field?: string): Row {
   if (row === undefined || row === null) {

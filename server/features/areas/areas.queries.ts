@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { areasRoutes } from '../../../core/contract/areas.contract';
 import type { Page, QueryOf } from '../../../core/contract/route';
 import { readPage } from '../../services/database/paging';
+import { preparedWrite } from '../../services/database/prepared';
 import type { Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope } from '../../services/work';
 import { siteIdsWorkedBy } from '../people';
@@ -143,15 +144,15 @@ export async function retireCode(
     .execute();
 }
 
-/** Makes changes to one site's areas, templates and visits wait their turn. */
-export async function lockSite(
-  { db, companyId }: CompanyScope,
-  siteId: string,
-): Promise<void> {
-  await db
+const touchSite = preparedWrite((db, site: { id: string; companyId: string }) =>
+  db
     .updateTable('sites')
     .set(eb => ({ archived: eb.ref('archived') }))
-    .where('id', '=', siteId)
-    .where('companyId', '=', companyId)
-    .execute();
+    .where('id', '=', site.id)
+    .where('companyId', '=', site.companyId),
+);
+
+/** Makes changes to one site's areas, templates and visits wait their turn. */
+export function lockSite(scope: CompanyScope, siteId: string): Promise<void> {
+  return touchSite(scope, { id: siteId, companyId: scope.companyId });
 }

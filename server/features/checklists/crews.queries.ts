@@ -1,7 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Span } from '../../../core/rules/durations';
 import { LONGEST_SHIFT_MS } from '../../../core/rules/shift-status';
-import type { Tables } from '../../services/database/tables';
+import { prepared, preparedWrite } from '../../services/database/prepared';
+import type { Db, Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 
 export interface CrewShift {
@@ -29,7 +30,13 @@ type ShiftQuery = SelectQueryBuilder<
   CrewShift
 >;
 
-function crewShifts({ db, companyId }: CompanyScope): ShiftQuery {
+function crewShifts({
+  db,
+  companyId,
+}: {
+  db: Db;
+  companyId: string;
+}): ShiftQuery {
   return db
     .selectFrom('shifts')
     .innerJoin('sites', 'sites.id', 'shifts.siteId')
@@ -51,11 +58,16 @@ function crewShifts({ db, companyId }: CompanyScope): ShiftQuery {
     .orderBy('shifts.id') as ShiftQuery;
 }
 
+const shiftsById = prepared(
+  (db, { companyId, ids }: { companyId: string; ids: readonly string[] }) =>
+    crewShifts({ db, companyId }).where('shifts.id', 'in', ids),
+);
+
 export function selectShifts(
   scope: CompanyScope,
   ids: readonly string[],
 ): Promise<CrewShift[]> {
-  return crewShifts(scope).where('shifts.id', 'in', ids).execute();
+  return shiftsById(scope, { companyId: scope.companyId, ids });
 }
 
 export function selectShiftsOfVisits(
@@ -69,18 +81,37 @@ export function selectShiftsOfVisits(
   return crewShifts(scope).where('shifts.id', 'in', members).execute();
 }
 
+type Owner = ['companyId' | 'siteId' | 'userId', string];
+
+const shiftsDuringBy = (
+  column: Owner[0],
+): ((
+  scope: CompanyScope,
+  args: Span & { companyId: string; id: string; longestAgo: number },
+) => Promise<CrewShift[]>) =>
+  prepared((db, { companyId, id, start, end, longestAgo }) =>
+    crewShifts({ db, companyId })
+      .where(`shifts.${column}`, '=', id)
+      .where('shifts.startAt', '>', longestAgo)
+      .where('shifts.startAt', '<', end)
+      .where('shifts.endAt', '>', start),
+  );
+
+const shiftsDuring = {
+  companyId: shiftsDuringBy('companyId'),
+  siteId: shiftsDuringBy('siteId'),
+  userId: shiftsDuringBy('userId'),
+};
+
 /** Shifts that overlap a span, earliest first. */
 export function selectShiftsDuring(
   scope: CompanyScope,
   { start, end }: Span,
-  [column, id]: ['companyId' | 'siteId' | 'userId', string],
+  [column, id]: Owner,
 ): Promise<CrewShift[]> {
-  return crewShifts(scope)
-    .where(`shifts.${column}`, '=', id)
-    .where('shifts.startAt', '>', start - LONGEST_SHIFT_MS)
-    .where('shifts.startAt', '<', end)
-    .where('shifts.endAt', '>', start)
-    .execute();
+  const { companyId } = scope;
+  const longestAgo = start - LONGEST_SHIFT_MS;
+  return shiftsDuring[column](scope, { companyId, id, start, end, longestAgo });
 }
 
 /** The first shift at a site that is not over and that nobody has clocked in to. */
@@ -143,13 +174,6 @@ export function selectClockOuts(
         .execute();
 }
 
-export async function insertVisitShift(
-  { db }: CompanyScope,
-  visitId: string,
-  { id, userId }: CrewShift,
-): Promise<void> {
-  await db
-    .insertInto('visitShifts')
-    .values({ shiftId: id, visitId, userId })
-    .execute();
-}
+export const insertVisitShift = preparedWrite(
+  (db, row: Tables['visitShifts']) => db.insertInto('visitShifts').values(row),
+);

@@ -1,3 +1,4 @@
+import { prepared } from '../../services/database/prepared';
 import type { CompanyScope } from '../../services/work';
 import type { OneOffRow } from './checklists.tables';
 
@@ -13,20 +14,24 @@ export function selectOneOff(
     .executeTakeFirst();
 }
 
+const oneOffsAt = prepared(
+  (db, args: { siteIds: readonly string[]; state: OneOffRow['state'] }) =>
+    db
+      .selectFrom('oneOffItems')
+      .selectAll()
+      .where('siteId', 'in', args.siteIds)
+      .where('state', '=', args.state)
+      .orderBy('createdAt')
+      .orderBy('id'),
+);
+
 /** Oldest first. */
 export function selectOneOffsAt(
-  { db }: CompanyScope,
+  scope: CompanyScope,
   siteIds: readonly string[],
   state: OneOffRow['state'],
 ): Promise<OneOffRow[]> {
-  return db
-    .selectFrom('oneOffItems')
-    .selectAll()
-    .where('siteId', 'in', siteIds)
-    .where('state', '=', state)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+  return oneOffsAt(scope, { siteIds, state });
 }
 
 export async function insertOneOff(

@@ -47,17 +47,15 @@ export async function planShifts<Shift extends CrewShift>(
   }
   const siteIds = [...new Set(shifts.map(({ siteId }) => siteId))];
   const { start, end } = spanOf(...shifts);
-  const visitsAt = groupedBy(
-    await selectVisitsStarting(scope, siteIds, {
+  const [visits, siteTemplates] = await Promise.all([
+    selectVisitsStarting(scope, siteIds, {
       start: start - LONGEST_VISIT_MS,
       end,
     }),
-    ({ siteId }) => siteId,
-  );
-  const templatesAt = groupedBy(
-    await selectTemplatesAt(scope, siteIds),
-    ({ siteId }) => siteId,
-  );
+    selectTemplatesAt(scope, { siteIds }),
+  ]);
+  const visitsAt = groupedBy(visits, ({ siteId }) => siteId);
+  const templatesAt = groupedBy(siteTemplates, ({ siteId }) => siteId);
 
   return shifts.map(shift => {
     const templates = templatesAt.get(shift.siteId) ?? [];

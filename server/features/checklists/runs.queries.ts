@@ -1,6 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Tick } from '../../../core/contract/checklists.contract';
 import { toIso } from '../../../core/rules/durations';
+import { prepared } from '../../services/database/prepared';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 import type { RunRow, ScanRow } from './checklists.tables';
@@ -103,17 +104,20 @@ export async function markRunsUndone(
     .execute();
 }
 
-export function selectScans(
-  { db }: CompanyScope,
-  visitId: string,
-): Promise<(ScanRow & { userName: string })[]> {
-  return db
+const scansOf = prepared((db, { visitId }: { visitId: string }) =>
+  db
     .selectFrom('visitScans')
     .innerJoin('users', 'users.id', 'visitScans.userId')
     .selectAll('visitScans')
     .select('users.name as userName')
-    .where('visitId', '=', visitId)
-    .execute();
+    .where('visitId', '=', visitId),
+);
+
+export function selectScans(
+  scope: CompanyScope,
+  visitId: string,
+): Promise<(ScanRow & { userName: string })[]> {
+  return scansOf(scope, { visitId });
 }
 
 export function selectScan(

@@ -5,9 +5,10 @@ import type {
   templatesRoutes,
 } from '../../../core/contract/templates.contract';
 import { readPage } from '../../services/database/paging';
+import { prepared } from '../../services/database/prepared';
 import { matchesSearch } from '../../services/database/search';
 import type { Tables } from '../../services/database/tables';
-import type { CompanyScope } from '../../services/work';
+import { found, type CompanyScope } from '../../services/work';
 import type { TemplateRow, VersionRow } from './checklists.tables';
 
 export interface ListedTemplate extends TemplateRow {
@@ -67,24 +68,21 @@ export function selectTemplatePage(
   );
 }
 
+interface AtSites {
+  siteIds: readonly string[];
+}
+
 /** Of sites that are known to be the company's. */
-export function selectTemplatesAt(
-  { db }: CompanyScope,
-  siteIds: readonly string[],
-): Promise<TemplateRow[]> {
-  return db
+export const selectTemplatesAt = prepared((db, { siteIds }: AtSites) =>
+  db
     .selectFrom('templates')
     .selectAll()
     .where('siteId', 'in', siteIds)
-    .where('removed', '=', 0)
-    .execute();
-}
+    .where('removed', '=', 0),
+);
 
-export async function selectSitesWithChecklists(
-  { db }: CompanyScope,
-  siteIds: readonly string[],
-): Promise<string[]> {
-  const rows = await db
+export const selectSitesWithChecklists = prepared((db, { siteIds }: AtSites) =>
+  db
     .selectFrom('templates')
     .select('siteId')
     .where('siteId', 'in', siteIds)
@@ -93,10 +91,8 @@ export async function selectSitesWithChecklists(
         .selectFrom('oneOffItems')
         .select('siteId')
         .where('siteId', 'in', siteIds),
-    )
-    .execute();
-  return rows.map(({ siteId }) => siteId);
-}
+    ),
+);
 
 export async function selectVersions(
   { db }: CompanyScope,
@@ -112,21 +108,25 @@ export async function selectVersions(
   return rows.map(toVersion);
 }
 
+const versionAt = prepared(
+  (db, { templateId, at }: { templateId: string; at: number }) =>
+    db
+      .selectFrom('templateVersions')
+      .select(['id', 'items'])
+      .where('templateId', '=', templateId)
+      .where(eb => eb.or([eb('createdAt', '<=', at), eb('number', '=', 1)]))
+      .orderBy('number', 'desc')
+      .limit(1),
+);
+
 /** The version in force at an instant, or the first if the template is younger. */
 export async function selectVersionAt(
-  { db }: CompanyScope,
+  scope: CompanyScope,
   templateId: string,
   at: number,
 ): Promise<Version> {
-  const row = await db
-    .selectFrom('templateVersions')
-    .select(['id', 'items'])
-    .where('templateId', '=', templateId)
-    .where(eb => eb.or([eb('createdAt', '<=', at), eb('number', '=', 1)]))
-    .orderBy('number', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow();
-  return toVersion(row);
+  const [row] = await versionAt(scope, { templateId, at });
+  return toVersion(found(row));
 }
 
 interface VersionSearch {

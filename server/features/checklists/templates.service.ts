@@ -209,7 +209,9 @@ export async function dropItemsOfArea(
   scope: CompanyScope,
   { areaId, siteId }: { areaId: string; siteId: string },
 ): Promise<void> {
-  for (const template of await selectTemplatesAt(scope, [siteId])) {
+  for (const template of await selectTemplatesAt(scope, {
+    siteIds: [siteId],
+  })) {
     const kept = (await itemsOf(scope, template)).filter(
       item => item.areaId !== areaId,
     );

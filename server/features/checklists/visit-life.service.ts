@@ -5,9 +5,19 @@ import { CLOCK_TOLERANCE_MS } from '../../../core/rules/entries/punch-time';
 import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
 import { workdayOf } from '../../../core/rules/workdays';
 import { toBit } from '../../services/database/tables';
-import { found, inTransaction, type CompanyScope } from '../../services/work';
+import {
+  found,
+  inTransaction,
+  sideBySide,
+  type CompanyScope,
+} from '../../services/work';
 import { lockSite } from '../areas';
-import { latest, withAttendance, type AttendedShift } from './attendance';
+import {
+  groupedBy,
+  latest,
+  withAttendance,
+  type AttendedShift,
+} from './attendance';
 import type { VisitRow } from './checklists.tables';
 import {
   insertVisitShift,
@@ -94,7 +104,11 @@ export async function joinVisit(
   const { shift } = plan;
   const visit = plan.visit ?? (await openVisit(scope, plan, arrivedAt));
   if (!shift.visitId) {
-    await insertVisitShift(scope, visit.id, shift);
+    await insertVisitShift(scope, {
+      shiftId: shift.id,
+      visitId: visit.id,
+      userId: shift.userId,
+    });
   }
   const waiting = await selectOneOffsAt(scope, [shift.siteId], 'waiting');
   await assignOneOffs(
@@ -109,16 +123,6 @@ export async function joinVisit(
     startedAt: Math.min(visit.startedAt, arrivedAt),
     endedAt: null,
   });
-}
-
-async function lockPlan(
-  scope: CompanyScope,
-  siteId: string,
-  shiftId: string,
-): Promise<Plan | undefined> {
-  await lockSite(scope, siteId);
-  const [plan] = await planShifts(scope, await selectShifts(scope, [shiftId]));
-  return plan;
 }
 
 /** Someone is yet to come, may be on a break, or has a phone that is still sending. */
@@ -169,54 +173,63 @@ export async function endIfOver(
   }
 }
 
-/** Punches share commits, so those at sites that never had a checklist are set aside in one query. */
-async function atChecklistSites(
+/**
+ * Punches share commits, so those at sites that never had a checklist are set aside in
+ * one query, and the other sites go side by side and share their round trips.
+ */
+async function forEachPlan(
   scope: CompanyScope,
   { entries }: Clocking,
-): Promise<(Clocking['entries'][number] & { shiftId: string })[]> {
-  const scheduled = entries.flatMap(({ shiftId, ...entry }) =>
-    shiftId ? { ...entry, shiftId } : [],
+  act: (plan: Plan, at: number | null) => Promise<unknown>,
+): Promise<void> {
+  const bySite = groupedBy(
+    entries.flatMap(({ siteId, shiftId, at }) =>
+      shiftId ? { siteId, shiftId, at } : [],
+    ),
+    ({ siteId }) => siteId,
   );
-  const siteIds = scheduled.length
-    ? await selectSitesWithChecklists(
-        scope,
-        scheduled.map(({ siteId }) => siteId),
-      )
+  const sites = bySite.size
+    ? await selectSitesWithChecklists(scope, { siteIds: [...bySite.keys()] })
     : [];
-  return scheduled.filter(({ siteId }) => siteIds.includes(siteId));
+  await sideBySide(sites, async ({ siteId }) => {
+    await lockSite(scope, siteId);
+    for (const { shiftId, at } of bySite.get(siteId) ?? []) {
+      const [plan] = await planShifts(
+        scope,
+        await selectShifts(scope, [shiftId]),
+      );
+      if (plan) {
+        await act(plan, at);
+      }
+    }
+  });
 }
 
 /** A shift with nothing to do opens no visit. */
-export async function beginVisits(
+export function beginVisits(
   scope: CompanyScope,
   clocking: Clocking,
 ): Promise<void> {
-  for (const { siteId, shiftId, at } of await atChecklistSites(
-    scope,
-    clocking,
-  )) {
-    const plan = await lockPlan(scope, siteId, shiftId);
+  return forEachPlan(scope, clocking, async (plan, at) => {
     if (
-      plan &&
-      (plan.visit ||
-        plan.template ||
-        (await selectOneOffsAt(scope, [siteId], 'waiting')).length > 0)
+      plan.visit ||
+      plan.template ||
+      (await selectOneOffsAt(scope, [plan.shift.siteId], 'waiting')).length > 0
     ) {
       await joinVisit(scope, plan, at ?? scope.now);
     }
-  }
+  });
 }
 
-export async function endVisits(
+export function endVisits(
   scope: CompanyScope,
   clocking: Clocking,
 ): Promise<void> {
-  for (const { siteId, shiftId } of await atChecklistSites(scope, clocking)) {
-    const visit = (await lockPlan(scope, siteId, shiftId))?.visit;
-    if (visit) {
-      await endIfOver(scope, visit);
-    }
-  }
+  return forEachPlan(
+    scope,
+    clocking,
+    async ({ visit }) => visit && endIfOver(scope, visit),
+  );
 }
 
 /** For visits that no clock-out will end: it was forgotten or early, or a crewmate never came. */

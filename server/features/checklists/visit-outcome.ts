@@ -78,10 +78,14 @@ export async function reviseVisit(
   visitId: string,
   { authorId, ...changes }: Revision = {},
 ): Promise<VisitRow> {
-  const paced = paceScans(await selectScans(scope, visitId));
+  const [scans, tally] = await Promise.all([
+    selectScans(scope, visitId),
+    tallyVisit(scope, visitId),
+  ]);
+  const paced = paceScans(scans);
   const visit = await updateVisit(scope, visitId, {
     ...changes,
-    ...(await tallyVisit(scope, visitId)),
+    ...tally,
     fastScans: paced.filter(({ tooSoonAfter }) => tooSoonAfter).length,
   });
   if (visit.endedAt !== null && visit.total > 0) {

@@ -4,8 +4,9 @@ import type { Page } from '../../../core/contract/route';
 import type { Task } from '../../../core/contract/templates.contract';
 import type { Span } from '../../../core/rules/durations';
 import { readPage } from '../../services/database/paging';
+import { prepared, preparedWrite } from '../../services/database/prepared';
 import { toBit, type Tables } from '../../services/database/tables';
-import type { CompanyScope } from '../../services/work';
+import { found, type CompanyScope } from '../../services/work';
 import type { VisitItemRow, VisitRow } from './checklists.tables';
 
 export interface VisitTask extends Task {
@@ -17,7 +18,11 @@ type Tally = Pick<VisitRow, 'total' | 'done' | 'skipped' | 'damagedLabels'>;
 function companyVisits({
   db,
   companyId,
-}: CompanyScope): SelectQueryBuilder<Tables, 'visits', VisitRow> {
+}: Pick<CompanyScope, 'db' | 'companyId'>): SelectQueryBuilder<
+  Tables,
+  'visits',
+  VisitRow
+> {
   return db.selectFrom('visits').selectAll().where('companyId', '=', companyId);
 }
 
@@ -28,17 +33,22 @@ export function selectVisit(
   return companyVisits(scope).where('id', '=', id).executeTakeFirst();
 }
 
+const visitsStarting = prepared(
+  (db, args: Span & { companyId: string; siteIds: readonly string[] }) =>
+    companyVisits({ db, companyId: args.companyId })
+      .where('siteId', 'in', args.siteIds)
+      .where('startAt', '>=', args.start)
+      .where('startAt', '<', args.end)
+      .orderBy('startAt'),
+);
+
 export function selectVisitsStarting(
   scope: CompanyScope,
   siteIds: readonly string[],
   { start, end }: Span,
 ): Promise<VisitRow[]> {
-  return companyVisits(scope)
-    .where('siteId', 'in', siteIds)
-    .where('startAt', '>=', start)
-    .where('startAt', '<', end)
-    .orderBy('startAt')
-    .execute();
+  const { companyId } = scope;
+  return visitsStarting(scope, { companyId, siteIds, start, end });
 }
 
 export function selectOpenVisits(scope: CompanyScope): Promise<VisitRow[]> {
@@ -63,24 +73,21 @@ export function selectVisitPage(
   );
 }
 
-export async function insertVisit(
-  { db }: CompanyScope,
-  row: VisitRow,
-): Promise<void> {
-  await db.insertInto('visits').values(row).execute();
-}
+export const insertVisit = preparedWrite((db, row: VisitRow) =>
+  db.insertInto('visits').values(row),
+);
 
-export function updateVisit(
-  { db }: CompanyScope,
+const changeVisit = prepared(
+  (db, { id, ...changes }: Partial<VisitRow> & { id: string }) =>
+    db.updateTable('visits').set(changes).where('id', '=', id).returningAll(),
+);
+
+export async function updateVisit(
+  scope: CompanyScope,
   id: string,
   changes: Partial<VisitRow>,
 ): Promise<VisitRow> {
-  return db
-    .updateTable('visits')
-    .set(changes)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return found((await changeVisit(scope, { id, ...changes }))[0]);
 }
 
 export function toTask(row: VisitItemRow): VisitTask {
@@ -123,9 +130,17 @@ export function selectVisitItem(
     .executeTakeFirst();
 }
 
+const insertVisitItems = preparedWrite(
+  (db, { rows }: { rows: VisitItemRow[] }) =>
+    db
+      .insertInto('visitItems')
+      .values(rows)
+      .onConflict(conflict => conflict.doNothing()),
+);
+
 /** After those that the visit has. One that it already has stays as it is. */
 export async function appendVisitItems(
-  { db }: CompanyScope,
+  scope: CompanyScope,
   visit: VisitRow,
   tasks: readonly VisitTask[],
 ): Promise<void> {
@@ -147,11 +162,7 @@ export async function appendVisitItems(
     }),
   );
   if (rows.length > 0) {
-    await db
-      .insertInto('visitItems')
-      .values(rows)
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+    await insertVisitItems(scope, { rows });
   }
 }
 
@@ -182,11 +193,8 @@ export async function deleteOpenVisitItem(
     .execute();
 }
 
-export function tallyVisit(
-  { db }: CompanyScope,
-  visitId: string,
-): Promise<Tally> {
-  return db
+const tally = prepared((db, { visitId }: { visitId: string }) =>
+  db
     .selectFrom('visitItems')
     .select(({ fn }) => [
       fn.countAll<number>().as('total'),
@@ -198,6 +206,12 @@ export function tallyVisit(
         'damagedLabels',
       ),
     ])
-    .where('visitId', '=', visitId)
-    .executeTakeFirstOrThrow();
+    .where('visitId', '=', visitId),
+);
+
+export async function tallyVisit(
+  scope: CompanyScope,
+  visitId: string,
+): Promise<Tally> {
+  return found((await tally(scope, { visitId }))[0]);
 }

@@ -48,9 +48,9 @@ function shapeOf(args: Values): string | undefined {
   for (const name in args) {
     const value = args[name];
     if (!Array.isArray(value)) {
-      shape += value === undefined ? '-' : '?';
+      shape += value === undefined ? '' : `${name},`;
     } else if (value.length <= LONGEST_KEPT_LIST) {
-      shape += `[${slotCount(value)}]`;
+      shape += `${name} ${slotCount(value)},`;
     } else {
       return undefined;
     }
@@ -92,7 +92,7 @@ function compiler<Args extends object, Row>(
 /**
  * Builds a hot query once. `build` gets placeholders rather than values, so it may only
  * hand them to Kysely, or see whether one is undefined. An argument may also be a list of
- * rows, or of ids for an `in`. Every call must pass the same keys in the same order.
+ * rows, or of ids for an `in`. Every row must have the same keys.
  * Reads that a transaction awaits together share one round trip.
  */
 export function prepared<Args extends object, Row>(
