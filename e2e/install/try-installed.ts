@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 import { authRoutes } from '../../core/contract/auth.contract';
 import { timeReviewRoutes } from '../../core/contract/time-review.contract';
 import { ApiUser } from '../../server/client/api-user';
@@ -12,7 +12,7 @@ const EMAIL = 'ana@example.com';
 async function expectPage(
   browser: Browser,
   url: string,
-  words: RegExp,
+  expectShown: (page: Page) => Promise<void>,
 ): Promise<void> {
   const page = await browser.newPage();
   const faults: string[] = [];
@@ -23,7 +23,7 @@ async function expectPage(
     }
   });
   await page.goto(url);
-  await page.getByText(words).first().waitFor();
+  await expectShown(page);
   assert.deepEqual(faults, []);
   await page.close();
 }
@@ -42,7 +42,9 @@ async function tryServe(
   };
   const server = await spawnJsm('serve', environment, jsm);
   try {
-    await expectPage(browser, String(server.setupLink), /Company name/);
+    await expectPage(browser, String(server.setupLink), page =>
+      page.getByText('Company name').first().waitFor(),
+    );
     await command(
       `company create --name Shine --timezone UTC --admin-name Ana --admin-email ${EMAIL}`,
     );
@@ -72,7 +74,10 @@ async function tryDemo(jsm: string[], browser: Browser): Promise<void> {
       await expectPage(
         browser,
         `${demo.url}/demo/sign-in/${role}`,
-        /Messages|Mensajes/,
+        async page => {
+          await page.getByRole('button', { name: 'Sign in here' }).click();
+          await page.getByText('Messages').first().waitFor();
+        },
       );
     }
   } finally {
