@@ -57,7 +57,7 @@ export const { useTexts: useVisitTexts, translate: visitText } = defineTexts(
       undid: 'Undid “{{item}}”',
       doubled: 'Another tick of this item counts instead',
       sentLater: 'Sent {{time}}',
-      serviceLog: 'Service log',
+      serviceLog: 'Service record',
       newLabel: 'Print a new label',
       lastDays: '{{days}} days',
       completion: 'Completion',

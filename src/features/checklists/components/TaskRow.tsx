@@ -57,6 +57,7 @@ export const TaskRow = memo(function TaskRowView({
       <Tappable
         role="checkbox"
         aria-label={text}
+        accessibilityHint={detail}
         aria-checked={isDone}
         disabled={disabled}
         onPress={() => onPress(item)}

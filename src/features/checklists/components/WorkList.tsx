@@ -33,6 +33,8 @@ interface ListView {
 interface WorkListProps {
   list: Checklist;
   items: ShownItem[];
+  /** The same items, a moment behind: for counts, and for what comes next. */
+  counted: ShownItem[];
   isClockedIn: boolean;
 }
 
@@ -65,11 +67,12 @@ function placesOf({ items }: Checklist, { first, folded }: ListView): Place[] {
 export function WorkList({
   list,
   items,
+  counted,
   isClockedIn,
 }: WorkListProps): ReactElement {
   const t = useChecklistTexts();
   const scroller = useRef<FlatList<Place>>(null);
-  const groups = groupByArea(items);
+  const groups = useMemo(() => groupByArea(counted), [counted]);
   const next = groups.find(isUnfinished);
   const [view, setView] = useState(() => viewOn(groups, next?.areaId));
   const nameOf = (areaId: AreaId): string =>

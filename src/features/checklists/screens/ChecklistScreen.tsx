@@ -66,8 +66,9 @@ export function ChecklistScreen(): ReactElement {
   const { shiftId } = useScreenParams<'Checklist'>();
   const { query, list, items } = useChecklist(shiftId);
   const clock = useClock();
-  // On a slow phone the row answers a tap first, and the total follows.
-  const counted = useDeferredValue(items);
+  // On a slow phone the row answers a tap first, and the counts follow.
+  const deferred = useDeferredValue(items);
+  const counted = deferred.length > 0 ? deferred : items;
   useScreenTitle(list?.siteName);
   useEffect(warmUpScanner, []);
 
@@ -93,6 +94,7 @@ export function ChecklistScreen(): ReactElement {
       <WorkList
         list={list}
         items={items}
+        counted={counted}
         isClockedIn={clock?.open?.shiftId === shiftId}
       />
     </View>
