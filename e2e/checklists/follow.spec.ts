@@ -38,9 +38,15 @@ for (const width of [390, 1280]) {
     }
     await begin(now - 30 * MINUTE_MS);
 
-    const page = await openAs(company.manager, { width, path: 'more' });
+    const page = await openAs(company.manager, { width });
     const button = name => page.getByRole('button', { name });
     const shown = text => page.getByText(text).filter({ visible: true });
+    await expect(button(/^Acme Tower.*In progress/)).toContainText(
+      '0 of 4 done',
+    );
+    await button(/^See all.*0 of 1 visit finished/).scrollIntoViewIfNeeded();
+    await screenshot(page, 'tonight');
+    await page.getByRole('tab', { name: 'More' }).click();
     await button(/^Visits/).click();
     await expect(shown('0 of 4 done')).toBeVisible();
 
@@ -58,7 +64,17 @@ for (const width of [390, 1280]) {
     await screenshot(page, 'board');
     await expectAccessible(page);
 
+    await expect(page.getByRole('table').getByRole('columnheader')).toHaveCount(
+      width > 900 ? 5 : 0,
+    );
+
+    await page.getByRole('tab', { name: 'All visits' }).click();
+    await expect(shown('3 visits')).toBeVisible();
+    await button(/^Dates/).click();
     await tick('glass', { outcome: 'skipped', reason: 'Room locked' });
+    await expect(page.getByRole('dialog')).toContainText('Skipped at');
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await button(/^Skipped at/).click();
     await expect(page).toHaveURL(/visits\/.+/);
     await expect(shown('Skipped: Room locked')).toBeVisible();

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { Checklist } from '../../../../core/contract/checklists.contract';
 import {
   groupByArea,
-  progressOf,
   type AreaGroup,
 } from '../../../../core/rules/checklists/progress';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';

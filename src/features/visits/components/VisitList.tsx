@@ -22,6 +22,13 @@ interface VisitListProps {
   empty: BlankStateProps;
 }
 
+const drawProgress = (visit: VisitListing): ReactElement => (
+  <VisitProgress visit={visit} />
+);
+const drawTags = (visit: VisitListing): ReactElement => (
+  <VisitTags visit={visit} />
+);
+
 export function VisitList(list: VisitListProps): ReactElement {
   const t = useVisitTexts();
   const format = useFormat();
@@ -85,12 +92,12 @@ export function VisitList(list: VisitListProps): ReactElement {
         {
           title: t('progress'),
           width: 210,
-          cell: visit => <VisitProgress visit={visit} />,
+          cell: drawProgress,
         },
         {
           title: t('status'),
           width: 190,
-          cell: visit => <VisitTags visit={visit} />,
+          cell: drawTags,
         },
       ]}
     />

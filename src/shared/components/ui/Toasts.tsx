@@ -33,7 +33,9 @@ function show(message: MessageOptions, until: number): void {
   }
   if (host && duration > 0) {
     latest = { host, message, until };
-    host.showMessage({ ...message, duration });
+    // Over a dialog a press only dismisses, since the screen that it opened would lie beneath.
+    const onPress = hosts.length === 1 ? message.onPress : undefined;
+    host.showMessage({ ...message, duration, onPress });
   }
 }
 
