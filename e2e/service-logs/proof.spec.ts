@@ -186,3 +186,28 @@ test('a visit with a skip reaches the client once a manager adds a word', async 
   const pdf = await readFile(await (await saving).path(), 'latin1');
   expect(pdf).toMatch(/^%PDF-[^]*\/DCTDecode/);
 });
+
+test('a manager renames and removes service types', async ({
+  company,
+  openAs,
+}) => {
+  const page = await openAs(company.manager, {
+    width: 390,
+    path: 'service-types',
+  });
+  await page.getByRole('button', { name: /^Floor care/ }).click();
+  await page.getByLabel('Name', { exact: true }).fill('disinfection');
+  await button(page, 'Save').click();
+  await expect(shown(page, /already a service type/)).toBeVisible();
+  await page.getByLabel('Name', { exact: true }).fill('Strip and wax');
+  await button(page, 'Save').click();
+  const renamed = page.getByRole('button', { name: /^Strip and wax/ });
+  await renamed.click();
+  await button(page, 'Remove').click();
+  await button(
+    page.getByRole('dialog', { name: /Remove Strip/ }),
+    'Remove',
+  ).click();
+  await expect(shown(page, 'Strip and wax')).toHaveCount(0);
+  await expect(shown(page, 'Disinfection')).toBeVisible();
+});

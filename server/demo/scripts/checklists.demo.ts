@@ -5,7 +5,12 @@ import {
 } from '../../../core/contract/checklists.contract';
 import type { Shift } from '../../../core/contract/schedule.contract';
 import { groupByArea } from '../../../core/rules/checklists/progress';
-import { MINUTE_MS, SECOND_MS, toIso } from '../../../core/rules/durations';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  toIso,
+} from '../../../core/rules/durations';
 import { demoPhoto } from '../demo-photos';
 import type { DemoScript, DemoStage } from '../demo-stage';
 
@@ -16,6 +21,28 @@ const EVERY = {
   damagedLabel: 17,
   hurriedScans: 11,
 };
+
+/** The demo's client finds the last nights complete, and its manager always has a record to release. */
+function befalls(
+  { sites, shifts, now }: DemoStage,
+  shift: Shift,
+  count: number,
+  mishap: keyof typeof EVERY,
+): boolean {
+  if (
+    shift.siteId === sites.tower.id &&
+    Date.parse(shift.end) > now - 4 * DAY_MS
+  ) {
+    return false;
+  }
+  const lastAtClinic = shifts.findLast(
+    ({ siteId, end }) => siteId === sites.clinic.id && Date.parse(end) < now,
+  );
+  return (
+    count % EVERY[mishap] === 0 ||
+    (mishap === 'lockedRoom' && shift === lastAtClinic)
+  );
+}
 
 interface Props {
   codes: Map<string | null, string | undefined>;
@@ -32,7 +59,7 @@ function workShift(
   );
   const start = Date.parse(shift.start) + 26 * MINUTE_MS;
   const has = (mishap: keyof typeof EVERY): boolean =>
-    count % EVERY[mishap] === 0;
+    befalls(stage, shift, count, mishap);
   const isLuis = person === stage.cleaners.luis;
   if (!person) {
     return;

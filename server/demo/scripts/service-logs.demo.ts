@@ -2,7 +2,7 @@ import { areasRoutes } from '../../../core/contract/areas.contract';
 import { messagesRoutes } from '../../../core/contract/messages.contract';
 import { serviceLogsRoutes as routes } from '../../../core/contract/service-logs.contract';
 import type { Site } from '../../../core/contract/sites.contract';
-import { HOUR_MS, MINUTE_MS } from '../../../core/rules/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/rules/durations';
 import { say } from '../../client/chat';
 import { demoPhoto, type DemoScene } from '../demo-photos';
 import type { DemoScript, DemoStage } from '../demo-stage';
@@ -84,16 +84,20 @@ function logExtra(
   });
 }
 
-/** Each morning but the last two, so that some are left for whoever tries the demo. */
+/** The newest are left for whoever tries the demo. */
 async function releaseHeldLogs({
   supervisor,
   runDueJob,
+  now,
 }: DemoStage): Promise<void> {
   await runDueJob('end-visits');
   const { items } = await supervisor.call(routes.listServiceLogs, {
     query: { status: 'held' },
   });
-  for (const { id, visit } of items) {
+  const older = items.filter(
+    ({ performedAt }) => Date.parse(performedAt) < now - 4 * DAY_MS,
+  );
+  for (const { id, visit } of older) {
     const text = visit?.unfinished.some(({ reason }) => reason)
       ? 'One room was locked when we came. We have asked the front desk for a key, and will do it on our next visit.'
       : 'We are sorry that we did not get to everything. It comes first on our next visit.';
@@ -132,7 +136,7 @@ function complain(stage: DemoStage): void {
 export const serviceLogsDemo: DemoScript = async stage => {
   EXTRAS.forEach(extra => logExtra(stage, extra));
   complain(stage);
-  for (let day = -14; day < -1; day += 1) {
+  for (let day = -14; day < 0; day += 1) {
     stage.at(stage.localTime(day, '08:40'), () => releaseHeldLogs(stage));
   }
   stage.at(stage.now, () => stage.runDueJob('end-visits'));

@@ -66,7 +66,7 @@ function LogPage({ log, onRefresh }: LogPageProps): ReactElement {
             grow
             variant="secondary"
             icon="message-text-outline"
-            label={t('ask')}
+            label={t('write')}
             busy={isOpening}
             onPress={write}
           />
