@@ -28,7 +28,7 @@ export interface Fleet {
   startServer(): Promise<void>;
   /** Closes again, so that no reader keeps SQLite from having to recover. */
   withPlatform<Result>(
-    use: (platform: Platform) => Promise<Result>,
+    act: (platform: Platform) => Promise<Result>,
   ): Promise<Result>;
   close(): Promise<void>;
 }
@@ -70,9 +70,9 @@ export async function startFleet(engine: Engine): Promise<Fleet> {
         }
       });
     },
-    async withPlatform(use) {
+    async withPlatform(act) {
       const platform = await openPlatform(readSettings(environment, ''));
-      return use(platform).finally(() => closePlatform(platform));
+      return act(platform).finally(() => closePlatform(platform));
     },
     async close() {
       await Promise.all(fleet.servers.map(fleet.kill));

@@ -7,7 +7,7 @@ import type { Engine } from '../../server/testing/test-database';
 import { runStorm } from './storm';
 
 const ENGINES: Engine[] = ['sqlite', 'postgres'];
-const VIOLATIONS_SHOWN = 20;
+const SHOWN_OF_EACH_KIND = 3;
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
@@ -26,6 +26,17 @@ function countOf(name: keyof typeof options): number {
   return Number(options[name]);
 }
 
+function showViolations(violations: string[]): void {
+  const kindOf = (line: string): string => line.replace(/:.*/s, '');
+  for (const kind of new Set(violations.map(kindOf))) {
+    const lines = violations.filter(line => kindOf(line) === kind);
+    console.error(`${lines.length} such as:`);
+    lines
+      .slice(0, SHOWN_OF_EACH_KIND)
+      .forEach(line => console.error(`  ${line}`));
+  }
+}
+
 async function survivesStorm(engine: Engine): Promise<boolean> {
   announce(`Shifts through a storm on ${engine}, seed ${options.seed}`);
   const { violations, ...counts } = await runStorm({
@@ -38,7 +49,7 @@ async function survivesStorm(engine: Engine): Promise<boolean> {
   console.log(
     `\n${counts.writes} writes, ${counts.kills} server kills, ${counts.databaseCrashes} database crashes, ${counts.appKills} app kills: ${violations.length} violations`,
   );
-  violations.slice(0, VIOLATIONS_SHOWN).forEach(line => console.error(line));
+  showViolations(violations);
   return violations.length === 0;
 }
 
