@@ -28,10 +28,10 @@ export function useFitsGrid({ from, to }: PayRange): boolean {
 }
 
 interface DaysProps extends PayRange {
-  draw: (date: string) => ReactElement;
+  children: (date: string) => ReactElement;
 }
 
-function Days({ from, to, draw }: DaysProps): ReactElement {
+function Days({ from, to, children }: DaysProps): ReactElement {
   const { weekStartsOn } = useCalendar();
   return (
     <View style={styles.days}>
@@ -43,7 +43,7 @@ function Days({ from, to, draw }: DaysProps): ReactElement {
             date > from && weekdayOf(date) === weekStartsOn && styles.newWeek,
           ]}
         >
-          {draw(date)}
+          {children(date)}
         </View>
       ))}
     </View>
@@ -58,9 +58,8 @@ export function GridHead(range: PayRange): ReactElement {
       <AppText variant="label" style={styles.name}>
         {t('employee')}
       </AppText>
-      <Days
-        {...range}
-        draw={date => (
+      <Days {...range}>
+        {date => (
           <>
             <AppText variant="caption" ink="secondary" align="center">
               {format.weekday(date)}
@@ -70,7 +69,7 @@ export function GridHead(range: PayRange): ReactElement {
             </AppText>
           </>
         )}
-      />
+      </Days>
       {[...rates.map(({ name }) => name), 'total' as const].map(name => (
         <AppText key={name} variant="caption" align="right" style={styles.sum}>
           {t(name)}
@@ -110,12 +109,9 @@ export const GridRow = memo(function PersonRow({
           <StatusTag key={tag.label} {...tag} />
         ))}
       </View>
-      <Days
-        {...{ from, to }}
-        draw={date => (
-          <DayCell day={sheet.days.find(day => day.date === date)} />
-        )}
-      />
+      <Days {...{ from, to }}>
+        {date => <DayCell day={sheet.days.find(day => day.date === date)} />}
+      </Days>
       {rates.map(({ name, field, ink }) => (
         <AppText
           key={name}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTimesheetTexts } from '../../../i18n/texts/timesheets.texts';
 import { openScreen } from '../../../services/navigation';
 import { RecordList } from '../../../shared/components/list';
-import { AppText, Avatar, StatusTag } from '../../../shared/components/ui';
+import { AppText, Avatar } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { useOvertimeWarnings } from '../hooks/useTimesheets';
 import type { ViewProps } from './WithRange';
@@ -53,12 +53,7 @@ export function OvertimeList({ top }: ViewProps): ReactElement {
         {
           title: t('wouldAdd'),
           align: 'right',
-          cell: each => (
-            <StatusTag
-              tone="amber"
-              label={`${t('overtime')} ${duration(each.addedOvertimeSeconds)}`}
-            />
-          ),
+          cell: each => duration(each.addedOvertimeSeconds),
         },
         {
           title: t('startsOn'),

@@ -32,6 +32,9 @@ export function SiteHoursList({ range, top, footer }: ViewProps): ReactElement {
     return { label, tone: gap > 0 ? 'amber' : 'blue' };
   }
 
+  const tag = (site: SiteHours): ReactElement => (
+    <StatusTag {...verdict(site)} />
+  );
   const bar = (site: SiteHours): ReactElement => (
     <ProgressBar
       done={Math.min(site.workedSeconds, site.scheduledSeconds)}
@@ -83,7 +86,7 @@ export function SiteHoursList({ range, top, footer }: ViewProps): ReactElement {
           title: t('difference'),
           width: 180,
           align: 'right',
-          cell: site => <StatusTag {...verdict(site)} />,
+          cell: tag,
         },
       ]}
       empty={{

@@ -51,6 +51,11 @@ export function TravelOffers({ range, top, footer }: ViewProps): ReactElement {
     `${format.day(start)}, ${format.timeRange(start, end)}`;
   const route = (offer: TravelOffer): string =>
     t('fromTo', { from: offer.fromSiteName, to: offer.toSiteName });
+  const buttonsOf = (offer: TravelOffer): ReactElement => (
+    <Row>
+      <OfferButtons {...{ offer, range }} />
+    </Row>
+  );
   return (
     <RecordList
       top={top}
@@ -89,11 +94,7 @@ export function TravelOffers({ range, top, footer }: ViewProps): ReactElement {
           width: 250,
           align: 'right',
           interactive: true,
-          cell: offer => (
-            <Row>
-              <OfferButtons {...{ offer, range }} />
-            </Row>
-          ),
+          cell: buttonsOf,
         },
       ]}
       footer={
