@@ -44,6 +44,16 @@ export const authRoutes = {
     access: 'signedIn',
     reply: replies<IssuedToken>(),
   }),
+  revokeToken: route({
+    method: 'POST',
+    path: '/auth/revoke',
+    summary:
+      'End a token that a device has erased, named by its SHA-256 in hex. An unknown one gets the same reply.',
+    access: 'public',
+    body: shape({ digest: filledText().length(64).required() }),
+    reply: replies<void>(),
+    status: 204,
+  }),
   signOut: route({
     method: 'POST',
     path: '/auth/sign-out',

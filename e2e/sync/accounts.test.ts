@@ -34,6 +34,33 @@ test('a sign-in whose signal drops after the code is accepted succeeds when trie
   expect(state()).toMatchObject({ status: 'ready', me: { id } });
 });
 
+test.each(['keeps running', 'is restarted'])(
+  'a token erased offline ends when the network returns and the app %s',
+  async app => {
+    const { token } = rig.phone.session.credential();
+    const statusOfToken = async () =>
+      (
+        await fetch(`${rig.server.url}/me`, {
+          headers: { authorization: `Bearer ${token}` },
+        })
+      ).status;
+    await rig.goOffline();
+    await rig.phone.session.signOut();
+    const { secret, stores } = rig.phone.disk;
+    expect([secret, ...stores.device].join()).not.toContain(token);
+    expect(await statusOfToken()).toBe(200);
+    if (app === 'is restarted') {
+      rig.phone.kill();
+      rig.wire.heal();
+      rig.phone = await rig.phone.relaunch();
+    } else {
+      rig.wire.heal();
+    }
+    await until(async () => (await statusOfToken()) === 401);
+    await until(() => ![...stores.device.keys()].join().includes('revoke'));
+  },
+);
+
 test('a link that a mail scanner opened twice still works, once', async () => {
   const [link, linkToken] = (await mailFor(rig.company.client)).match(
     /http\S+#token=(\S+)/,

@@ -56,9 +56,10 @@ test('every declared route is served, and every guarded one is probed', () => {
   );
 });
 
-test('only signing in and first-run set-up need no token', () => {
+test('only signing in, revoking and first-run set-up need no token', () => {
   expect(namesOf(routes.filter(({ access }) => access === 'public'))).toEqual([
     'POST /auth/request-code',
+    'POST /auth/revoke',
     'POST /auth/verify',
     'POST /setup',
   ]);

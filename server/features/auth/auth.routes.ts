@@ -1,6 +1,6 @@
 import { authRoutes as routes } from '../../../core/contract/auth.contract';
 import { serve, serveUnwrapped } from '../../services/endpoint';
-import { createSocketToken, signOut } from './sessions.service';
+import { createSocketToken, revokeToken, signOut } from './sessions.service';
 import { requestCode, showSignInCode, verifySignIn } from './sign-in.service';
 
 export const authEndpoints = [
@@ -13,6 +13,7 @@ export const authEndpoints = [
   })),
   serve(routes.createSocketToken, createSocketToken),
   serve(routes.signOut, signOut),
+  serve(routes.revokeToken, (work, { body }) => revokeToken(work, body.digest)),
   serve(routes.showSignInCode, (caller, { params }) =>
     showSignInCode(caller, params.id),
   ),

@@ -146,6 +146,25 @@ export async function signOut(caller: Caller): Promise<void> {
   recheckSockets(caller, { userIds: [caller.userId] });
 }
 
+export async function revokeToken(
+  work: Work,
+  hexDigest: string,
+): Promise<void> {
+  const id = Buffer.from(hexDigest, 'hex').toString('base64url');
+  const [identity] = await selectIdentities(work, { ids: [id] });
+  if (identity) {
+    await deleteSession(work, id);
+    recheckSockets(
+      {
+        ...work,
+        companyId: identity.companyId,
+        company: companyFactsOf(identity),
+      },
+      { userIds: [identity.userId] },
+    );
+  }
+}
+
 export function forgetLapsedTokens(work: Work): Promise<void> {
   return deleteLapsedTokens(work, work.now - LAPSES_AFTER_MS);
 }

@@ -16,6 +16,7 @@ import {
   type SocketClient,
 } from '../realtime/socket-client';
 import { createSession } from '../session/create-session';
+import { createRevocations } from '../session/revocations';
 import type { SessionControl } from '../session/session-state';
 import { createVault } from '../session/vault';
 import type { Keychain, PhotoFiles, Tabs } from '../storage/device-parts';
@@ -50,6 +51,8 @@ export interface DataLayer {
   stop(): void;
   /** Marks these topics stale, or all of them. */
   invalidateTopics(topics?: readonly Topic[]): void;
+  /** Ends the tokens of sign-outs that their server has not heard of. */
+  revokeErasedTokens(): void;
   /** Tries everything now: the app is back on screen, or the network changed. */
   reconnect(): Promise<void>;
   /** Faults that no screen is waiting on, such as a failed write to disk. */
@@ -90,8 +93,16 @@ export function createDataLayer(
     timing,
   );
 
-  const session = createSession({
+  // Only the server in use tells whether the device is offline.
+  const revocations = createRevocations(deviceShelf, (serverUrl, request) =>
+    serverUrl === session.getState().serverUrl
+      ? client.sendUnsigned(request)
+      : device.exchange({ serverUrl }, request, timing.timeoutMs),
+  );
+
+  const session: SessionControl = createSession({
     client,
+    revocations,
     tabs,
     onFault,
     vault: createVault({ keychain, deviceShelf, accountShelf, onFault }),
@@ -180,9 +191,11 @@ export function createDataLayer(
     realtime,
     invalidateTopics,
     onFault: faults.subscribe,
+    revokeErasedTokens: () => void revocations.sendWaiting().catch(onFault),
     async start(defaultServerUrl) {
       stopKeepingInStep = keepInStep(layer);
       await session.restore(defaultServerUrl);
+      layer.revokeErasedTokens();
       refreshSession();
     },
     stop() {
@@ -196,6 +209,7 @@ export function createDataLayer(
     async reconnect() {
       realtime.nudge();
       outbox.hurry();
+      layer.revokeErasedTokens();
       await (session.credential() ? refreshSession() : network.check());
     },
   };

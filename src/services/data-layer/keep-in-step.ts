@@ -24,6 +24,7 @@ export function keepInStep({
   outbox,
   realtime,
   invalidateTopics,
+  revokeErasedTokens,
 }: DataLayer): Unsubscribe {
   const staleTopics = new Set<Topic>();
   let coalescing: Timer | undefined;
@@ -61,6 +62,7 @@ export function keepInStep({
       outbox.drain();
       realtime.nudge();
       invalidateTopics();
+      revokeErasedTokens();
     }
   }
 

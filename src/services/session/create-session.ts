@@ -8,6 +8,7 @@ import type { ApiRequest, Credential } from '../api/transport';
 import { createEmitter } from '../data-layer/primitives/emitter';
 import { createObservable } from '../data-layer/primitives/observable';
 import type { Tabs } from '../storage/device-parts';
+import type { Revocations } from './revocations';
 import type { SessionControl, SessionState } from './session-state';
 import type { AccountCredential, Profile, Vault } from './vault';
 
@@ -23,6 +24,7 @@ export interface Belongings {
 interface SessionDependencies {
   client: Client;
   vault: Vault;
+  revocations: Revocations;
   tabs: Tabs;
   belongings: Belongings;
   onFault(error: unknown): void;
@@ -52,6 +54,7 @@ async function fetchProfile(
 export function createSession({
   client,
   vault,
+  revocations,
   tabs,
   belongings,
   onFault,
@@ -134,10 +137,7 @@ export function createSession({
 
   function leaveAndRevoke(): void {
     if (credential) {
-      // Offline this fails, and the erased token lapses unused.
-      client
-        .sendAs(credential, requestOf(authRoutes.signOut))
-        .catch(() => undefined);
+      revocations.add(credential).catch(onFault);
     }
     leave();
   }

@@ -10,7 +10,7 @@ export interface Profile {
   company: Company;
 }
 
-export interface AccountCredential extends Credential {
+export interface AccountCredential extends Required<Credential> {
   /** One person on one server. Their stored keys start with it. */
   account: string;
 }
