@@ -38,7 +38,7 @@ export const oddScalars: unknown[] = [
     '$1',
     '?',
     '/',
-    '..',
+    '../a',
   ],
   ...['<b>&', '=1+1', '{{name}}', '$&', '__proto__', 'constructor', 'null'],
   ...['🧹', '\ud800', '\u0301', '\u202e', 'İß', '\ufdfa'.repeat(200), 'نظافة'],
