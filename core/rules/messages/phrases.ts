@@ -24,7 +24,7 @@ const phrases = {
   out_of_supplies: {
     offeredTo: crew,
     en: "We're out of supplies",
-    es: 'Se nos acabaron los suministros',
+    es: 'Se nos acabaron los insumos',
   },
   on_my_way: {
     offeredTo: [...crew, ...office],

@@ -79,7 +79,7 @@ export const { useTexts: useChecklistTexts, translate: checklistText } =
       skipped: 'Omitida: {{reason}}',
       reason_locked: 'Cuarto cerrado con llave',
       reason_occupied: 'Cuarto ocupado',
-      reason_supplies: 'Sin suministros',
+      reason_supplies: 'Sin insumos',
       reason_time: 'Sin tiempo',
       undo: 'Deshacer',
       undoTitle: '¿Deshacer esta tarea?',

@@ -134,7 +134,7 @@ export const { useTexts: useClockTexts, translate: clockText } = defineTexts(
       unavailable:
         'Revisa que la ubicación esté activada. Acércate a una ventana o sal, e inténtalo de nuevo.',
       noSites:
-        'Este teléfono no conoce ningún sitio donde marcar. Conéctate una vez o pide a tu supervisor que agregue el sitio.',
+        'Este teléfono no conoce ningún sitio donde marcar. Conéctate una vez o pide a tu gerente que agregue el sitio.',
       tryAgain: 'Intentar de nuevo',
       notSaved: 'Ese registro no se guardó',
       understood: 'Entendido',
@@ -148,8 +148,8 @@ export const { useTexts: useClockTexts, translate: clockText } = defineTexts(
       overstayTitle: '¿Sigues trabajando?',
       overstay:
         'Tu entrada en {{site}} sigue abierta ({{time}}). Si ya te fuiste, avisa a qué hora.',
-      heldTitle: 'Pendiente de un supervisor',
-      held: 'Tu tiempo en {{site}} está guardado. Contará cuando un supervisor lo apruebe.',
+      heldTitle: 'Pendiente de un gerente',
+      held: 'Tu tiempo en {{site}} está guardado. Contará cuando un gerente lo apruebe.',
       refusedTitle: 'El servidor rechazó un registro o aviso',
       seeWhy: 'Ver qué pasó',
       instructions: 'Instrucciones del sitio',

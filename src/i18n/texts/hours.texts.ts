@@ -144,7 +144,7 @@ export const { useTexts: useHoursTexts, translate: hoursText } = defineTexts(
       breaks_other: '{{count}} descansos sin pago: {{times}}',
       noChanges: 'Nadie ha cambiado tus horas',
       noChangesHint:
-        'Cada cambio que haga un supervisor aparece aquí con su motivo.',
+        'Cada cambio que haga un gerente aparece aquí con su motivo.',
       noClaims: 'No hay avisos',
       noClaimsHint:
         'Cuando avises de un problema con tus horas, la respuesta aparecerá aquí.',
@@ -160,13 +160,13 @@ export const { useTexts: useHoursTexts, translate: hoursText } = defineTexts(
       reportTitle: '¿Qué pasó?',
       pickEntry: 'Si un registro está mal, ábrelo y toca «Esto está mal».',
       about_forgot_out:
-        'Di a qué hora te fuiste. Un supervisor lo revisa y entonces cuenta.',
+        'Di a qué hora te fuiste. Un gerente lo revisa y entonces cuenta.',
       about_no_location_in:
-        'Esto marca tu entrada ({{time}}) sin ubicación. Contará cuando un supervisor la apruebe.',
+        'Esto marca tu entrada ({{time}}) sin ubicación. Contará cuando un gerente la apruebe.',
       about_no_location_out:
-        'Esto marca tu salida ({{time}}) sin ubicación. Contará cuando un supervisor la apruebe.',
+        'Esto marca tu salida ({{time}}) sin ubicación. Contará cuando un gerente la apruebe.',
       about_not_punched:
-        'Di dónde y cuándo trabajaste. Contará cuando un supervisor lo apruebe.',
+        'Di dónde y cuándo trabajaste. Contará cuando un gerente lo apruebe.',
       about_dispute:
         'Di qué está mal. Cambia una hora solo si sabes la correcta.',
       site: 'Sitio',

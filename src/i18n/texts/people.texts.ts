@@ -102,7 +102,7 @@ export const { useTexts: usePeopleTexts } = defineTexts('people', {
     about_staff:
       'Ve sus turnos, marca entrada y completa las listas de tareas.',
     about_manager:
-      'Lleva el horario, las horas, los sitios, los suministros y las cotizaciones.',
+      'Lleva el horario, las horas, los sitios, los insumos y las cotizaciones.',
     about_client: 'Ve los servicios de sus propios sitios y puede escribirte.',
     adminHint: 'Invita a personas, asigna roles y ve la suscripción.',
     language: 'Idioma',

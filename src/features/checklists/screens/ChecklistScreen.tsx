@@ -34,7 +34,6 @@ const TopBar = memo(function TopBarView({
   const [showsSop, setShowsSop] = useState(false);
   return (
     <>
-      {' '}
       <View style={styles.top}>
         <View style={centred('reading')}>
           <Row>
