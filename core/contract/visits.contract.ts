@@ -66,8 +66,8 @@ export interface MissedItem {
 export interface SiteHistory {
   from: string;
   to: string;
-  /** Workdays with a visit that has ended, earliest first. */
-  days: ({ workday: string } & Progress)[];
+  /** Workdays with a visit that is over, earliest first. `missed` counts those that nobody came to. */
+  days: ({ workday: string; missed: number } & Progress)[];
   mostMissed: MissedItem[];
   /** When all of an area's items were last finished in one visit, however long ago. */
   areas: { id: string; name: string; lastDoneAt: string | null }[];

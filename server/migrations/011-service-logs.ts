@@ -10,6 +10,7 @@ import {
 export async function up(db: Schema): Promise<void> {
   await companyTable(db, 'serviceLogs')
     .addColumn('siteId', 'text', reference('sites'))
+    .addColumn('customerId', 'text', reference('customers'))
     .addColumn('areaId', 'text', optionalReference('areas'))
     .addColumn('areaName', 'text')
     .addColumn('userId', 'text', required)

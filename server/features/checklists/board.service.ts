@@ -7,7 +7,12 @@ import type {
 } from '../../../core/contract/visits.contract';
 import { paceScans } from '../../../core/rules/checklists/scans';
 import { weekdayOf } from '../../../core/rules/dates';
-import { HOUR_MS, SECOND_MS, toIso } from '../../../core/rules/durations';
+import {
+  HOUR_MS,
+  SECOND_MS,
+  toIso,
+  type Span,
+} from '../../../core/rules/durations';
 import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
 import { spanOfWorkdays, workdayOf } from '../../../core/rules/workdays';
 import { mapPage } from '../../services/database/paging';
@@ -178,6 +183,23 @@ export async function getBoard(
         : toForecast(scope, first, crew, oneOffsFor(first.shift).length),
     );
   return { items, nextCursor: null };
+}
+
+/** The visits with a checklist that began in a span, are over, and that nobody came to. */
+export async function listMissedVisits(
+  scope: CompanyScope,
+  siteId: string,
+  span: Span,
+): Promise<VisitListing[]> {
+  const shifts = await selectShiftsDuring(scope, span, ['siteId', siteId]);
+  const unvisited = shifts.filter(({ visitId }) => visitId === null);
+  return gather(await planShifts(scope, await withAttendance(scope, unvisited)))
+    .filter(({ first, crew }) => {
+      const { start, end } = spanOf(...crew);
+      return !first.visit && start >= span.start && end <= scope.now;
+    })
+    .map(({ first, crew }) => toForecast(scope, first, crew, 0))
+    .filter(({ state, progress }) => state === 'missed' && progress.total > 0);
 }
 
 export async function listVisits(

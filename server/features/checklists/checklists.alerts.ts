@@ -7,18 +7,24 @@ import type { VisitTask } from './visits.queries';
 
 type Tidings = Parameters<typeof alertPeople>[2];
 
+/** A visit that nobody came to has no id. */
+interface Occasion {
+  id: string | null;
+  siteId: string;
+}
+
 async function alertManagers(
   scope: CompanyScope,
-  visit: VisitRow,
+  visit: Occasion,
   subject: string,
   by: Tidings['by'],
   wordingAt: (siteName: string) => Tidings['wording'],
 ): Promise<void> {
   const site = found(await selectSite(scope, visit.siteId));
   await alertPeople(scope, await selectManagers(scope), {
-    id: `${visit.id}/${subject}`,
+    id: `${visit.id ?? scope.now}/${subject}`,
     kind: 'workUpdates',
-    path: `visits/${visit.id}`,
+    path: visit.id ? `visits/${visit.id}` : 'visits',
     by,
     wording: wordingAt(site.name),
   });
@@ -76,8 +82,8 @@ export async function alertLabelDamaged(
 
 export function alertCarriedOver(
   scope: CompanyScope,
-  visit: VisitRow,
-  { id, text }: OneOffRow,
+  visit: Occasion,
+  { id, text }: Pick<OneOffRow, 'id' | 'text'>,
 ): Promise<void> {
   return alertManagers(
     scope,

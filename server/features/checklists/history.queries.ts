@@ -1,8 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type {
-  MissedItem,
-  SiteHistory,
-} from '../../../core/contract/visits.contract';
+import type { Progress } from '../../../core/rules/checklists/progress';
+import type { MissedItem } from '../../../core/contract/visits.contract';
 import type { Span } from '../../../core/rules/durations';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
@@ -27,7 +25,7 @@ export function selectDailyProgress(
   scope: CompanyScope,
   siteId: string,
   span: Span,
-): Promise<SiteHistory['days']> {
+): Promise<({ workday: string } & Progress)[]> {
   return endedVisits(scope, siteId, span)
     .where('total', '>', 0)
     .select(({ fn }) => [

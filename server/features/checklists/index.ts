@@ -12,6 +12,7 @@ import {
   endVisits,
 } from './visit-life.service';
 
+export { alertCarriedOver } from './checklists.alerts';
 export type { AreaOutcome, VisitOutcome } from './checklists.happenings';
 export { addOneOff, cancelOneOff, nextShiftStart } from './one-offs.service';
 

@@ -1,3 +1,5 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 import type { ComplaintRow } from './service-logs.tables';
 
@@ -8,20 +10,55 @@ export interface ComplaintWithItem extends ComplaintRow {
   visitId: string | null;
 }
 
-/** Oldest first. */
-export function selectComplaints(
-  { db, companyId }: CompanyScope,
-  key: 'id' | 'messageId',
-  value: string,
-): Promise<ComplaintWithItem[]> {
+function complaints({
+  db,
+  companyId,
+}: CompanyScope): SelectQueryBuilder<
+  Tables & { item: Tables['oneOffItems'] },
+  'complaints' | 'item',
+  ComplaintWithItem
+> {
   return db
     .selectFrom('complaints')
     .innerJoin('oneOffItems as item', 'item.id', 'complaints.id')
     .selectAll('complaints')
     .select(['item.siteId', 'item.areaId', 'item.text', 'item.visitId'])
-    .where(`complaints.${key}`, '=', value)
     .where('complaints.companyId', '=', companyId)
-    .orderBy('item.createdAt')
+    .orderBy('item.createdAt');
+}
+
+/** Oldest first. */
+export function selectComplaints(
+  scope: CompanyScope,
+  key: 'id' | 'messageId',
+  value: string,
+): Promise<ComplaintWithItem[]> {
+  return complaints(scope).where(`complaints.${key}`, '=', value).execute();
+}
+
+export function selectUndoneComplaints(
+  scope: CompanyScope,
+  siteId: string,
+): Promise<ComplaintWithItem[]> {
+  return complaints(scope)
+    .where('item.siteId', '=', siteId)
+    .where('item.state', 'in', ['waiting', 'assigned'])
+    .execute();
+}
+
+/** Those that are on no checklist yet. */
+export function selectWaitingComplaints(
+  scope: CompanyScope,
+  siteId?: string,
+): Promise<ComplaintWithItem[]> {
+  const { db, companyId } = scope;
+  const everySite = db
+    .selectFrom('sites')
+    .select('sites.id')
+    .where('sites.companyId', '=', companyId);
+  return complaints(scope)
+    .where('item.siteId', 'in', siteId ? [siteId] : everySite)
+    .where('item.state', '=', 'waiting')
     .execute();
 }
 

@@ -67,7 +67,7 @@ async function tellThread(
 }
 
 /** Tells the thread where the work stands, unless that is what it was last told. */
-async function report(
+export async function report(
   scope: CompanyScope,
   id: string,
   {

@@ -3,6 +3,7 @@ import { forEachActiveCompany } from '../../services/company-scope';
 import type { ServerFeature } from '../../services/feature';
 import { when } from '../../services/happenings';
 import { complaintReactions } from './complaints.service';
+import { followSchedule, followSite } from './follow-complaints.service';
 import { PHOTO_HOLDER } from './log-view.service';
 import { selectVisibleLog } from './logs.queries';
 import { serviceLogsEndpoints } from './service-logs.routes';
@@ -14,6 +15,7 @@ export const serviceLogsFeature: ServerFeature = {
   reactions: [
     when('userAdded', addStartingTypes),
     when('visitEnded', logVisit),
+    when('siteChanged', followSite),
     ...complaintReactions,
   ],
   dueJobs: [
@@ -21,6 +23,11 @@ export const serviceLogsFeature: ServerFeature = {
       name: 'mail-held-logs',
       everyMs: 5 * MINUTE_MS,
       run: work => forEachActiveCompany(work, mailHeldLogs),
+    },
+    {
+      name: 'follow-complaints',
+      everyMs: 5 * MINUTE_MS,
+      run: work => forEachActiveCompany(work, followSchedule),
     },
   ],
   photoHolders: {

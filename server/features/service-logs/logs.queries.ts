@@ -41,6 +41,9 @@ async function visibleLogs(
     const ids = await siteIdsOf(caller);
     logs = logs.where('siteId', 'in', ids.length ? ids : ['']);
   }
+  if (role === 'client') {
+    logs = logs.where('customerId', '=', caller.customerId);
+  }
   if (siteId) {
     logs = logs.where('siteId', '=', siteId);
   }
@@ -94,7 +97,11 @@ export async function selectVisibleLog(
   id: string,
 ): Promise<LogRow | undefined> {
   const log = await selectLog(caller, id);
-  if (!log || (caller.role === 'client' && log.heldIn)) {
+  if (
+    !log ||
+    (caller.role === 'client' &&
+      (log.heldIn || log.customerId !== caller.customerId))
+  ) {
     return undefined;
   }
   const maySee =

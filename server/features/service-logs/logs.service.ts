@@ -67,7 +67,7 @@ export async function createLog(
   const { userId } = caller;
   const { siteId, type, note = '' } = body;
   const performedAt = timePerformed(caller, body);
-  await requireOpenSite(caller, siteId);
+  const { customerId } = await requireOpenSite(caller, siteId);
   const mayLog =
     caller.role === 'manager' ||
     (await worksAt(caller, userId, siteId)) ||
@@ -86,6 +86,7 @@ export async function createLog(
     id,
     companyId: caller.companyId,
     siteId,
+    customerId,
     areaId: area?.id ?? null,
     areaName: area?.name ?? null,
     userId,

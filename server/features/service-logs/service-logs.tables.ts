@@ -7,6 +7,8 @@ export interface LogRow {
   id: string;
   companyId: string;
   siteId: string;
+  /** Whom the work was for. A site's next customer does not inherit its records. */
+  customerId: string;
   areaId: string | null;
   areaName: string | null;
   userId: string;

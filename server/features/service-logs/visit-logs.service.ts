@@ -79,6 +79,7 @@ export async function logVisit(
 ): Promise<void> {
   const { visitId: id, siteId, userIds } = outcome;
   const earlier = await selectLog(scope, id);
+  const { customerId } = earlier ?? found(await selectSite(scope, siteId));
   const visit = toLoggedVisit(outcome);
   const users = await selectUsers(scope, userIds);
   const photoUrls = [...new Set(visit.areas.flatMap(area => area.photoUrls))];
@@ -89,6 +90,7 @@ export async function logVisit(
     id,
     companyId: scope.companyId,
     siteId,
+    customerId,
     areaId: null,
     areaName: null,
     userId: userIds[0] ?? earlier?.userId ?? '',

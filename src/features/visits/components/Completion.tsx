@@ -11,6 +11,7 @@ import {
   joinDetails,
   MenuRow,
   RowGroup,
+  StatusTag,
 } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { ProgressLine } from '../../checklists';
@@ -110,6 +111,14 @@ export function Completion({ siteId, history }: CompletionProps): ReactElement {
               <Row>
                 <ProgressLine progress={picked} variant="label" />
               </Row>
+              {picked.missed > 0 && (
+                <Row>
+                  <StatusTag
+                    tone="red"
+                    label={t('nobodyCame', { count: picked.missed })}
+                  />
+                </Row>
+              )}
             </Column>
             {stepper(1)}
           </Row>
