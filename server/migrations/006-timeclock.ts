@@ -28,9 +28,9 @@ async function createPunches(db: Schema): Promise<void> {
     .addColumn('managerId', 'text')
     .addColumn('reason', 'text')
     .execute();
-  await index(db, 'punches', ['companyId', 'at']);
-  await index(db, 'punches', ['userId', 'at']);
-  await index(db, 'punches', ['siteId', 'at']);
+  await index(db, 'punches', ['companyId', 'at', 'id']);
+  await index(db, 'punches', ['userId', 'at', 'id']);
+  await index(db, 'punches', ['siteId', 'at', 'id']);
   await index(db, 'punches', ['entryId']);
   await db.schema
     .createIndex('punches_by_phone')

@@ -16,7 +16,7 @@ import { found, type Caller } from '../../services/work';
 import type { SiteFacts } from '../sites';
 import { toMark } from './entry-rows';
 import { packFlags, unpackFlags } from './flag-bits';
-import { newPunchRow, toPunch } from './punch-rows';
+import { newPunchRow, toPunchIn } from './punch-rows';
 import type { PunchRow } from './timeclock.tables';
 import { settle, type Revision, type Timeline } from './timeline';
 import type { OwnShift } from './timeline.queries';
@@ -147,14 +147,13 @@ export function decidePunch(
     ]);
   }
   const entry = found(entryHolding(row.id, entries));
-  const punch = toPunch({
-    ...row,
-    entryId: entry.id,
+  const holder = {
     shiftId: entry.shift?.id ?? null,
     standing: entry.standing,
     inPunchId: entry.in?.id ?? null,
     outPunchId: entry.out?.id ?? null,
     entryFlags: packFlags(entry.flags),
-  });
+  };
+  const punch = toPunchIn(holder, { ...row, entryId: entry.id });
   return { timeline, entries, newPunches: [row], punch };
 }

@@ -7,6 +7,9 @@ import type { CompanyScope } from '../../services/work';
 import { unpackFlags } from './flag-bits';
 import type { EntryRow, PunchRow } from './timeclock.tables';
 
+/** What a punch shows of itself. */
+export type ShownPunch = Omit<PunchRow, 'companyId' | 'deviceId'>;
+
 /** What a punch shows of the entry that holds it. */
 export interface Holder extends Pick<
   EntryRow,
@@ -53,30 +56,35 @@ export function newPunchRow(
   };
 }
 
-export function toPunch(row: PunchRow & Holder): Punch {
+export function toPunch(row: ShownPunch & Holder): Punch {
+  return toPunchIn(row, row);
+}
+
+export function toPunchIn(holder: Holder, row: ShownPunch): Punch {
   const { id, type, lat, lng, fenceLat, fenceLng, fenceRadiusM } = row;
   const position = lat === null || lng === null ? null : { lat, lng };
   const fence =
     fenceLat === null || fenceLng === null || fenceRadiusM === null
       ? null
       : { lat: fenceLat, lng: fenceLng, radiusM: fenceRadiusM };
-  const replaced = id !== row.inPunchId && id !== row.outPunchId;
+  const replaced = id !== holder.inPunchId && id !== holder.outPunchId;
   const ownFlags = unpackFlags(row.flags);
   const entryFlags = replaced
     ? []
-    : unpackFlags(row.entryFlags).filter(flag =>
+    : unpackFlags(holder.entryFlags).filter(flag =>
         flagsFromEntry[type].includes(flag),
       );
+  const deviceTime = toIso(row.deviceTime);
   return {
     id,
     entryId: row.entryId,
-    shiftId: row.shiftId,
+    shiftId: holder.shiftId,
     userId: row.userId,
     siteId: row.siteId,
     type,
-    deviceTime: toIso(row.deviceTime),
+    deviceTime,
     serverTime: toIso(row.serverTime),
-    countedTime: toIso(row.at),
+    countedTime: row.at === row.deviceTime ? deviceTime : toIso(row.at),
     lat,
     lng,
     accuracyM: row.accuracyM,
@@ -89,7 +97,7 @@ export function toPunch(row: PunchRow & Holder): Punch {
     authorId: row.managerId ?? row.userId,
     queued: row.origin === 'queued',
     flags: worstFirst([...ownFlags, ...entryFlags]),
-    held: row.standing === 'held' && !replaced,
+    held: holder.standing === 'held' && !replaced,
     replaced,
   };
 }

@@ -8,12 +8,12 @@ import { prepared, preparedWrite } from '../../services/database/prepared';
 import type { Db, Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope } from '../../services/work';
 import type { FencedSite } from './decide-punch';
-import type { Holder } from './punch-rows';
+import type { Holder, ShownPunch } from './punch-rows';
 import type { PunchRow } from './timeclock.tables';
 import { timeWithin, type TimeScope } from './time-scope';
 import { whoseTime } from './whose-time';
 
-type HeldPunch = PunchRow & Holder;
+type HeldPunch = ShownPunch & Holder;
 
 function punches(
   db: Db,
@@ -21,7 +21,10 @@ function punches(
   return db
     .selectFrom('punches')
     .innerJoin('timeEntries', 'timeEntries.id', 'punches.entryId')
-    .selectAll('punches')
+    .select(['punches.id', 'punches.userId', 'punches.siteId', 'punches.flags'])
+    .select(['entryId', 'type', 'origin', 'at', 'deviceTime', 'serverTime'])
+    .select(['lat', 'lng', 'accuracyM', 'fenceLat', 'fenceLng', 'fenceRadiusM'])
+    .select(['managerId', 'reason'])
     .select([
       'shiftId',
       'standing',
@@ -44,8 +47,9 @@ export function selectOwnPunch(
 export function selectPunchesOf(
   scope: CompanyScope,
   entryIds: readonly string[],
-): Promise<HeldPunch[]> {
+): Promise<(PunchRow & Holder)[]> {
   return punches(scope.db)
+    .select(['punches.companyId', 'deviceId'])
     .where('punches.entryId', 'in', entryIds)
     .orderBy('punches.serverTime')
     .orderBy('punches.at')

@@ -144,11 +144,11 @@ function changesIn(
 }
 
 function entryIdsByPunch(entries: readonly Entry[]): Map<string, string> {
-  return new Map(
-    entries.flatMap(entry =>
-      marksOf(entry).map(mark => [mark.id, entry.id] as const),
-    ),
-  );
+  const entryIds = new Map<string, string>();
+  for (const entry of entries) {
+    marksOf(entry).forEach(mark => entryIds.set(mark.id, entry.id));
+  }
+  return entryIds;
 }
 
 async function announceClocking(
