@@ -28,8 +28,8 @@ export const requestRefusals = {
   },
   id_taken: {
     status: 409,
-    en: 'That id already belongs to another record.',
-    es: 'Ese id ya pertenece a otro registro.',
+    en: 'A record with this id is already saved, with other details. An earlier try may have worked, so look for it before adding it again.',
+    es: 'Ya hay un registro guardado con este id y otros datos. Puede que un intento anterior funcionara: búscalo antes de agregarlo de nuevo.',
   },
   changed_meanwhile: {
     status: 409,

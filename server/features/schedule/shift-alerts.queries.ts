@@ -140,15 +140,3 @@ export async function deleteAlertsBefore(
     .where('startAt', '<', instant)
     .execute();
 }
-
-export async function selectSiteNames(
-  { db }: CompanyScope,
-  ids: readonly string[],
-): Promise<Map<string, string>> {
-  const sites = await db
-    .selectFrom('sites')
-    .select(['id', 'name'])
-    .where('id', 'in', [...new Set(ids)])
-    .execute();
-  return new Map(sites.map(({ id, name }) => [id, name]));
-}

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../../core/rules/durations';
 import type { CompanyScope } from '../../services/work';
 import { alertPeople, selectUsers } from '../people';
+import { selectSiteNames } from '../sites';
 import type { ShiftPlan } from './repeats';
 import type { ShiftRow } from './schedule.tables';
-import { selectSiteNames } from './shift-alerts.queries';
 import { changesWording, type ChangeKind } from './shift-wording';
 
 const NEWS_REACH_MS = 7 * DAY_MS;

@@ -3,7 +3,7 @@ import { when } from '../../services/happenings';
 import { sitesEndpoints } from './sites.routes';
 import { archiveSitesOf } from './sites.service';
 
-export { selectSite, type SiteFacts } from './sites.queries';
+export { selectSite, selectSiteNames, type SiteFacts } from './sites.queries';
 export { getSite, requireOpenSite } from './sites.service';
 
 export const sitesFeature: ServerFeature = {

@@ -103,6 +103,20 @@ export function selectOpenSitesOf(
     .execute();
 }
 
+/** By id: of these sites, or with none given, of all. */
+export async function selectSiteNames(
+  { db, companyId }: CompanyScope,
+  ids?: readonly string[],
+): Promise<Map<string, string>> {
+  const sites = db.selectFrom('sites').select(['id', 'name']);
+  const rows = await (
+    ids
+      ? sites.where('id', 'in', [...new Set(ids)])
+      : sites.where('companyId', '=', companyId)
+  ).execute();
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
 export async function insertSite(
   { db }: CompanyScope,
   row: SiteRow,

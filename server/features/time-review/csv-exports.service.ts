@@ -9,8 +9,9 @@ import { csvStream, type CsvRow } from '../../services/csv/csv-stream';
 import type { Download } from '../../services/endpoint';
 import type { Caller } from '../../services/work';
 import { unpackFlags } from '../timeclock';
+import { selectSiteNames } from '../sites';
 import { changeActions, selectEventsOf } from './history.queries';
-import { selectSiteNames, type ListedAdjustment } from './sheets.queries';
+import { type ListedAdjustment } from './sheets.queries';
 import {
   hasTime,
   streamSheets,

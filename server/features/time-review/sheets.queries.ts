@@ -165,18 +165,6 @@ export function selectAdjustmentsPaid(
     .execute();
 }
 
-export async function selectSiteNames({
-  db,
-  companyId,
-}: CompanyScope): Promise<Map<string, string>> {
-  const sites = await db
-    .selectFrom('sites')
-    .select(['id', 'name'])
-    .where('companyId', '=', companyId)
-    .execute();
-  return new Map(sites.map(({ id, name }) => [id, name]));
-}
-
 function shiftsInside(
   { db }: CompanyScope,
   { start, end }: Span,

@@ -7,8 +7,9 @@ import { addDays, firstDayOfWeek } from '../../../core/rules/dates';
 import { toIso } from '../../../core/rules/durations';
 import { sumHours, totalSeconds } from '../../../core/rules/hours/overtime';
 import { found, type Caller } from '../../services/work';
+import { selectSiteNames } from '../sites';
 import { extentOfRow } from './entry-cases';
-import { selectSiteNames, type DateRange } from './sheets.queries';
+import { type DateRange } from './sheets.queries';
 import {
   hasTime,
   streamSheets,

@@ -10,7 +10,7 @@ import {
   type Pdf,
 } from '../../services/pdf/pdf-document';
 import type { Caller } from '../../services/work';
-import { selectSiteNames } from './sheets.queries';
+import { selectSiteNames } from '../sites';
 import { sheetWording, type SheetWording } from './timesheet-pdf.wording';
 import { timesheetTable } from './timesheet-table';
 import { hasTime, streamSheets, type SheetFilter } from './timesheets.service';

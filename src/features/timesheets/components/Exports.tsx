@@ -41,17 +41,17 @@ interface ExportsProps extends RangeProps {
   person?: { userId: string; userName?: string };
 }
 
-interface FileRowProps extends ExportsProps {
+interface ExportChoiceProps extends ExportsProps {
   file: (typeof files)[number];
   onFailure: (error: unknown) => void;
 }
 
-function FileRow({
+function ExportChoice({
   file: { kind, route, icon },
   range,
   person,
   onFailure,
-}: FileRowProps): ReactElement {
+}: ExportChoiceProps): ReactElement {
   const t = useTimesheetTexts();
   const [stem, extension] = route.path.slice(1).split('.');
   const name = [stem, person?.userName, range.from, 'to', range.to]
@@ -89,7 +89,7 @@ export function ExportFiles(props: ExportsProps): ReactElement {
     <>
       <RowGroup>
         {files.map(file => (
-          <FileRow
+          <ExportChoice
             key={file.kind}
             file={file}
             onFailure={setFailure}
