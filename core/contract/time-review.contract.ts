@@ -23,7 +23,12 @@ import {
   type TimeEvent,
   type TravelOffer,
 } from './time-review.types';
-import { entryFilter, reasonText, timeFilter } from './timeclock.contract';
+import {
+  entryFilter,
+  reasonText,
+  timeFilter,
+  type TimeEntry,
+} from './timeclock.contract';
 import { timesheetsRoutes } from './timesheets.contract';
 
 export * from './time-review.types';
@@ -49,6 +54,14 @@ export const timeReviewRoutes = {
     summary: 'Who is on site, late or missing, and how much awaits review.',
     access: 'manager',
     reply: replies<ManagerToday>(),
+  }),
+  listOnSite: route({
+    method: 'GET',
+    path: '/time-review/on-site',
+    summary: 'Everyone who is clocked in, the latest first.',
+    access: 'manager',
+    query: shape(paging),
+    reply: replies<Page<TimeEntry>>(),
   }),
   listReviewQueue: route({
     method: 'GET',

@@ -125,6 +125,8 @@ export interface EntryTotals {
   count: number;
   seconds: number;
   byStatus: Record<EntryStatus, number>;
+  /** Of those that are ready, how many the caller may approve. */
+  approvable: number;
 }
 
 export interface BulkApproval {

@@ -139,6 +139,8 @@ export interface LockReadiness {
   locks: { id: string; from: string; to: string }[];
   /** Entries with time in it that are neither approved nor void. Each blocks the lock. */
   unsettled: Record<Exclude<EntryStatus, 'approved' | 'void'>, number>;
+  /** Of those that are ready, the caller's own, which they must leave to another manager. */
+  ownReady: number;
   /** The workday that the first of them is listed under, which may be before the range. */
   unsettledFrom: string;
   /** Those without flags that began before the range, so that a filter by its dates misses them. */
@@ -147,6 +149,8 @@ export interface LockReadiness {
   travel: { count: number; seconds: number };
   /** Undecided entries that turned up for an earlier locked period. */
   lateCount: number;
+  /** Shifts in it with no punch and no decision. They do not block the lock, but may have been worked. */
+  missedCount: number;
 }
 
 export interface TravelDecisions {

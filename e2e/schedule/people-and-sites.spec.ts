@@ -39,6 +39,8 @@ test('a new company is led from nothing to its first shift', async ({
   await expectAccessible(page);
   await screenshot(page, 'site-form');
   await button(page, 'Save').click();
+  await expect(button(page, 'Add area')).toBeVisible();
+  await button(page, 'Back').click();
 
   await expect(shownText(page, '1 of 3 steps done')).toBeVisible();
   await button(page, /^Invite your employees/).click();

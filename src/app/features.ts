@@ -20,9 +20,9 @@ import type { FeatureDescription } from '../services/navigation';
 /** Within a section of More, entries follow this order. */
 export const features: FeatureDescription[] = [
   todayFeature,
-  timeclockFeature,
   timeReviewFeature,
   timesheetsFeature,
+  timeclockFeature,
   messagesFeature,
   scheduleFeature,
   peopleFeature,
@@ -34,6 +34,6 @@ export const features: FeatureDescription[] = [
   inventoryFeature,
   bidsFeature,
   companyFeature,
-  outboxFeature,
   settingsFeature,
+  outboxFeature,
 ];

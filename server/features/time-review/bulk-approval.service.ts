@@ -9,7 +9,7 @@ import { createPacer } from '../../services/pacing';
 import { found, inTransaction, type Caller } from '../../services/work';
 import { selectUsers } from '../people';
 import { selectSite } from '../sites';
-import { ReviewDesk } from './review-desk';
+import { mayDecideFor, ReviewDesk } from './review-desk';
 import {
   selectApprovalTargets,
   selectPeopleWithReadyEntries,
@@ -66,7 +66,9 @@ async function* targetsByPerson(
       found(await selectSite(caller, filter.siteId), 'filter.siteId');
     }
     for (const userId of await selectPeopleWithReadyEntries(caller, filter)) {
-      yield [userId, await selectReadyTargets(caller, { ...filter, userId })];
+      if (mayDecideFor(caller, userId)) {
+        yield [userId, await selectReadyTargets(caller, { ...filter, userId })];
+      }
     }
     return;
   }

@@ -152,3 +152,38 @@ test("travel is decided for many trips at once, leaving a manager's own", async 
     [2, 0, 0],
   ]);
 });
+
+test('a manager is not offered their own time to approve, and is told that it blocks the lock', async () => {
+  const { manager } = company;
+  await work('02-02 18:00', 4, { approve: false });
+  await work('02-02 18:00', 4, { approve: false, userId: manager.id });
+  const approvable = async (reader, filter = {}) =>
+    (
+      await reader.call(routes.getEntryTotals, {
+        query: { ...WEEK_1, ...filter },
+      })
+    ).approvable;
+  expect([
+    await approvable(admin),
+    await approvable(manager),
+    await approvable(manager, { userId: manager.id }),
+    await approvable(staff),
+  ]).toEqual([2, 1, 0, 0]);
+  expect(
+    await manager.call(routes.approveTimeEntries, { body: { filter: WEEK_1 } }),
+  ).toEqual({ approved: 1, skipped: [] });
+  expect(
+    await manager.call(routes.getLockReadiness, { query: WEEK_1 }),
+  ).toMatchObject({ unsettled: { ready: 1 }, ownReady: 1 });
+});
+
+test('readiness counts the period’s missed shifts until they are decided', async () => {
+  const { id } = await company.addShift(
+    chicago('02-02 18:00'),
+    chicago('02-02 22:00'),
+  );
+  await company.addShift(chicago('02-08 18:00'), chicago('02-08 22:00'));
+  expect(await readiness(WEEK_1)).toMatchObject({ missedCount: 1 });
+  await admin.call(routes.dismissMissedShift, { params: { id }, body: {} });
+  expect(await readiness(WEEK_1)).toMatchObject({ missedCount: 0 });
+});

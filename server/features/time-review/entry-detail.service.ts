@@ -23,7 +23,8 @@ import {
   selectEventsOf,
   type ListedEvent,
 } from './history.queries';
-import { sumByStatus } from './review.queries';
+import { mayDecideFor } from './review-desk';
+import { selectReadyTargets, sumByStatus } from './review.queries';
 
 type Routes = typeof timeReviewRoutes;
 
@@ -107,6 +108,25 @@ export async function viewTimeEntry(
   return getTimeEntry(caller, id);
 }
 
+async function countApprovable(
+  caller: Caller,
+  filter: QueryOf<Routes['getEntryTotals']>,
+  { byStatus: { ready } }: EntryTotals,
+): Promise<number> {
+  const userId = whoseTime(caller, filter.userId);
+  if (userId) {
+    return mayDecideFor(caller, userId) ? ready : 0;
+  }
+  if (ready === 0 || mayDecideFor(caller, caller.userId)) {
+    return ready;
+  }
+  const own = await selectReadyTargets(caller, {
+    ...filter,
+    userId: caller.userId,
+  });
+  return ready - own.length;
+}
+
 export async function getEntryTotals(
   caller: Caller,
   filter: QueryOf<Routes['getEntryTotals']>,
@@ -117,12 +137,14 @@ export async function getEntryTotals(
     count: 0,
     seconds: 0,
     byStatus: { open: 0, needs_review: 0, ready: 0, approved: 0, void: 0 },
+    approvable: 0,
   };
   for (const { status, count, seconds } of await sumByStatus(caller, filter)) {
     totals.count += count;
     totals.seconds += seconds;
     totals.byStatus[status] = count;
   }
+  totals.approvable = await countApprovable(caller, filter, totals);
   return totals;
 }
 

@@ -3,10 +3,12 @@ import type { LockReadiness } from '../../../core/contract/timesheets.contract';
 import { workdayOf } from '../../../core/rules/workdays';
 import type { Caller } from '../../services/work';
 import { flagOverdueEntries } from '../timeclock';
+import { countShifts, missedShifts } from './missed-shifts.queries';
 import {
   countLateEntriesBefore,
   selectUnsettledEntries,
 } from './pay-periods.queries';
+import { mayDecideFor } from './review-desk';
 import { readCalendar } from './sheet-calendar';
 import type { DateRange } from './sheets.queries';
 import { allTravelOffers } from './travel.service';
@@ -36,6 +38,9 @@ export async function getLockReadiness(
     (first, { listedAt }) => Math.min(first, listedAt),
     calendar.start,
   );
+  const approvable = entries.filter(
+    ({ status, userId }) => status === 'ready' && mayDecideFor(caller, userId),
+  );
   const locks = new Set(calendar.days.flatMap(({ lock }) => lock ?? []));
   return {
     ended: calendar.end <= caller.now,
@@ -45,15 +50,18 @@ export async function getLockReadiness(
       needs_review: countOf('needs_review'),
       ready: countOf('ready'),
     },
+    ownReady: countOf('ready') - approvable.length,
     unsettledFrom: workdayOf(earliest, caller.company),
-    readyFromBefore: entries
-      .filter(
-        ({ status, listedAt }) =>
-          status === 'ready' && listedAt < calendar.start,
-      )
+    readyFromBefore: approvable
+      .filter(({ listedAt }) => listedAt < calendar.start)
       .slice(0, limits.listItems)
       .map(({ id, version }) => ({ id, version })),
     travel: await sumTravel(caller, range),
     lateCount: await countLateEntriesBefore(caller, calendar.start),
+    missedCount: await countShifts(
+      missedShifts(caller, {})
+        .where('startAt', '>=', calendar.start)
+        .where('startAt', '<', calendar.end),
+    ),
   };
 }

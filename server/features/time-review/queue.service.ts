@@ -1,3 +1,4 @@
+import type { Paging } from '../../../core/contract/fields';
 import { limits } from '../../../core/contract/limits';
 import { Refusal } from '../../../core/contract/refusal';
 import type { Page, QueryOf } from '../../../core/contract/route';
@@ -8,6 +9,7 @@ import type {
   ReviewItem,
   timeReviewRoutes,
 } from '../../../core/contract/time-review.contract';
+import type { TimeEntry } from '../../../core/contract/timeclock.contract';
 import { MINUTE_MS } from '../../../core/rules/durations';
 import {
   LONGEST_SHIFT_MS,
@@ -15,7 +17,7 @@ import {
   shiftStatusOf,
 } from '../../../core/rules/shift-status';
 import { timeFlags } from '../../../core/rules/time-flags';
-import { pageSizeOf, readPage } from '../../services/database/paging';
+import { mapPage, pageSizeOf, readPage } from '../../services/database/paging';
 import { managers, markChanged } from '../../services/events/audience';
 import { found, type Caller } from '../../services/work';
 import { flagOverdueEntries, toInterval, toTimeEntry } from '../timeclock';
@@ -33,7 +35,8 @@ import {
 } from './missed-shifts.queries';
 import {
   countBySeverity,
-  selectOnSite,
+  countOnSite,
+  selectOnSitePage,
   selectReviewPage,
   type ReviewFilter,
 } from './review.queries';
@@ -164,10 +167,18 @@ export async function dismissMissedShift(
   return toExpectedShift(shift);
 }
 
+export async function listOnSite(
+  caller: Caller,
+  paging: Paging,
+): Promise<Page<TimeEntry>> {
+  return mapPage(await selectOnSitePage(caller, paging), row =>
+    toTimeEntry(caller, row),
+  );
+}
+
 export async function getManagerToday(caller: Caller): Promise<ManagerToday> {
   const { now } = caller;
   const review = await getReviewCounts(caller, {});
-  const onSite = await selectOnSite(caller, limits.pageSize);
   const underWay = (start: number, end: number): ShiftQuery =>
     unattendedShifts(caller, { start, end }).where('endAt', '>', now);
   const late = underWay(
@@ -180,11 +191,11 @@ export async function getManagerToday(caller: Caller): Promise<ManagerToday> {
       await named(shifts).orderBy('startAt').limit(limits.pageSize).execute()
     ).map(toExpectedShift);
   return {
-    onSiteCount: onSite.count,
+    onSiteCount: await countOnSite(caller),
     lateCount: await countShifts(late),
     missingCount: await countShifts(missing),
     reviewCount: review.total,
-    onSite: onSite.rows.map(row => toTimeEntry(caller, row)),
+    onSite: (await listOnSite(caller, {})).items,
     late: await firstOf(late),
     missing: await firstOf(missing),
   };

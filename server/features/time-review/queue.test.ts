@@ -209,3 +209,17 @@ test("at 01:00 a cleaner's clock shows last night's shift, with what is needed o
     shifts: [{ id: tuesday.id }],
   });
 });
+
+test('everyone on site can be paged through, flagged or not', async () => {
+  const rosa = await company.addPerson('staff', { name: 'Rosa Díaz' });
+  await company.addShift(chicago('02-08 18:00'), chicago('02-08 22:00'));
+  await punchAt(server, staff, 'in', site, chicago('02-08 18:00'));
+  await punchAt(server, rosa, 'in', site, chicago('02-08 18:05'));
+  const page = (cursor?: string) =>
+    manager.call(routes.listOnSite, { query: { limit: '1', cursor } });
+  const first = await page();
+  expect([first, await page(first.nextCursor)]).toMatchObject([
+    { items: [{ userId: rosa.id, flags: ['unscheduled'] }] },
+    { items: [{ userId: staff.id, flags: [] }], nextCursor: null },
+  ]);
+});

@@ -34,6 +34,13 @@ import type { TimeEventRow } from './time-review.tables';
 /** No request takes more steps on one entry. */
 const STEPS_PER_VERSION = 4;
 
+/** Only an admin decides their own time. */
+export function mayDecideFor(caller: Caller, userId: string): boolean {
+  return (
+    caller.role === 'manager' && (caller.isAdmin || userId !== caller.userId)
+  );
+}
+
 interface Step {
   action: TimeAction;
   before: Entry | undefined;
@@ -62,7 +69,7 @@ export class ReviewDesk {
     span: Span,
   ): Promise<ReviewDesk> {
     const person = found(await lockUser(caller, userId), 'userId');
-    if (userId === caller.userId && !caller.isAdmin) {
+    if (!mayDecideFor(caller, userId)) {
       throw new Refusal('own_time');
     }
     return new ReviewDesk(

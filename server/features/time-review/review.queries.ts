@@ -85,20 +85,21 @@ export function sumByStatus(
     .execute();
 }
 
-export async function selectOnSite(
-  scope: CompanyScope,
-  limit: number,
-): Promise<{ rows: ListedEntry[]; count: number }> {
+export async function countOnSite(scope: CompanyScope): Promise<number> {
   const { count } = await runningEntries(scope)
     .select(sql<number>`count(*)`.as('count'))
     .executeTakeFirstOrThrow();
-  return {
-    count,
-    rows: await listed(runningEntries(scope))
-      .orderBy('listedAt', 'desc')
-      .limit(limit)
-      .execute(),
-  };
+  return count;
+}
+
+export function selectOnSitePage(
+  scope: CompanyScope,
+  paging: Paging,
+): Promise<Page<ListedEntry>> {
+  return readPage(listed(runningEntries(scope)), paging, {
+    by: { listedAt: 'integer', id: 'text' },
+    direction: 'desc',
+  });
 }
 
 export async function selectApprovalTargets(

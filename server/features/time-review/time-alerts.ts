@@ -1,4 +1,5 @@
-import type { InEachLanguage } from '../../../core/contract/language';
+import type { InEachLanguage, Language } from '../../../core/contract/language';
+import { reasonIn } from '../../../core/rules/standard-reasons';
 import type { Caller } from '../../services/work';
 import { alertPeople, type UserRow } from '../people';
 
@@ -27,13 +28,17 @@ export async function tellAboutTime(
   news: TimeNews,
   reason: string | null,
 ): Promise<void> {
-  const body = reason ? `${caller.name}: ${reason}` : caller.name;
-  const { en, es } = titles[news];
+  const worded = (language: Language): { title: string; body: string } => ({
+    title: titles[news][language],
+    body: reason
+      ? `${caller.name}: ${reasonIn(language, reason)}`
+      : caller.name,
+  });
   await alertPeople(caller, person.id === caller.userId ? [] : [person], {
     id,
     kind: 'workUpdates',
     path: 'hours',
-    wording: { en: { title: en, body }, es: { title: es, body } },
+    wording: { en: worded('en'), es: worded('es') },
     by: ['socket'],
   });
 }

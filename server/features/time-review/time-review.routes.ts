@@ -13,6 +13,7 @@ import {
   dismissMissedShift,
   getManagerToday,
   getReviewCounts,
+  listOnSite,
   listReviewQueue,
 } from './queue.service';
 import { timesheetsEndpoints } from './timesheets.routes';
@@ -20,6 +21,7 @@ import { decideTravel, listTravelOffers } from './travel.service';
 
 export const timeReviewEndpoints = [
   serve(routes.getManagerToday, getManagerToday),
+  serve(routes.listOnSite, (caller, { query }) => listOnSite(caller, query)),
   serve(routes.listReviewQueue, (caller, { query }) =>
     listReviewQueue(caller, query),
   ),

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { InEachLanguage } from '../../../core/contract/language';
 import { limits } from '../../../core/contract/limits';
 import { Refusal } from '../../../core/contract/refusal';
 import type { BodyOf, Page, QueryOf } from '../../../core/contract/route';
@@ -11,6 +10,7 @@ import type {
 import type { TravelDecisions } from '../../../core/contract/timesheets.contract';
 import { overlaps, type Span } from '../../../core/rules/durations';
 import { secondsIn } from '../../../core/rules/entries/entry';
+import { standardReasons } from '../../../core/rules/standard-reasons';
 import {
   requireBoundedRange,
   spanOfWorkdays,
@@ -32,11 +32,6 @@ import type { DateRange } from './sheets.queries';
 import { gapsBefore, type Gap } from './travel.queries';
 
 type Routes = typeof timeReviewRoutes;
-
-const travelFrom: InEachLanguage<string> = {
-  en: 'Travel from',
-  es: 'Traslado desde',
-};
 
 function spanOf({ leftAt, listedAt }: Gap): Span {
   return { start: leftAt, end: listedAt };
@@ -109,7 +104,9 @@ export async function decideTravel(
         reason,
       );
     }
-    const why = reason ?? `${travelFrom[caller.language]} ${gap.fromSiteName}`;
+    const why =
+      reason ??
+      `${standardReasons.travel[caller.language]}: ${gap.fromSiteName}`;
     await enterByHand(
       caller,
       desk,

@@ -24,7 +24,7 @@ export const bidsFeature: FeatureDescription = {
         (await import('./screens/ProspectsScreen')).ProspectsScreen,
       menu: {
         icon: 'file-sign',
-        section: 'company',
+        section: 'work',
         hint: () => bidTitle('bidsHint'),
       },
     },

@@ -24,6 +24,7 @@ export const peopleFeature: FeatureDescription = {
       menu: {
         icon: 'account-group-outline',
         section: 'company',
+        isShortcut: true,
         hint: () => scheduleTitle('peopleHint'),
       },
     },

@@ -21,6 +21,7 @@ export const sitesFeature: FeatureDescription = {
       menu: {
         icon: 'office-building-outline',
         section: 'company',
+        isShortcut: true,
         hint: () => scheduleTitle('sitesHint'),
       },
     },

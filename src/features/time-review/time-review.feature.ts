@@ -8,6 +8,7 @@ declare global {
       | (WhoAndWhere & { from?: string; to?: string; status?: string })
       | undefined;
     ReviewQueue: (WhoAndWhere & { kind?: string }) | undefined;
+    OnSite: undefined;
     TimeEntry: { entryId: string };
     NewTimeEntry: (WhoAndWhere & { start?: string; end?: string }) | undefined;
     CorrectTimeEntry: { entryId: string };
@@ -41,7 +42,16 @@ export const timeReviewFeature: FeatureDescription = {
         icon: 'clock-check-outline',
         section: 'time',
         hint: () => clockTitle('punchesHint'),
+        isShortcut: true,
       },
+    },
+    {
+      name: 'OnSite',
+      path: 'time/on-site',
+      access: 'manager',
+      tab: 'Today',
+      title: () => clockTitle('onSite'),
+      load: async () => (await import('./screens/OnSiteScreen')).OnSiteScreen,
     },
     {
       name: 'TimeEntry',

@@ -21,6 +21,7 @@ export const timesheetsFeature: FeatureDescription = {
       menu: {
         icon: 'table-clock',
         section: 'time',
+        isShortcut: true,
         hint: () => timesheetTitle('timesheetsHint'),
       },
     },
@@ -42,6 +43,7 @@ export const timesheetsFeature: FeatureDescription = {
       menu: {
         icon: 'calendar-lock-outline',
         section: 'time',
+        isShortcut: true,
         hint: () => timesheetTitle('periodsHint'),
       },
     },

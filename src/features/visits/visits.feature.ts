@@ -22,6 +22,7 @@ export const visitsFeature: FeatureDescription = {
       menu: {
         icon: 'clipboard-check-outline',
         section: 'work',
+        isShortcut: true,
         hint: () => checklistTitle('visitsHint'),
       },
     },

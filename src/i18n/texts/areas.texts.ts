@@ -6,6 +6,8 @@ export const { useTexts: useAreaTexts } = defineTexts('areas', {
     noAreas:
       'Add the rooms or floors that get cleaned. Each gets a QR label to put up.',
     add: 'Add area',
+    addAnother: 'Save and add another',
+    added: '{{name}} added',
     edit: 'Edit area',
     name: 'Name',
     size: 'Size',
@@ -31,6 +33,8 @@ export const { useTexts: useAreaTexts } = defineTexts('areas', {
     noAreas:
       'Agrega los cuartos o pisos que se limpian. Cada uno recibe una etiqueta QR para pegar.',
     add: 'Agregar área',
+    addAnother: 'Guardar y agregar otra',
+    added: 'Se agregó {{name}}',
     edit: 'Editar área',
     name: 'Nombre',
     size: 'Superficie',

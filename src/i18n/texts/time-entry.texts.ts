@@ -20,9 +20,6 @@ export const { useTexts: useEntryTexts } = defineTexts('time-entry', {
     voidTitle: 'Void this entry?',
     voidMessage:
       'It will count nothing and stay on record. {{name}} sees your reason. This cannot be undone.',
-    voidDuplicate: 'Entered twice',
-    voidNotWorked: 'Not worked',
-    voidMistake: 'Punched by mistake',
     approved: 'Approved',
     voided: 'Voided',
     corrected: 'Corrected',
@@ -108,9 +105,6 @@ export const { useTexts: useEntryTexts } = defineTexts('time-entry', {
     voidTitle: '¿Anular este registro?',
     voidMessage:
       'No contará y quedará en el historial. {{name}} verá tu motivo. No se puede deshacer.',
-    voidDuplicate: 'Registrado dos veces',
-    voidNotWorked: 'No se trabajó',
-    voidMistake: 'Marcado por error',
     approved: 'Aprobado',
     voided: 'Anulado',
     corrected: 'Corregido',

@@ -30,6 +30,8 @@ export interface MenuEntry {
   section: MenuSection;
   /** Who sees the entry, where that is fewer than may open the screen. */
   access?: Audience;
+  /** Also offered on a manager's Today, at a desk. */
+  isShortcut?: true;
   hint?: () => string;
   useBadge?: () => number;
 }

@@ -25,9 +25,15 @@ export function AreaDialog({
       holdsInput
       title={t(area ? 'edit' : 'add')}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={common('save')} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={common('save')}
+          anotherLabel={area ? undefined : t('addAnother')}
+        />
+      }
     >
-      <TextField form={form} name="name" label={t('name')} />
+      <TextField form={form} name="name" autoFocus={!area} label={t('name')} />
       <TextField
         form={form}
         name="sqft"

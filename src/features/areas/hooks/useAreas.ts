@@ -48,13 +48,19 @@ export function useSiteName(id: string): string {
   return useQuery(sitesApi.one({ params: { id } })).data?.name ?? '';
 }
 
+interface AreaValues {
+  name: string;
+  sqft: string;
+}
+
 export function useAreaForm(
   siteId: string,
   area: Area | undefined,
-  onSaved: () => void,
-): RouteForm<{ name: string; sqft: string }> {
-  const [id] = useState(newRecordId);
-  return useRouteForm({
+  onDone: () => void,
+): RouteForm<AreaValues> {
+  const t = useAreaTexts();
+  const [id, setId] = useState(newRecordId);
+  const form: RouteForm<AreaValues> = useRouteForm({
     schema: areasRoutes.createArea.body,
     values: { name: area?.name ?? '', sqft: String(area?.sqft ?? '') },
     toBody: values => ({ ...values, id, siteId }),
@@ -65,8 +71,17 @@ export function useAreaForm(
             body: { name: body.name, sqft: body.sqft },
           })
         : areasApi.create({ body }),
-    onSaved,
+    onSaved: ({ name }, wantsAnother) => {
+      if (!wantsAnother) {
+        return onDone();
+      }
+      toast(t('added', { name }));
+      form.reset({ name: '', sqft: '' }, { keepFieldsRef: true });
+      form.setFocus('name');
+      setId(newRecordId());
+    },
   });
+  return form;
 }
 
 /** Asks for the paper, then saves the labels of a site or of an area. */

@@ -32,8 +32,8 @@ export function usePersonForm(
 ): RouteForm<PersonValues> {
   const t = usePeopleTexts();
   const common = useCommonTexts();
-  const [id] = useState(newRecordId);
-  return useRouteForm({
+  const [id, setId] = useState(newRecordId);
+  const form: RouteForm<PersonValues> = useRouteForm({
     schema: peopleRoutes.inviteUser.body,
     values,
     toBody: typed => ({
@@ -45,11 +45,18 @@ export function usePersonForm(
       userId
         ? peopleApi.editUser({ params: { id: userId }, body })
         : peopleApi.invite({ body: { ...body, id } }),
-    onSaved: ({ name }) => {
+    onSaved: ({ name }, wantsAnother) => {
       toast(userId ? common('saved') : t('invited', { name }));
-      goBack();
+      if (!wantsAnother) {
+        return goBack();
+      }
+      const { role, customerId } = form.getValues();
+      form.reset({ ...values, role, customerId }, { keepFieldsRef: true });
+      form.setFocus('name');
+      setId(newRecordId());
     },
   });
+  return form;
 }
 
 export function useCustomerForm(

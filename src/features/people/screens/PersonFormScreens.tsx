@@ -34,6 +34,7 @@ function PersonForm({ values, userId }: PersonFormProps): ReactElement {
     <FormPage
       form={form}
       submitLabel={userId ? undefined : t('sendInvitation')}
+      anotherLabel={userId ? undefined : t('inviteAnother')}
     >
       <FormGroup title={t('details')}>
         <TextField

@@ -10,7 +10,7 @@ import { useSiteTexts } from '../../../i18n/texts/sites.texts';
 import { newRecordId } from '../../../services/api';
 import { peopleApi } from '../../../services/api/endpoints/people.api';
 import { sitesApi } from '../../../services/api/endpoints/sites.api';
-import { goBack } from '../../../services/navigation';
+import { goBack, replaceScreen } from '../../../services/navigation';
 import { useRouteForm, type RouteForm } from '../../../shared/components/form';
 import type { Picked } from '../../../shared/components/pickers';
 import { toast } from '../../../shared/components/ui';
@@ -111,7 +111,8 @@ export function useSiteForm({
     },
     onSaved: () => {
       toast(t(siteId ? 'changed' : 'added'));
-      goBack();
+      // A new site needs its areas and checklist next.
+      return siteId ? goBack() : replaceScreen('Site', { siteId: ids.site });
     },
   });
   return { form, isNewCustomer, setNewCustomer };

@@ -6,8 +6,12 @@ import type {
   TimeClaim,
   TimeEntry,
 } from '../../../../core/contract/timeclock.contract';
+import {
+  standardReasons,
+  type StandardReason,
+} from '../../../../core/rules/standard-reasons';
+import { useLanguage } from '../../../i18n';
 import { useEntryTexts } from '../../../i18n/texts/time-entry.texts';
-import { useFlagTexts } from '../../../i18n/texts/time-flags.texts';
 import { timeReviewApi } from '../../../services/api/endpoints/time-review.api';
 import { openScreen } from '../../../services/navigation';
 import { useMe } from '../../../services/session';
@@ -32,10 +36,12 @@ export function useMayDecide(): (entry: Pick<TimeEntry, 'userId'>) => boolean {
 /** Each decision carries the version that was on screen, so it never lands on an entry that has changed since. */
 export function useDecisions(entry: TimeEntry): Decisions {
   const t = useEntryTexts();
-  const flagText = useFlagTexts();
+  const language = useLanguage();
   const words = useEntryWords();
   const { id, version, userName: name } = entry;
   const params = { id };
+  const usual = (reason: StandardReason): string =>
+    standardReasons[reason][language];
 
   function announce(decided: TimeEntryDetail, message?: string): void {
     toast(message ?? t(decided.status === 'void' ? 'voided' : 'approved'), {
@@ -56,7 +62,7 @@ export function useDecisions(entry: TimeEntry): Decisions {
         const cause = entry.flags.includes('overlap') ? 'overlap' : 'future';
         return timeReviewApi.void({
           params,
-          body: { version, reason: reason ?? flagText(`reason_${cause}`) },
+          body: { version, reason: reason ?? usual(cause) },
         });
       }
       case 'correct':
@@ -67,7 +73,7 @@ export function useDecisions(entry: TimeEntry): Decisions {
             start: fix.start,
             end: fix.end,
             approve: true,
-            reason: reason ?? flagText(`reason_${fix.basis}`),
+            reason: reason ?? usual(fix.basis),
           },
         });
     }
@@ -108,7 +114,11 @@ export function useDecisions(entry: TimeEntry): Decisions {
         message: t('voidMessage', { name }),
         confirmLabel: t('void'),
         icon: 'cancel',
-        suggestions: [t('voidDuplicate'), t('voidNotWorked'), t('voidMistake')],
+        suggestions: [
+          usual('duplicate'),
+          usual('not_worked'),
+          usual('mistake'),
+        ],
         action: reason => apply({ kind: 'void' }, reason),
       }),
     askToReplaceRivals: () =>
@@ -117,7 +127,7 @@ export function useDecisions(entry: TimeEntry): Decisions {
         message: t('keepHeldMessage', { name }),
         confirmLabel: t('keep'),
         tone: 'green',
-        suggestions: [flagText('reason_overlap')],
+        suggestions: [usual('overlap')],
         action: async reason =>
           announce(
             await timeReviewApi.approve({

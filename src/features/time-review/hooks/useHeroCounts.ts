@@ -11,6 +11,7 @@ export function useHeroCounts(today: ManagerToday | undefined): HeroCount[] {
     {
       label: t('onSite'),
       value: today?.onSiteCount ?? UNKNOWN,
+      onPress: () => openScreen('OnSite'),
     },
     { label: t('late'), value: today?.lateCount ?? UNKNOWN },
     { label: t('missing'), value: today?.missingCount ?? UNKNOWN },

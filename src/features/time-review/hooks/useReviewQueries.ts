@@ -23,6 +23,10 @@ export function useTimeEntries(query: EntryFilter): ListQuery<TimeEntry> {
   return useInfiniteQuery(timeReviewApi.entries({ query }));
 }
 
+export function useOnSite(): ListQuery<TimeEntry> {
+  return useInfiniteQuery(timeReviewApi.onSite({ query: {} }));
+}
+
 export function useEntryTotals(query: EntryFilter): EntryTotals | undefined {
   return useQuery(timeReviewApi.totals({ query })).data;
 }

@@ -58,7 +58,7 @@ export function TimePunchesScreen(): ReactElement {
   const { approveSelected, approveUnflagged } = useBulkApproval();
 
   const { userId, siteId, status, from, to } = filter;
-  const unflagged = totals?.byStatus.ready ?? 0;
+  const unflagged = totals?.approvable ?? 0;
   const optionOf = (id: EntryStatus): Picked => ({
     id,
     label: t(`status_${id}`),

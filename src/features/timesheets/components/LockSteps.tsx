@@ -20,7 +20,16 @@ function Done({ label }: { label: string }): ReactElement {
 export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
   const t = usePayPeriodTexts();
   const format = useFormat();
-  const { ended, unsettled, unsettledFrom, travel, lateCount } = readiness;
+  const {
+    ended,
+    unsettled,
+    unsettledFrom,
+    travel,
+    lateCount,
+    ownReady,
+    missedCount,
+  } = readiness;
+  const approvable = unsettled.ready - ownReady;
   const { approveReady } = usePeriodActions(range, readiness);
   const withoutId = useTotals(range).data?.withoutPayrollIdCount ?? 0;
   return (
@@ -41,7 +50,16 @@ export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
           onPress={() => openScreen('ReviewQueue')}
         />
       ) : (
-        <Done label={t('reviewed')} />
+        missedCount === 0 && <Done label={t('reviewed')} />
+      )}
+      {missedCount > 0 && (
+        <MenuRow
+          icon="calendar-remove-outline"
+          tone="blue"
+          label={t('missed', { count: missedCount })}
+          detail={t('missedHint')}
+          onPress={() => openScreen('ReviewQueue', { kind: 'missed_shift' })}
+        />
       )}
       {unsettled.open > 0 && (
         <MenuRow
@@ -58,11 +76,11 @@ export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
           }
         />
       )}
-      {unsettled.ready > 0 ? (
+      {approvable > 0 && (
         <MenuRow
           icon="check-all"
           tone="amber"
-          label={t('ready', { count: unsettled.ready })}
+          label={t('ready', { count: approvable })}
           detail={t('readyHint')}
           trailing={
             <Button
@@ -72,9 +90,16 @@ export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
             />
           }
         />
-      ) : (
-        <Done label={t('allApproved')} />
       )}
+      {ownReady > 0 && (
+        <MenuRow
+          icon="account-lock-outline"
+          tone="amber"
+          label={t('ownReady', { count: ownReady })}
+          detail={t('ownReadyHint')}
+        />
+      )}
+      {unsettled.ready === 0 && <Done label={t('allApproved')} />}
       {travel.count > 0 ? (
         <MenuRow
           icon="car-outline"

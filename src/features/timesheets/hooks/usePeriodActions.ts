@@ -16,7 +16,14 @@ type PeriodActions = Record<
 /** Each asks first, and shows a refusal in its dialog. */
 export function usePeriodActions(
   range: PayRange,
-  { unsettled, readyFromBefore, travel, locks }: LockReadiness,
+  {
+    unsettled,
+    ownReady,
+    missedCount,
+    readyFromBefore,
+    travel,
+    locks,
+  }: LockReadiness,
 ): PeriodActions {
   const t = usePayPeriodTexts();
   const format = useFormat();
@@ -43,22 +50,24 @@ export function usePeriodActions(
       confirm({
         icon: 'check-all',
         tone: 'green',
-        title: t('approve', { count: unsettled.ready }),
+        title: t('approve', { count: unsettled.ready - ownReady }),
         message: t('approveMessage', { period }),
         confirmLabel: t('approveAll'),
         action: approve,
       }),
     lock() {
       const id = newRecordId();
-      const unpaid =
-        travel.count > 0
-          ? ` ${t('lockTravel', { hours: format.durationInWords(travel.seconds) })}`
-          : '';
+      const sentences = [
+        t('lockMessage'),
+        travel.count > 0 &&
+          t('lockTravel', { hours: format.durationInWords(travel.seconds) }),
+        missedCount > 0 && t('lockMissed', { count: missedCount }),
+      ];
       return confirm({
         icon: 'lock-outline',
         tone: 'green',
         title: t('lockTitle', { period }),
-        message: t('lockMessage') + unpaid,
+        message: sentences.filter(Boolean).join(' '),
         confirmLabel: t('lockConfirm'),
         action: async () => {
           await timesheetsApi.lock({ body: { id, ...range } });

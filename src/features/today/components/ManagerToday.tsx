@@ -4,7 +4,7 @@ import { useCompany } from '../../../services/session';
 import { Hero, Page, TwoColumns } from '../../../shared/components/layout';
 import { NotLoaded } from '../../../shared/components/list';
 import { joinDetails } from '../../../shared/components/ui';
-import { useFormat, useNow } from '../../../shared/hooks';
+import { useFormat, useIsWide, useNow } from '../../../shared/hooks';
 import { mayClockOut } from '../../checklists';
 import { GettingStartedCard } from '../../schedule';
 import { HeldLogsCard } from '../../service-logs';
@@ -17,11 +17,13 @@ import {
 } from '../../time-review';
 import { OwnClock, useClock } from '../../timeclock';
 import { TonightCard } from '../../visits';
+import { DeskShortcuts } from './DeskShortcuts';
 import { ShiftWork } from './ShiftWork';
 
 export function ManagerToday(): ReactElement {
   const t = useShellTexts();
   const subtitle = joinDetails(useCompany().name, useFormat().day(useNow()));
+  const isWide = useIsWide();
   const standing = useClock();
   const query = useManagerToday();
   const today = query.data;
@@ -38,6 +40,7 @@ export function ManagerToday(): ReactElement {
       }
       onRefresh={query.refetch}
     >
+      {isWide && <DeskShortcuts />}
       <GettingStartedCard />
       {standing && (
         <OwnClock

@@ -7,6 +7,7 @@ const afterChange: Topic[] = ['time', 'shifts'];
 
 export const timeReviewApi = {
   today: read('time', routes.getManagerToday, { keepOffline: true }),
+  onSite: pagedRead('time', routes.listOnSite),
   queue: pagedRead('time', routes.listReviewQueue),
   counts: read('time', routes.getReviewCounts),
   entries: pagedRead('time', timeclockRoutes.listTimeEntries),

@@ -11,6 +11,7 @@ interface FormPageProps<Values extends FieldValues> {
   form: RouteForm<Values>;
   submitLabel?: string;
   submitVariant?: ButtonVariant;
+  anotherLabel?: string;
   /** Pinned above the button, such as a live total. */
   summary?: ReactNode;
   /** For a form whose draft is kept, so that leaving loses nothing. */
@@ -23,6 +24,7 @@ export function FormPage<Values extends FieldValues>({
   form,
   submitLabel,
   submitVariant,
+  anotherLabel,
   summary,
   keepsDraft,
   children,
@@ -39,6 +41,7 @@ export function FormPage<Values extends FieldValues>({
             form={form}
             label={submitLabel ?? t('save')}
             variant={submitVariant}
+            anotherLabel={anotherLabel}
           />
         </>
       }

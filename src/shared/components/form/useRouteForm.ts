@@ -26,7 +26,7 @@ interface RouteFormOptions<Schema extends AnyObjectSchema, Values, Saved> {
   /** The field that shows a refusal about a part of the body that has none. */
   fieldOf?: Record<string, string>;
   onSubmit: (body: InferType<Schema>, values: Values) => Saved | Promise<Saved>;
-  onSaved?: (saved: Saved) => void;
+  onSaved?: (saved: Saved, wantsAnother: boolean) => void;
 }
 
 interface FormStatus {
@@ -39,6 +39,8 @@ export interface RouteForm<
   Values extends FieldValues,
 > extends UseFormReturn<Values> {
   submit: () => Promise<void>;
+  /** Submits, and tells `onSaved` to stay for one more record. */
+  submitForAnother: () => Promise<void>;
   /** What to say above the submit button. */
   refusal: string | undefined;
   status: FormStatus;
@@ -109,7 +111,7 @@ export function useRouteForm<
     }
   }
 
-  async function save(values: Values): Promise<void> {
+  async function save(values: Values, wantsAnother: boolean): Promise<void> {
     const checked = check(values);
     if (checked.refusals) {
       return show(checked.refusals[0]);
@@ -121,17 +123,17 @@ export function useRouteForm<
       return show(error);
     }
     form.reset(form.getValues(), { keepValues: true });
-    onSaved?.(saved);
+    onSaved?.(saved, wantsAnother);
   }
 
-  async function submit(): Promise<void> {
+  async function submit(wantsAnother: boolean): Promise<void> {
     if (status.isSaving) {
       return;
     }
     status.isSaving = true;
     setRefusal(undefined);
     try {
-      await form.handleSubmit(save)();
+      await form.handleSubmit(values => save(values, wantsAnother))();
     } finally {
       status.isSaving = false;
     }
@@ -144,5 +146,11 @@ export function useRouteForm<
       ? kitText('checkFields')
       : undefined;
 
-  return { ...form, submit, refusal: refusal ?? pointer, status };
+  return {
+    ...form,
+    submit: () => submit(false),
+    submitForAnother: () => submit(true),
+    refusal: refusal ?? pointer,
+    status,
+  };
 }

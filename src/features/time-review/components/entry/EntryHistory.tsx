@@ -3,6 +3,8 @@ import type {
   TimeAction,
   TimeEvent,
 } from '../../../../../core/contract/time-review.contract';
+import { reasonIn } from '../../../../../core/rules/standard-reasons';
+import { useLanguage } from '../../../../i18n';
 import { useEntryTexts } from '../../../../i18n/texts/time-entry.texts';
 import { useFlagTexts } from '../../../../i18n/texts/time-flags.texts';
 import { Section } from '../../../../shared/components/layout';
@@ -33,6 +35,7 @@ export function EntryHistory({ history }: EntryHistoryProps): ReactElement {
   const t = useEntryTexts();
   const flagText = useFlagTexts();
   const format = useFormat();
+  const language = useLanguage();
   const steps = history.map((event): TimelineStep => ({
     ...actionLooks[event.action],
     id: event.id,
@@ -41,7 +44,11 @@ export function EntryHistory({ history }: EntryHistoryProps): ReactElement {
       : t(`event_${event.action}`),
     who: event.actorName,
     when: format.dayTime(event.at),
-    note: event.after ? <ChangeFacts change={event} /> : event.reason,
+    note: event.after ? (
+      <ChangeFacts change={event} />
+    ) : (
+      event.reason && reasonIn(language, event.reason)
+    ),
   }));
   return (
     <Section title={t('history')}>

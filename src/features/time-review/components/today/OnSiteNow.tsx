@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ManagerToday } from '../../../../../core/contract/time-review.contract';
 import { toIso } from '../../../../../core/rules/durations';
+import { useClockTitles } from '../../../../i18n/texts/clock-titles.texts';
 import { useTimeReviewTexts } from '../../../../i18n/texts/time-review.texts';
 import { openScreen } from '../../../../services/navigation';
 import {
@@ -20,15 +21,19 @@ interface OnSiteNowProps {
   today: ManagerToday;
 }
 
-export function OnSiteNow({ today: { onSite } }: OnSiteNowProps): ReactElement {
+export function OnSiteNow({
+  today: { onSite, onSiteCount },
+}: OnSiteNowProps): ReactElement {
   const t = useTimeReviewTexts();
+  const titles = useClockTitles();
   const format = useFormat();
   const words = useEntryWords();
   const now = toIso(useNow());
   return (
     <ShortList
-      title={t('onSiteNow')}
+      title={titles('onSite')}
       items={onSite}
+      whole={{ count: onSiteCount, open: () => openScreen('OnSite') }}
       action={
         <Button
           variant="plain"

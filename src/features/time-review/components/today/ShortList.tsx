@@ -9,6 +9,8 @@ interface ShortListProps<Item> {
   title: string;
   items: readonly Item[];
   action?: ReactNode;
+  /** Where `items` may be only the first of a longer list, which has its own screen. */
+  whole?: { count: number; open: () => void };
   children: (shown: readonly Item[]) => ReactNode;
 }
 
@@ -17,12 +19,13 @@ export function ShortList<Item>({
   title,
   items,
   action,
+  whole,
   children,
 }: ShortListProps<Item>): ReactElement {
   const t = useTimeReviewTexts();
   const [isWhole, setWhole] = useState(false);
   const shown = isWhole ? items : items.slice(0, FIRST_FEW);
-  const count = items.length - shown.length;
+  const count = (whole?.count ?? items.length) - shown.length;
   return (
     <Section title={title} action={action}>
       {children(shown)}
@@ -31,7 +34,11 @@ export function ShortList<Item>({
           variant="quiet"
           icon="chevron-down"
           label={t('showMore', { count })}
-          onPress={() => setWhole(true)}
+          onPress={
+            whole && whole.count > items.length
+              ? whole.open
+              : () => setWhole(true)
+          }
         />
       )}
     </Section>
