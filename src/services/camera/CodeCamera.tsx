@@ -62,6 +62,8 @@ export function CodeCamera({
       // The default, `device`, would read the motion sensors.
       orientationSource="interface"
       torchMode={device.hasTorch && isRunning ? torchMode : undefined}
+      // Android's default preview cannot be layered, clipped or slid in with a sheet.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onStarted={() => {
         setRunning(true);

@@ -1,20 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../../../i18n';
 import { colors, corners, shadows, space, type Tone } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { FormScrollView } from '../layout/FormScrollView';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
-import { ToastHost } from '../ui/Toasts';
+import { DialogWindow } from './DialogWindow';
 import { SheetSurface } from './SheetSurface';
 
 export interface DialogFrameProps {
@@ -69,16 +64,10 @@ export function DialogFrame({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <DialogWindow label={title} onClose={onClose} overlay={overlay}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={isWide ? 0 : -bottom}
         style={[
           styles.scrim,
           isWide && styles.centring,
@@ -100,8 +89,7 @@ export function DialogFrame({
           ]}
         >
           {scrolls ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               style={styles.scroller}
               contentContainerStyle={styles.content}
             >
@@ -111,16 +99,14 @@ export function DialogFrame({
                 </AppText>
               )}
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             children
           )}
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </SheetSurface>
       </KeyboardAvoidingView>
-      <ToastHost />
-      {overlay}
-    </Modal>
+    </DialogWindow>
   );
 }
 

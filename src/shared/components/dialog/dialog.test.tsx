@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { renderScreen } from '../../testing/render-screen';
 import { askReason, chooseOne, confirm, Dialog } from '.';
 
@@ -59,6 +59,9 @@ test('a question asked from an open dialog shows once, inside it', async () => {
     }),
   );
   expect(within(dialog).getByText('Delete which?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 2,
+  );
   await press('This shift');
   expect(await answer).toBe('one');
 });

@@ -1,6 +1,13 @@
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import {
+  useContext,
+  useId,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, space } from '../../../theme';
+import { InputFocusContext } from '../layout/FormScrollView';
 import { AppText } from '../ui/AppText';
 import { inputStyles, Labelled, type LabelProps } from './Labelled';
 
@@ -42,6 +49,7 @@ export function TextBox({
   ...input
 }: TextBoxProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
+  const noteFocus = useContext(InputFocusContext);
   const noteId = useId();
   const note = error ?? hint;
   return (
@@ -66,10 +74,12 @@ export function TextBox({
           {...input}
           onFocus={event => {
             setFocused(true);
+            noteFocus(true);
             onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            noteFocus(false);
             onBlur?.(event);
           }}
           style={[inputStyles.text, kind === 'multiline' && styles.tall, style]}

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 
 interface KeyboardSafeViewProps {
   children: ReactNode;
@@ -14,6 +15,7 @@ export function KeyboardSafeView({
   const frame = useRef<View>(null);
   const [top, setTop] = useState(0);
   const { left, right } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <View
       ref={frame}
@@ -22,7 +24,8 @@ export function KeyboardSafeView({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={top}
+        // The room that content leaves for the home bar goes under the keyboard.
+        keyboardVerticalOffset={top - bottomInset}
         style={styles.frame}
       >
         {children}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, shadows, space } from '../../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { FormScrollView } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
 interface MonogramProps {
@@ -43,8 +44,7 @@ export function MonogramCard({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardSafeView>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         contentContainerStyle={[
           styles.screen,
           { paddingTop: top + space.lg, paddingBottom: bottom + space.lg },
@@ -65,7 +65,7 @@ export function MonogramCard({
           {children}
         </View>
         {footer}
-      </ScrollView>
+      </FormScrollView>
     </KeyboardSafeView>
   );
 }

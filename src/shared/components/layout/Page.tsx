@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { space, type ContentWidth } from '../../../theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ActionBar } from './ActionBar';
+import { FormScrollView } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { centred } from './Stack';
 
@@ -29,14 +30,13 @@ export function Page({
   const pull = usePullToRefresh(onRefresh);
   return (
     <KeyboardSafeView>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         refreshControl={pull && <RefreshControl {...pull} />}
         contentContainerStyle={!footer && { paddingBottom: bottomInset }}
       >
         {hero}
         <View style={[centred(width), styles.content]}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
       {!!footer && <ActionBar width={width}>{footer}</ActionBar>}
     </KeyboardSafeView>
   );

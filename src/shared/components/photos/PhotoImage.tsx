@@ -62,7 +62,8 @@ function Frame({
       {!isBroken && source && (
         <Image
           aria-hidden
-          source={source}
+          // Android sends a source's headers, and so the token, only from an array.
+          source={source.headers ? [source] : source}
           resizeMode={isFull ? 'contain' : 'cover'}
           onError={() => setBrokenUri(source.uri)}
           style={StyleSheet.absoluteFill}

@@ -24,6 +24,7 @@ export function SegmentedTabs<Value extends string>({
     <ScrollView
       horizontal
       role="tablist"
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.track, isWide && styles.atDesk]}
       contentContainerStyle={styles.tabs}
