@@ -22,7 +22,7 @@ const appOn = platform => ({
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/e2e/phone'],
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/native-edge.ts'],
   // React Native's libraries are published uncompiled.
