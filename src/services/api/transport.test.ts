@@ -44,3 +44,16 @@ test.each([
   mockRespond({ status, headers: {}, data: '<html>' });
   await expect(sending).rejects.toMatchObject({ code });
 });
+
+test.each([
+  ['POST', {}, 'application/json'],
+  ['GET', undefined, false],
+])('a %s with nothing to say carries %p', async (method, data, type) => {
+  const sending = exchange({ serverUrl: '' }, { method, url: '/' }, 15_000);
+  mockRespond({ status: 204 });
+  await sending;
+  expect(mockRequest).toMatchObject({
+    data,
+    headers: { 'Content-Type': type },
+  });
+});

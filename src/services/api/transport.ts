@@ -76,6 +76,8 @@ export async function exchange(
   { method, url, body, fileType, signal, onProgress }: ApiRequest,
   timeoutMs: number,
 ): Promise<unknown> {
+  // iOS may label a request without a body as a form, which the server refuses.
+  const data = body ?? (method === 'GET' ? undefined : {});
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let deadline = setTimeout(abort, timeoutMs);
@@ -89,10 +91,10 @@ export async function exchange(
     .request<unknown>({
       method,
       url: credential.serverUrl + url,
-      data: body,
+      data,
       headers: {
         ...headersOf(credential),
-        'Content-Type': contentTypeOf(body),
+        'Content-Type': contentTypeOf(data),
       },
       responseType: fileType ? 'blob' : undefined,
       signal: controller.signal,
