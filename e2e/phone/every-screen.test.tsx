@@ -76,11 +76,15 @@ async function fillIn(path, records) {
   return (await Promise.all(segments)).join('/');
 }
 
-const untilLoaded = () =>
+const untilLoaded = path =>
   waitFor(
     () => {
-      expect(queryClient.isFetching()).toBe(0);
-      expect(screen.queryByLabelText('Loading')).toBeNull();
+      if (
+        queryClient.isFetching() ||
+        screen.queryAllByLabelText('Loading')[0]
+      ) {
+        throw new Error(`${path} is still loading`);
+      }
     },
     { interval: 10 },
   );
@@ -116,7 +120,7 @@ test.each([
       if (isInAudience(access, me)) {
         const state = stateAt(await fillIn(path, recordsFor(me)));
         await act(async () => navigationRef.resetRoot(state));
-        await untilLoaded();
+        await untilLoaded(path);
         const found = [...nativeFaults(), ...failedQueries()];
         faults.push(...found.map(fault => `${path}: ${fault}`));
       }
