@@ -20,16 +20,17 @@ import {
 import { session } from '../../src/services/session';
 import { nativeFaults } from './native-faults';
 
+/** With an empty cache, each screen is compiled as it opens. */
+const WHOLE_TOUR_MS = 240_000;
+
 let server;
 beforeAll(async () => {
   server = await office.startDemoServer();
-});
+}, WHOLE_TOUR_MS);
 afterAll(() => server.close());
 
 // One platform's admin holds a tablet, which covers the wide layouts at no extra cost.
 const ADMIN_WIDTH = Platform.OS === 'ios' ? 1024 : 390;
-/** With an empty cache, each screen is compiled as it opens. */
-const WHOLE_TOUR_MS = 240_000;
 
 /** A row of a table that has these values. */
 function rowOf(table, values = {}) {
@@ -116,11 +117,12 @@ test.each([
       resizeTo(ADMIN_WIDTH);
     }
     const faults = [];
-    for (const { path, access } of installedScreens()) {
+    for (const { name, path, access } of installedScreens()) {
       if (isInAudience(access, me)) {
         const state = stateAt(await fillIn(path, recordsFor(me)));
         await act(async () => navigationRef.resetRoot(state));
         await untilLoaded(path);
+        expect(navigationRef.getCurrentRoute().name).toBe(name);
         const found = [...nativeFaults(), ...failedQueries()];
         faults.push(...found.map(fault => `${path}: ${fault}`));
       }
