@@ -22,3 +22,11 @@ body {
   outline: 2px solid #2563eb;
   outline-offset: 1px;
 }
+
+.glyph {
+  position: relative;
+  font: 1em MaterialDesignIcons;
+  text-align: start;
+  -webkit-user-select: none;
+  user-select: none;
+}

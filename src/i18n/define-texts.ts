@@ -25,6 +25,13 @@ function withMillions(texts: Record<string, string>): Record<string, string> {
   return { ...texts, ...Object.fromEntries(millions) };
 }
 
+/** A text without values never changes, and every row of a list asks for it. */
+function rememberingPlain(translate: Translate<string>): Translate<string> {
+  const plain: Record<string, string> = Object.create(null);
+  return (key, values) =>
+    values ? translate(key, values) : (plain[key] ??= translate(key));
+}
+
 /** Registers a feature's texts as its module loads, so they ship with its code. */
 export function defineTexts<Key extends string>(
   namespace: string,
@@ -43,7 +50,10 @@ export function defineTexts<Key extends string>(
         replace: values,
         count: typeof values?.count === 'number' ? values.count : undefined,
       });
-  const byLanguage = { en: translateIn('en'), es: translateIn('es') };
+  const byLanguage = {
+    en: rememberingPlain(translateIn('en')),
+    es: rememberingPlain(translateIn('es')),
+  };
 
   return {
     useTexts: () => byLanguage[useLanguage()],

@@ -80,6 +80,28 @@ function dateFormatter(
   return formatter;
 }
 
+const REMEMBERED_TEXTS = 2_000;
+
+// Using one is slow too, and the rows of a list repeat the same days and hours.
+const dateTexts = new Map<string, string>();
+
+function dateText(
+  moment: Moment,
+  locale: string,
+  style: keyof typeof dateStyles,
+  timeZone?: string,
+): string {
+  const key = `${locale} ${style} ${timeZone} ${moment}`;
+  if (dateTexts.size >= REMEMBERED_TEXTS) {
+    dateTexts.clear();
+  }
+  const text =
+    dateTexts.get(key) ??
+    dateFormatter(locale, style, timeZone).format(new Date(moment));
+  dateTexts.set(key, text);
+  return text;
+}
+
 const amounts = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
 const dollars = new Intl.NumberFormat('en-US', {
   style: 'currency',
@@ -102,20 +124,22 @@ export function createFormat(language: Language, timezone?: string): Format {
 
   function show(moment: Moment, style: keyof typeof dateStyles): string {
     const zone = isCalendarDate(moment) ? 'UTC' : timezone;
-    return dateFormatter(locale, style, zone).format(new Date(moment));
+    return dateText(moment, locale, style, zone);
   }
 
   function dateOf(moment: Moment): string {
     if (isCalendarDate(moment)) {
       return moment;
     }
-    return dateFormatter('en-US', 'digits', timezone)
-      .format(new Date(moment))
-      .replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+    return dateText(moment, 'en-US', 'digits', timezone).replace(
+      /(\d+)\/(\d+)\/(\d+)/,
+      '$3-$1-$2',
+    );
   }
 
   function isThisYear(moment: Moment): boolean {
-    return dateOf(moment).startsWith(dateOf(Date.now()).slice(0, 4));
+    const thisMinute = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+    return dateOf(moment).startsWith(dateOf(thisMinute).slice(0, 4));
   }
 
   const format: Format = {

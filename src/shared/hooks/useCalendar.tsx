@@ -50,9 +50,14 @@ export function useCalendar(): Calendar {
   return useContext(CalendarContext);
 }
 
+const formats = new Map<string, Format>();
+
 /** Formats in the company's time zone and the reader's language. */
 export function useFormat(): Format {
   const { timezone } = useCalendar();
   const language = useLanguage();
-  return useMemo(() => createFormat(language, timezone), [language, timezone]);
+  const key = `${language} ${timezone}`;
+  const format = formats.get(key) ?? createFormat(language, timezone);
+  formats.set(key, format);
+  return format;
 }

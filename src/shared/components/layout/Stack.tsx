@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { contentWidths, space, type ContentWidth } from '../../../theme';
+import { styleTable } from '../../utils/style-table';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof space;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof aligns;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
 }
@@ -18,11 +19,7 @@ export function Column({
 }: ColumnProps): ReactElement {
   return (
     <View
-      style={[
-        { gap: space[gap], alignItems: align },
-        grow && styles.grow,
-        style,
-      ]}
+      style={[gaps[gap], align && aligns[align], grow && styles.grow, style]}
       {...rest}
     />
   );
@@ -54,6 +51,16 @@ export function centred(width: ContentWidth): ViewStyle {
     paddingHorizontal: space.gutter,
   };
 }
+
+const gaps = styleTable(space, gap => ({ gap }));
+
+const aligns = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, textVariants, tones, type TextVariant } from '../../../theme';
+import { styleTable } from '../../utils/style-table';
 
 const inks = {
   text: colors.text,
@@ -31,7 +32,7 @@ export interface AppTextProps extends TextProps {
   tabular?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppTextView({
   variant = 'body',
   ink = 'text',
   align,
@@ -47,16 +48,21 @@ export function AppText({
       {...rest}
       style={[
         variants[variant],
-        { color: inks[ink], textAlign: align },
+        inkStyles[ink],
+        align && styles[align],
         tabular && styles.tabular,
         style,
       ]}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(textVariants);
+const inkStyles = styleTable(inks, color => ({ color }));
 
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, corners, space } from '../../../theme';
+import { styleTable } from '../../utils/style-table';
 import { AppText, colorOfInk, type Ink } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -76,7 +77,7 @@ export function Button({
   style,
   testID,
 }: ButtonProps): ReactElement {
-  const { fill, pressed, border = colors.clear, ink }: Look = looks[variant];
+  const { pressed, ink }: Look = looks[variant];
   const iconSize = large ? 28 : iconOnly ? 24 : 20;
   return (
     <Tappable
@@ -89,7 +90,7 @@ export function Button({
       testID={testID}
       style={[
         styles.button,
-        { backgroundColor: fill, borderColor: border },
+        fills[variant],
         !iconOnly && styles.labelled,
         large && styles.large,
         grow && styles.grow,
@@ -123,6 +124,11 @@ interface IconButtonProps extends Omit<ButtonProps, 'iconOnly'> {
 export function IconButton(props: IconButtonProps): ReactElement {
   return <Button variant="quiet" iconOnly {...props} />;
 }
+
+const fills = styleTable(looks, ({ fill, border = colors.clear }: Look) => ({
+  backgroundColor: fill,
+  borderColor: border,
+}));
 
 const styles = StyleSheet.create({
   button: {

@@ -1,35 +1,23 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colorOfInk, type Ink } from './AppText';
+import { Glyph } from './Glyph';
+import type { GlyphProps } from './glyph.types';
 
-/** Write names whole: the web font keeps only those that the source spells out. */
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+export type IconName = GlyphProps['name'];
 
-interface IconProps {
-  name: IconName;
+interface IconProps extends Pick<GlyphProps, 'name' | 'label'> {
   size?: number;
   ink?: Ink;
   /** A theme colour that is not an ink. */
   color?: string;
-  /** Only for an icon that says something which no text beside it does. */
-  label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function IconView({
   name,
   size = 20,
   ink = 'secondary',
   color = colorOfInk(ink),
   label,
 }: IconProps): ReactElement {
-  return (
-    <MaterialDesignIcons
-      name={name}
-      size={size}
-      color={color}
-      aria-hidden={!label}
-      aria-label={label}
-      role={label ? 'img' : undefined}
-    />
-  );
-}
+  return <Glyph name={name} size={size} color={color} label={label} />;
+});
