@@ -27,6 +27,7 @@ body {
   position: relative;
   font: 1em MaterialDesignIcons;
   text-align: start;
+  vertical-align: middle;
   -webkit-user-select: none;
   user-select: none;
 }

@@ -21,7 +21,8 @@ export function siteNamed(
   { sites }: Pick<ClockStanding, 'sites'>,
   fences: readonly FencedSite[],
 ): FencedSite | undefined {
-  return [...sites, ...fences].find(site => site.id === id);
+  const isNamed = (site: FencedSite): boolean => site.id === id;
+  return sites.find(isNamed) ?? fences.find(isNamed);
 }
 
 /**

@@ -4,6 +4,7 @@ export type { OutboxItem, Outcome } from './outbox-item';
 export {
   defineQueuedWrite,
   outbox,
+  useOutboxCount,
   useOutboxItems,
   useUploadProgress,
   useWaitingCount,

@@ -30,12 +30,17 @@ export function useOutboxItems(kind?: string): readonly OutboxItem[] {
   return useSyncExternalStore(items.subscribe, getItems);
 }
 
-/** While signed out, it counts those of the last person to sign in. */
-export function useWaitingCount(): number {
+/** Draws again only when the number changes. */
+export function useOutboxCount(counts: (item: OutboxItem) => boolean): number {
   return useSyncExternalStore(
     items.subscribe,
-    () => items.get().filter(isWaiting).length,
+    () => items.get().filter(counts).length,
   );
+}
+
+/** While signed out, it counts those of the last person to sign in. */
+export function useWaitingCount(): number {
+  return useOutboxCount(isWaiting);
 }
 
 export function useUploadProgress(itemId: string): number | undefined {

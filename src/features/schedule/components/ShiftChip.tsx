@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import type { Shift } from '../../../../core/contract/schedule.contract';
 import { useScheduleTexts } from '../../../i18n/texts/schedule.texts';
 import { openScreen } from '../../../services/navigation';
 import { AppText, Icon, Tappable } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
+import { styleTable } from '../../../shared/utils/style-table';
 import { corners, space, tones } from '../../../theme';
 import {
   isOvernight,
@@ -16,13 +17,17 @@ import {
 interface ShiftChipProps {
   shift: Shift;
   isWide: boolean;
+  style?: ViewStyle;
 }
 
-export function ShiftChip({ shift, isWide }: ShiftChipProps): ReactElement {
+export const ShiftChip = memo(function ShiftChipView({
+  shift,
+  isWide,
+  style,
+}: ShiftChipProps): ReactElement {
   const t = useScheduleTexts();
   const format = useFormat();
   const { tone, icon } = statusLooks[shift.status];
-  const { fill, border } = tones[tone];
   const overnight = isOvernight(shift, format);
   const [start, end] = [format.time(shift.start), format.time(shift.end)];
   const spoken = [
@@ -32,12 +37,23 @@ export function ShiftChip({ shift, isWide }: ShiftChipProps): ReactElement {
     shift.siteName,
     t(`status_${shift.status}`),
   ];
+  const marks = (
+    <>
+      <Icon name={icon} size={13} ink={tone} />
+      {overnight && (
+        <>
+          {' '}
+          <Icon name={overnightLook.icon} size={13} ink={tone} />
+        </>
+      )}
+    </>
+  );
   return (
     <Tappable
       aria-label={[...spoken, ...(overnight ? [t('overnight')] : [])].join(
         ', ',
       )}
-      pressedColor={border}
+      pressedColor={tones[tone].border}
       // A shift that was worked or missed has a story to show first.
       onPress={() =>
         openScreen(shift.status === 'scheduled' ? 'EditShift' : 'Shift', {
@@ -47,7 +63,8 @@ export function ShiftChip({ shift, isWide }: ShiftChipProps): ReactElement {
       style={[
         styles.chip,
         isWide ? styles.wide : styles.narrow,
-        { backgroundColor: fill, borderColor: border },
+        fills[tone],
+        style,
       ]}
     >
       <AppText
@@ -58,24 +75,31 @@ export function ShiftChip({ shift, isWide }: ShiftChipProps): ReactElement {
         style={styles.hours}
       >
         {[shortTime(start), shortTime(end)].join(isWide ? ' – ' : '\n')}
-      </AppText>
-      <View style={styles.marks}>
-        <Icon name={icon} size={13} ink={tone} />
-        {overnight && <Icon name={overnightLook.icon} size={13} ink={tone} />}
-        {isWide && (
-          <AppText
-            variant="caption"
-            ink={tone}
-            numberOfLines={1}
-            style={styles.site}
-          >
-            {shift.siteName}
-          </AppText>
+        {!isWide && (
+          <>
+            {'\n'}
+            {marks}
+          </>
         )}
-      </View>
+      </AppText>
+      {isWide && (
+        <AppText
+          variant="caption"
+          ink={tone}
+          numberOfLines={1}
+          style={styles.site}
+        >
+          {marks} {shift.siteName}
+        </AppText>
+      )}
     </Tappable>
   );
-}
+});
+
+const fills = styleTable(tones, ({ fill, border }) => ({
+  backgroundColor: fill,
+  borderColor: border,
+}));
 
 const styles = StyleSheet.create({
   chip: {
@@ -89,6 +113,5 @@ const styles = StyleSheet.create({
   narrow: { alignItems: 'center' },
   wide: { paddingHorizontal: space.sm },
   hours: { fontWeight: '700' },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  site: { flex: 1, fontWeight: '400' },
+  site: { fontWeight: '400' },
 });

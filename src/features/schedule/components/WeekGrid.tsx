@@ -126,9 +126,7 @@ export function WeekGrid(): ReactElement {
         onEndReachedThreshold={2}
         refreshControl={pull && <RefreshControl {...pull} />}
         renderItem={({ item }) => (
-          <View style={column}>
-            <EmployeeWeekRow employee={item} {...{ from, isWide, siteId }} />
-          </View>
+          <EmployeeWeekRow employee={item} {...{ from, isWide, siteId }} />
         )}
         ListEmptyComponent={
           <View style={[centred('wide'), styles.blank]}>

@@ -5,6 +5,7 @@ import { daysOfWeek } from '../../../../core/rules/dates';
 import { useScheduleTexts } from '../../../i18n/texts/schedule.texts';
 import { useScheduleTitles } from '../../../i18n/texts/schedule-titles.texts';
 import { openScreen } from '../../../services/navigation';
+import { centred } from '../../../shared/components/layout';
 import {
   AppText,
   Icon,
@@ -80,7 +81,7 @@ export const EmployeeWeekRow = memo(function WeekRow({
   const format = useFormat();
   const { userId, name, active, shifts } = employee;
   const seconds = shifts.reduce((sum, shift) => sum + secondsOf(shift), 0);
-  return (
+  const row = (
     <View style={[styles.row, isWide && styles.wideRow]}>
       <View style={isWide ? styles.nameColumn : styles.nameLine}>
         <AppText variant="strong" numberOfLines={2} style={styles.name}>
@@ -96,41 +97,61 @@ export const EmployeeWeekRow = memo(function WeekRow({
       <View style={[styles.days, isWide && [styles.grow, styles.wideDays]]}>
         {daysOfWeek(from).map(date => {
           const thatDay = shifts.filter(({ workday }) => workday === date);
+          const [only] = thatDay;
+          // Most days are one box without a wrapper, since rows are built while they scroll.
+          if (only && thatDay.length === 1) {
+            return (
+              <ShiftChip
+                key={date}
+                shift={only}
+                isWide={isWide}
+                style={styles.loneChip}
+              />
+            );
+          }
+          if (!only && active) {
+            return (
+              <Tappable
+                key={date}
+                aria-label={t('addShiftOn', { name, day: format.day(date) })}
+                onPress={() =>
+                  openScreen('NewShift', {
+                    userId,
+                    date,
+                    ...(siteId && { siteId }),
+                  })
+                }
+                style={styles.free}
+              >
+                {isLit => (
+                  <Icon
+                    name="plus"
+                    size={16}
+                    color={isLit ? colors.brand : colors.inputBorder}
+                  />
+                )}
+              </Tappable>
+            );
+          }
           return (
             <View key={date} style={styles.day}>
               {thatDay.map(shift => (
                 <ShiftChip key={shift.id} shift={shift} isWide={isWide} />
               ))}
-              {active && thatDay.length === 0 && (
-                <Tappable
-                  aria-label={t('addShiftOn', { name, day: format.day(date) })}
-                  onPress={() =>
-                    openScreen('NewShift', {
-                      userId,
-                      date,
-                      ...(siteId && { siteId }),
-                    })
-                  }
-                  style={styles.free}
-                >
-                  {isLit => (
-                    <Icon
-                      name="plus"
-                      size={16}
-                      color={isLit ? colors.brand : colors.inputBorder}
-                    />
-                  )}
-                </Tappable>
-              )}
             </View>
           );
         })}
       </View>
     </View>
   );
+  return isWide ? <View style={styles.column}>{row}</View> : row;
 });
 
+// The basis exceeds a chip's padding, so that every kind of day is equally wide.
+const seventh = { flexGrow: 1, flexBasis: 20 };
+
 const styles = StyleSheet.create({
+  column: centred('wide'),
   heads: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -185,9 +206,10 @@ const styles = StyleSheet.create({
   days: { flexDirection: 'row', gap: 3 },
   wideDays: { gap: 6 },
   grow: { flex: 1 },
-  day: { flex: 1, gap: 3 },
+  day: { ...seventh, gap: 3 },
+  loneChip: { ...seventh, alignSelf: 'flex-start' },
   free: {
-    flexGrow: 1,
+    ...seventh,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 0,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ClockStanding } from '../../../../core/rules/clock/standing';
 import { useClockTexts } from '../../../i18n/texts/clock.texts';
@@ -43,7 +43,9 @@ interface DistanceLineProps {
 }
 
 /** Says whether a tap would work, before it is made. */
-export function DistanceLine({ standing }: DistanceLineProps): ReactElement {
+export const DistanceLine = memo(function DistanceLineView({
+  standing,
+}: DistanceLineProps): ReactElement {
   const t = useClockTexts();
   const format = useFormat();
   const whereabouts = useWhereabouts(standing);
@@ -66,7 +68,7 @@ export function DistanceLine({ standing }: DistanceLineProps): ReactElement {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'center' },

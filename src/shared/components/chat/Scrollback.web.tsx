@@ -8,7 +8,7 @@ import { END_SLACK, type ScrollbackProps } from './scrollback.types';
 
 const FIRST_ROWS = 20;
 const ROWS_PER_STEP = 2;
-/** Rows are drawn this many screens ahead, and dropped at twice the distance. */
+/** Rows are drawn this many screens ahead, and dropped twice as far from the top edge. */
 const SCREENS_AHEAD = 1.5;
 /** The next page is asked for while this many loaded rows are still undrawn. */
 const SPARE_ROWS = 30;
@@ -132,7 +132,7 @@ export class Scrollback<Item extends { id: string }> extends Component<
     const rows = this.drawnRows();
     const edge = topOf(this.box.current!);
     const isFar = (row?: Element): boolean =>
-      !!row && Math.abs(topOf(row) - edge) > 2 * reach + clientHeight;
+      !!row && Math.abs(topOf(row) - edge) > 2 * reach;
     const step = (room: number, innerRow?: Element): number =>
       room < reach ? ROWS_PER_STEP : isFar(innerRow) ? -ROWS_PER_STEP : 0;
     const nextFrom = Math.max(0, from - step(above, rows[ROWS_PER_STEP]));

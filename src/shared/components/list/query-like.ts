@@ -18,7 +18,7 @@ export interface ListQuery<Item> extends QueryLike<Rows<Item>> {
   hasNextPage?: boolean;
   isFetching?: boolean;
   isFetchingNextPage?: boolean;
-  fetchNextPage?: () => unknown;
+  fetchNextPage?: (options?: { cancelRefetch: boolean }) => unknown;
 }
 
 export function rowsOf<Item>(data: Rows<Item> | undefined): readonly Item[] {
@@ -37,7 +37,13 @@ export function idOf(item: unknown): string {
 
 /** After a failure only a press asks again, or scrolling would hammer the server. */
 export function loadMore(query: ListQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetching && !query.error) {
-    query.fetchNextPage?.();
+  if (!query.hasNextPage || query.isFetchingNextPage || query.error) {
+    return;
+  }
+  const ask = (): unknown => query.fetchNextPage?.({ cancelRefetch: false });
+  const asked = ask();
+  // That only joins a refresh under way, and a list reports its end just once.
+  if (query.isFetching) {
+    Promise.resolve(asked).then(ask);
   }
 }
