@@ -8,6 +8,7 @@ import {
   centred,
   Column,
   KeyboardSafeView,
+  plainFlow,
   Row,
 } from '../../../shared/components/layout';
 import { rowsOf, SearchBox } from '../../../shared/components/list';
@@ -115,6 +116,7 @@ export function WeekGrid(): ReactElement {
         <DayHeads from={from} isWide={isWide} />
       </View>
       <FlatList
+        style={plainFlow}
         data={employees}
         keyExtractor={({ userId }) => userId}
         initialNumToRender={10}

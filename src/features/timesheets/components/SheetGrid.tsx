@@ -4,6 +4,7 @@ import type { Timesheet } from '../../../../core/contract/timesheets.contract';
 import {
   ActionBar,
   centred,
+  plainFlow,
   Column,
   KeyboardSafeView,
 } from '../../../shared/components/layout';
@@ -39,6 +40,7 @@ export function SheetGrid({
     <KeyboardSafeView>
       <ListToolbar top={top} width="wide" />
       <FlatList<Timesheet | 'head'>
+        style={plainFlow}
         data={sheets.length > 0 ? ['head', ...sheets] : []}
         keyExtractor={row => (row === 'head' ? row : row.userId)}
         stickyHeaderIndices={sheets.length > 0 ? [1] : undefined}

@@ -6,7 +6,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ActionBar } from './ActionBar';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardSafeView } from './KeyboardSafeView';
-import { centred } from './Stack';
+import { centred, plainFlow } from './Stack';
 
 export interface PageProps {
   children: ReactNode;
@@ -31,6 +31,7 @@ export function Page({
   return (
     <KeyboardSafeView>
       <FormScrollView
+        style={plainFlow}
         refreshControl={pull && <RefreshControl {...pull} />}
         contentContainerStyle={!footer && { paddingBottom: bottomInset }}
       >

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { contentWidths, space, type ContentWidth } from '../../../theme';
 import { styleTable } from '../../utils/style-table';
 
@@ -51,6 +57,12 @@ export function centred(width: ContentWidth): ViewStyle {
     paddingHorizontal: space.gutter,
   };
 }
+
+/**
+ * For a scroller, or else its content. When both are flex columns, a browser
+ * lays out every row again whenever one changes. Children lose `alignSelf`.
+ */
+export const plainFlow = Platform.select<object>({ web: { display: 'block' } });
 
 const gaps = styleTable(space, gap => ({ gap }));
 

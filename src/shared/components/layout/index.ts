@@ -4,7 +4,7 @@ export { KeyboardSafeView } from './KeyboardSafeView';
 export { Monogram, MonogramCard } from './MonogramCard';
 export { Page } from './Page';
 export { Section } from './Section';
-export { centred, Column, Row } from './Stack';
+export { centred, plainFlow, Column, Row } from './Stack';
 export { Deferred } from './Deferred';
 export { LoadingView } from './LoadingView';
 export { TwoColumns } from './TwoColumns';

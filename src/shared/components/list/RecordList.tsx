@@ -8,7 +8,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ActionBar } from '../layout/ActionBar';
 import { KeyboardSafeView } from '../layout/KeyboardSafeView';
-import { centred } from '../layout/Stack';
+import { centred, plainFlow } from '../layout/Stack';
 import { AppText } from '../ui/AppText';
 import type { BlankStateProps } from '../ui/BlankState';
 import { Button } from '../ui/Button';
@@ -77,6 +77,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
       {!hero && <ListToolbar {...props} width={width} />}
       <FlatList
         role={inTable ? 'table' : undefined}
+        style={plainFlow}
         data={rows}
         keyExtractor={keyOf}
         initialNumToRender={16}
