@@ -23,6 +23,8 @@ import {
 } from './open-platform';
 
 const LOOK_FOR_WORK_EVERY_MS = 5 * SECOND_MS;
+/** At shift change every phone connects at once. Past Node's own 511, some are reset. */
+const MOST_WAITING_CONNECTIONS = 4_096;
 const STOP_GRACE_MS = 15 * SECOND_MS;
 
 export interface ServerOptions extends PlatformOptions {
@@ -47,7 +49,7 @@ async function listen(
   { host, port }: Settings,
 ): Promise<number> {
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: MOST_WAITING_CONNECTIONS });
     return (app.server.address() as AddressInfo).port;
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
