@@ -1,5 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+const MOST_TURNS_GATHERING = 16;
+
 interface Waiting<Item, Result> {
   item: Item;
   resolve(result: Result): void;
@@ -45,9 +47,20 @@ export function createLines<Item, Result>({
     }
   };
 
+  // Node accepts one new connection in a turn, so a crowd arrives in single file.
+  const gather = async (waiting: unknown[]): Promise<void> => {
+    for (let turn = 0; turn < MOST_TURNS_GATHERING; turn += 1) {
+      const before = waiting.length;
+      await nextTurn();
+      if (waiting.length === before) {
+        return;
+      }
+    }
+  };
+
   const drain = async (line: unknown): Promise<void> => {
     while (lines.get(line)?.length) {
-      await nextTurn();
+      await gather(lines.get(line) ?? []);
       await serveNext(line);
     }
     lines.delete(line);

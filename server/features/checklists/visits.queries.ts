@@ -39,6 +39,8 @@ const visitsStarting = prepared(
       .where('siteId', 'in', args.siteIds)
       .where('startAt', '>=', args.start)
       .where('startAt', '<', args.end)
+      // By start alone, SQLite would walk every site's visits to save a sort.
+      .orderBy('siteId')
       .orderBy('startAt'),
 );
 
