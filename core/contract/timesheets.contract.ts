@@ -137,6 +137,8 @@ export interface LockReadiness {
   ended: boolean;
   /** Locked periods that hold any of its days, earliest first. */
   locks: { id: string; from: string; to: string }[];
+  /** The days between the lock before it and itself, which no payroll holds yet. */
+  skipped: { from: string; to: string } | null;
   /** Entries with time in it that are neither approved nor void. Each blocks the lock. */
   unsettled: Record<Exclude<EntryStatus, 'approved' | 'void'>, number>;
   /** Of those that are ready, the caller's own, which they must leave to another manager. */

@@ -6,6 +6,11 @@ export const peopleRefusals = {
     en: 'That email address already has an account.',
     es: 'Ese correo ya tiene una cuenta.',
   },
+  payroll_id_taken: {
+    status: 422,
+    en: '{{name}} already has that payroll id.',
+    es: '{{name}} ya tiene ese id de nómina.',
+  },
   client_needs_customer: {
     status: 422,
     en: 'Choose the customer that this client belongs to.',

@@ -173,3 +173,15 @@ test('a person changes their own language and alerts, and nothing more', async (
   });
   expect((await editMe({ role: 'manager' })).body.code).toBe('unknown_field');
 });
+
+test('two active people cannot share a payroll id', async () => {
+  const taken = { status: 422, body: { code: 'payroll_id_taken' } };
+  await edit(co.staff, { payrollId: 'E-7' });
+  expect(await invite({ payrollId: ' e-7 ' })).toMatchObject(taken);
+  expect(await edit(co.manager, { payrollId: 'E-7' })).toMatchObject({
+    body: { message: 'Sam Cleaner already has that payroll id.' },
+  });
+  await edit(co.staff, { active: false });
+  expect((await edit(co.manager, { payrollId: 'E-7' })).status).toBe(200);
+  expect(await edit(co.staff, { active: true })).toMatchObject(taken);
+});

@@ -6,7 +6,7 @@ import { toBit } from '../../services/database/tables';
 import { found, type CompanyScope } from '../../services/work';
 import { selectCustomer } from './customers.queries';
 import type { UserRow } from './people.tables';
-import { selectUserByEmail } from './users.queries';
+import { selectActiveWithPayrollId, selectUserByEmail } from './users.queries';
 
 export type UserChanges = BodyOf<typeof peopleRoutes.editUser>;
 
@@ -50,6 +50,24 @@ async function requireConsistent(
   }
 }
 
+/** Two people with one payroll id would be paid as one. Someone who has left frees theirs. */
+async function requireOwnPayrollId(
+  scope: CompanyScope,
+  { id, active, payrollId }: UserRow,
+): Promise<void> {
+  const holders =
+    active && payrollId
+      ? await selectActiveWithPayrollId(scope, payrollId)
+      : [];
+  const other = holders.find(holder => holder.id !== id);
+  if (other) {
+    throw new Refusal('payroll_id_taken', {
+      field: 'payrollId',
+      name: other.name,
+    });
+  }
+}
+
 /** The account with these changes made, or a refusal that names the field at fault. */
 export async function withChanges(
   scope: CompanyScope,
@@ -82,5 +100,8 @@ export async function withChanges(
     active: toBit(changes.active) ?? user.active,
   };
   await requireConsistent(scope, changed);
+  if (changed.payrollId !== user.payrollId || changed.active !== user.active) {
+    await requireOwnPayrollId(scope, changed);
+  }
   return changed;
 }

@@ -117,6 +117,25 @@ export function selectContacts(
     );
 }
 
+export function selectActiveWithPayrollId(
+  { db, companyId }: CompanyScope,
+  payrollId: string,
+): Promise<UserRow[]> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('active', '=', 1)
+    .where(eb =>
+      eb(
+        eb.fn('lower', ['payrollId']),
+        '=',
+        eb.fn('lower', [eb.val(payrollId)]),
+      ),
+    )
+    .execute();
+}
+
 /** Across companies: an address belongs to one account on the server. */
 export function selectUserByEmail(
   { db }: Work,

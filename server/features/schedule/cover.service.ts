@@ -37,7 +37,12 @@ export async function listFreeCleaners(
     left,
     filter,
   );
-  const roster = [...pinned, ...items];
+  // Managers can cover too, but cleaners are asked first.
+  const roster = [
+    ...pinned,
+    ...items.filter(({ role }) => role === 'staff'),
+    ...items.filter(({ role }) => role !== 'staff'),
+  ];
   const from = firstDayOfWeek(
     workdayOf(shift.startAt, company),
     company.weekStartsOn,

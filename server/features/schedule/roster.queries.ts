@@ -9,7 +9,10 @@ import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
 import { userIdsWorkingAt, type UserRow } from '../people';
 
-export type RosterRow = Pick<UserRow, 'id' | 'name' | 'sortName' | 'phone'>;
+export type RosterRow = Pick<
+  UserRow,
+  'id' | 'name' | 'sortName' | 'phone' | 'role'
+>;
 type People = SelectQueryBuilder<Tables, 'users', RosterRow>;
 type Search = Paging & { search?: string };
 
@@ -23,6 +26,7 @@ const COLUMNS = [
   'users.name',
   'users.sortName',
   'users.phone',
+  'users.role',
 ] as const;
 
 function people({ db, companyId }: CompanyScope, search?: string): People {

@@ -187,3 +187,12 @@ test('readiness counts the period’s missed shifts until they are decided', asy
   await admin.call(routes.dismissMissedShift, { params: { id }, body: {} });
   expect(await readiness(WEEK_1)).toMatchObject({ missedCount: 0 });
 });
+
+test('readiness names the days left out since the last lock', async () => {
+  expect((await readiness(WEEK_2)).skipped).toBeNull();
+  await lock(WEEK_1);
+  expect((await readiness(WEEK_2)).skipped).toBeNull();
+  expect((await readiness(days('02-10', '02-16'))).skipped).toEqual(
+    days('02-08', '02-09'),
+  );
+});

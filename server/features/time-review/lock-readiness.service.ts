@@ -1,8 +1,9 @@
 import { limits } from '../../../core/contract/limits';
 import type { LockReadiness } from '../../../core/contract/timesheets.contract';
+import { addDays } from '../../../core/rules/dates';
 import { workdayOf } from '../../../core/rules/workdays';
 import type { Caller } from '../../services/work';
-import { flagOverdueEntries } from '../timeclock';
+import { flagOverdueEntries, selectLocks } from '../timeclock';
 import { countShifts, missedShifts } from './missed-shifts.queries';
 import {
   countLateEntriesBefore,
@@ -25,6 +26,20 @@ async function sumTravel(
   return travel;
 }
 
+async function daysSkipped(
+  caller: Caller,
+  range: DateRange,
+  start: number,
+): Promise<DateRange | null> {
+  const earlier = await selectLocks(caller, { start: 0, end: start });
+  const last = earlier
+    .map(({ to }) => to)
+    .sort()
+    .at(-1);
+  const to = addDays(range.from, -1);
+  return last && last < to ? { from: addDays(last, 1), to } : null;
+}
+
 export async function getLockReadiness(
   caller: Caller,
   range: DateRange,
@@ -45,6 +60,7 @@ export async function getLockReadiness(
   return {
     ended: calendar.end <= caller.now,
     locks: [...locks].map(({ id, from, to }) => ({ id, from, to })),
+    skipped: await daysSkipped(caller, range, calendar.start),
     unsettled: {
       open: countOf('open'),
       needs_review: countOf('needs_review'),

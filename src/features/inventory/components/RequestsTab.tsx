@@ -38,6 +38,8 @@ export function RequestsTab({ tabs }: RequestsTabProps): ReactElement {
   const lookOf = useRequestLook();
   const { approve, reject, approveSeveral, merge, open } = useRequestActions();
   const isPending = status === 'pending';
+  const hasApproved =
+    rowsOf(useRequests({ status: 'approved' }, isPending).data).length > 0;
 
   const bulks: Partial<Record<RequestStatus, BulkAction<SupplyRequest>>> = {
     pending: {
@@ -97,7 +99,14 @@ export function RequestsTab({ tabs }: RequestsTabProps): ReactElement {
               icon: 'check-all',
               tone: 'green',
               title: t('nonePending'),
-              hint: t('nonePendingHint'),
+              hint: t(hasApproved ? 'approvedHint' : 'nonePendingHint'),
+              action: hasApproved
+                ? {
+                    label: t('orderApproved'),
+                    icon: 'cart-outline',
+                    onPress: () => setStatus('approved'),
+                  }
+                : undefined,
             }
           : {
               icon: 'spray-bottle',

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { User } from '../../../../core/contract/people.contract';
+import type { Customer, User } from '../../../../core/contract/people.contract';
 import { useCommonTexts } from '../../../i18n';
 import { usePeopleTexts } from '../../../i18n/texts/people.texts';
 import { useScheduleTitles } from '../../../i18n/texts/schedule-titles.texts';
@@ -143,6 +143,22 @@ export function CustomerDirectory({ tabs }: DirectoryProps): ReactElement {
           customer.billingEmail,
         ],
       })}
+      columns={[
+        { title: t('name'), flex: 3, cell: ({ name }) => name },
+        {
+          title: t('contacts'),
+          cell: ({ contactUserIds }) => String(contactUserIds.length),
+        },
+        ...(isManager
+          ? [
+              {
+                title: t('billingEmail'),
+                flex: 3,
+                cell: ({ billingEmail }: Customer) => billingEmail,
+              },
+            ]
+          : []),
+      ]}
     />
   );
 }

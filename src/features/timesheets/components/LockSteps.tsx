@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { LockReadiness } from '../../../../core/contract/timesheets.contract';
 import { usePayPeriodTexts } from '../../../i18n/texts/pay-periods.texts';
-import { openScreen } from '../../../services/navigation';
+import { openScreen, useSetScreenParams } from '../../../services/navigation';
 import { Button, MenuRow, RowGroup } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { usePeriodActions } from '../hooks/usePeriodActions';
@@ -28,12 +28,25 @@ export function LockSteps({ range, readiness }: ReadinessProps): ReactElement {
     lateCount,
     ownReady,
     missedCount,
+    skipped,
   } = readiness;
   const approvable = unsettled.ready - ownReady;
   const { approveReady } = usePeriodActions(range, readiness);
+  const setRange = useSetScreenParams<'PayPeriods'>();
   const withoutId = useTotals(range).data?.withoutPayrollIdCount ?? 0;
   return (
     <RowGroup>
+      {skipped && (
+        <MenuRow
+          icon="calendar-alert-outline"
+          tone="blue"
+          label={t('skipped', {
+            period: format.dayRange(skipped.from, skipped.to),
+          })}
+          detail={t('skippedHint')}
+          onPress={() => setRange(skipped)}
+        />
+      )}
       {!ended && (
         <MenuRow
           icon="timer-sand"

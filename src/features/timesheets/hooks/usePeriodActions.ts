@@ -20,6 +20,7 @@ export function usePeriodActions(
     unsettled,
     ownReady,
     missedCount,
+    skipped: gap,
     readyFromBefore,
     travel,
     locks,
@@ -59,6 +60,7 @@ export function usePeriodActions(
       const id = newRecordId();
       const sentences = [
         t('lockMessage'),
+        gap && t('lockSkipped', { period: format.dayRange(gap.from, gap.to) }),
         travel.count > 0 &&
           t('lockTravel', { hours: format.durationInWords(travel.seconds) }),
         missedCount > 0 && t('lockMissed', { count: missedCount }),

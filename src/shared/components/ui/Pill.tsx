@@ -16,7 +16,7 @@ export interface Choice<Value> {
 interface PillProps extends Omit<Choice<never>, 'value'> {
   active: boolean;
   onPress: () => void;
-  /** A button opens something, and shows a chevron. */
+  /** A button opens something, and shows a chevron, unless its icon says that it adds. */
   role?: 'radio' | 'checkbox' | 'button';
   spokenLabel?: string;
 }
@@ -55,7 +55,7 @@ export function Pill({
             {label}
           </AppText>
           <Badge count={count} inverted={active} />
-          {role === 'button' && (
+          {role === 'button' && icon !== 'plus' && (
             <Icon name="chevron-down" size={16} ink={ink} />
           )}
         </View>

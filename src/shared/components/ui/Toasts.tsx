@@ -6,7 +6,15 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeRefusal } from '../../../i18n';
-import { colors, corners, shadows, space, type Tone } from '../../../theme';
+import {
+  colors,
+  corners,
+  shadows,
+  sizes,
+  space,
+  type Tone,
+} from '../../../theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { AppText } from './AppText';
 import { toneIcons } from './Callout';
 import type { IconName } from './Icon';
@@ -113,10 +121,13 @@ function ToastCard(props: MessageComponentProps): ReactElement {
 /** Mounted above the navigator, and in each dialog. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
+  const isWide = useIsWide();
   const flash = useRef<FlashMessage>(null);
   useEffect(() => (flash.current ? addHost(flash.current) : undefined), []);
   return (
-    <View style={[styles.host, { top: top + space.sm }]}>
+    <View
+      style={[styles.host, { marginTop: top }, isWide && styles.underTopBar]}
+    >
       <View style={styles.column}>
         <FlashMessage
           ref={flash}
@@ -133,6 +144,7 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
+    top: space.sm,
     left: space.md,
     right: space.md,
     bottom: 0,
@@ -140,6 +152,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // At a desk the tabs are at the top, and must stay within reach.
+  underTopBar: { top: sizes.touch + space.xl },
   column: { flex: 1, width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',

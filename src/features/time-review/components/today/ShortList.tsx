@@ -1,7 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTimeReviewTexts } from '../../../../i18n/texts/time-review.texts';
 import { Section } from '../../../../shared/components/layout';
 import { Button } from '../../../../shared/components/ui';
+import { useIsWide } from '../../../../shared/hooks';
+import { sizes } from '../../../../theme';
 
 const FIRST_FEW = 5;
 
@@ -23,11 +26,15 @@ export function ShortList<Item>({
   children,
 }: ShortListProps<Item>): ReactElement {
   const t = useTimeReviewTexts();
+  const isWide = useIsWide();
   const [isWhole, setWhole] = useState(false);
   const shown = isWhole ? items : items.slice(0, FIRST_FEW);
   const count = (whole?.count ?? items.length) - shown.length;
   return (
-    <Section title={title} action={action}>
+    <Section
+      title={title}
+      action={action || (isWide && <View style={styles.asTallAsAction} />)}
+    >
       {children(shown)}
       {count > 0 && (
         <Button
@@ -44,3 +51,8 @@ export function ShortList<Item>({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the heads of two columns level.
+  asTallAsAction: { height: sizes.touch },
+});
