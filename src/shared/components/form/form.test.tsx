@@ -103,7 +103,7 @@ test('a refused save says why, keeps what was typed and can be tried again', asy
   expect(screen.getByRole('alert')).toHaveTextContent(/needs a connection/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(' Lakeside ');
   await press('Save');
-  expect(onSaved.mock.calls).toEqual([['the site']]);
+  expect(onSaved.mock.calls).toEqual([['the site', false]]);
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
