@@ -5,6 +5,7 @@ import {
   digits,
   filledText,
   flag,
+  instant,
   newId,
   paging,
   photoUrl,
@@ -71,6 +72,8 @@ export interface Message {
   notice: Notice | null;
   workUpdate: WorkUpdate | null;
   sentAt: string;
+  /** Only for one that waited on a phone for over 10 minutes. */
+  writtenAt: string | null;
   editedAt: string | null;
   /** A deleted message keeps its place and nothing else. */
   deletedAt: string | null;
@@ -118,6 +121,10 @@ const newMessage = {
   phrase: choice(quickPhrases),
   urgent: flag(),
   replyToId: reference(),
+  // Both are by the phone's clock, so only the wait between them is believed.
+  writtenAt: instant(),
+  sentAt: instant(),
+  queued: flag(),
   notice: shape({
     spanishText: filledText(limits.noteLength),
     asksAcknowledgement: flag(),

@@ -4,8 +4,9 @@ import { messagesRoutes } from '../../core/contract/messages.contract';
 import { sitesRoutes } from '../../core/contract/sites.contract';
 import { addArea, addChecklist } from '../../server/testing/test-checklists';
 import { addSupply } from '../../server/testing/test-inventory';
-import { chicago } from '../../server/testing/test-time';
+import { chicago, chicagoIso } from '../../server/testing/test-time';
 import { visitOf, withCamera } from '../checklists/night';
+import { bubble } from '../messages/steps';
 import { button, input, pick, shownText } from '../schedule/steps';
 import { expect, metresFromSite } from '../support';
 import { printedLabel, putCameraAway, showToCamera } from '../support/camera';
@@ -84,6 +85,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
   company,
   openAs,
 }) => {
+  test.slow();
   const { lobby, restroom, room, shifts } = await planNight(company);
   const { admin, manager } = company;
   const page = await openAs(company.staff, {
@@ -98,14 +100,19 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
   const openTab = name => page.getByRole('tab', { name }).first().click();
   const scan = async area => {
     await showToCamera(await printedLabel(admin, area.id));
-    await press('Escanear una etiqueta');
+    await press('Escanear etiqueta');
   };
 
   await test.step('the first site, on a slow network', async () => {
     await stampFixesByPageClock(page);
     await passTimeTo('02-08 17:58', server, page);
     await page.reload();
-    await untilStored(page, ['"fences"', 'Paper towels', 'las sillas']);
+    await untilStored(page, [
+      '"fences"',
+      'Paper towels',
+      'las sillas',
+      '"crew"',
+    ]);
     const network = await page.context().newCDPSession(page);
     await network.send('Network.emulateNetworkConditions', SLOW_NETWORK);
     await expect(shownText(page, /^En el sitio/)).toBeVisible();
@@ -157,7 +164,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await step(page, 'threads');
     await press(/Acme Tower/);
     await press('Enviar «Se nos acabaron los insumos»');
-    await expect(shownText(page, /^En espera$/)).toBeVisible();
+    await expect(bubble(page, 'Se nos acabaron')).toContainText('En espera');
     await step(page, 'message');
     await press('Atrás');
 
@@ -194,12 +201,16 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await page.restoreNetwork();
     await page.goto('/app/');
     await expect(button(page, 'Olvidé marcar la salida')).toBeVisible();
+    await expect(shownText(page, '1 de 1 hechas')).toBeVisible();
     await expect(shownText(page, /en espera/)).toHaveCount(0);
     await step(page, 'morning');
     await press('Olvidé marcar la salida');
-    await step(page, 'report');
-    await page.getByLabel('Cuándo te fuiste: fecha').fill('2027-02-08');
+    await press(/^A mi última tarea: 11:2/);
+    await expect(page.getByLabel('Cuándo te fuiste: hora')).toHaveValue(
+      /^23:2/,
+    );
     await page.getByLabel('Cuándo te fuiste: hora').fill('23:30');
+    await step(page, 'report');
     await press('Enviar aviso');
     await expect(button(page, 'Marcar entrada')).toBeVisible();
     await step(page, 'reported');
@@ -208,12 +219,22 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await press(/^Mis horas/);
     await expect(shownText(page, 'En revisión').first()).toBeVisible();
     await step(page, 'hours');
+    await page.goto('/app/messages');
+    await press(/^Acme Tower/);
+    await expect(bubble(page, 'Se nos acabaron')).toContainText(
+      /Escrito: .*7:1/,
+    );
+    await step(page, 'message-arrived');
   });
 
   await expect
     .poll(() => entriesOf(company))
     .toMatchObject([
-      { shiftId: shifts[1].id, status: 'needs_review', running: false },
+      {
+        shiftId: shifts[1].id,
+        status: 'needs_review',
+        end: chicagoIso('02-08 23:30'),
+      },
       { shiftId: shifts[0].id, held: false, running: false },
     ]);
   expect(await visitOf(company, shifts[0].id)).toMatchObject({
@@ -227,7 +248,15 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await manager.call(inventoryRoutes.listSupplyRequests, { query: {} }),
   ).toMatchObject({ items: [{ siteId: company.site.id, qty: 2 }] });
   const threads = await manager.call(messagesRoutes.listThreads, { query: {} });
-  expect(threads.items.filter(({ unread }) => unread > 0)).toMatchObject([
-    { unread: 1, lastMessage: { phrase: 'out_of_supplies' } },
+  expect(threads.items.filter(({ lastMessage }) => lastMessage)).toMatchObject([
+    {
+      unreadCount: 1,
+      lastMessage: {
+        phrase: 'out_of_supplies',
+        writtenAt: expect.stringContaining(
+          chicagoIso('02-08 19:10').slice(0, 15),
+        ),
+      },
+    },
   ]);
 });

@@ -21,6 +21,10 @@ export async function passTimeTo(
   server.clock.runFrom(chicago(time));
   for (const page of pages) {
     await page.clock.setSystemTime(server.clock.now());
+    // As when a phone is taken out of a pocket.
+    await page.evaluate(
+      `document.dispatchEvent(new Event('visibilitychange'))`,
+    );
   }
 }
 

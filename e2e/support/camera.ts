@@ -11,6 +11,10 @@ const WIDTH = 640;
 const HEIGHT = 480;
 const FRAMES_EACH = 30;
 const GREY = 128;
+const WHITE = 255;
+const CORNER = { width: 540, height: 480, channels: 1 } as const;
+const MARGIN_POINTS = 36;
+const PIXELS_PER_POINT = 2;
 
 /** Chromium reads this file each time its fake camera starts. */
 const film = join(tmpdir(), `jsm-camera-${randomUUID()}.y4m`);
@@ -36,12 +40,18 @@ export async function printedLabel(
       inflateSync(Buffer.from(bytes, 'latin1')).toString(),
     )
     .join('');
-  const shapes = [...drawing.matchAll(/^(\S+) (\S+) (\S+) \3 re$/gm)].map(
-    ([, x, y, side]) => `M${x} ${y}h${side}v${side}h-${side}z`,
-  );
-  return Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="540" height="480" viewBox="36 36 270 240"><rect width="612" height="792" fill="white"/><path d="${shapes.join('')}"/></svg>`,
-  );
+  // Once the server has taken a photo, sharp in this process reads no SVG.
+  const pixels = Buffer.alloc(CORNER.width * CORNER.height, WHITE);
+  const toPixel = (points: number): number =>
+    Math.round((points - MARGIN_POINTS) * PIXELS_PER_POINT);
+  for (const shape of drawing.matchAll(/^(\S+) (\S+) (\S+) \3 re$/gm)) {
+    const [x = 0, y = 0, side = 0] = shape.slice(1).map(Number);
+    for (let row = toPixel(y); row < toPixel(y + side); row += 1) {
+      const start = row * CORNER.width;
+      pixels.fill(0, start + toPixel(x), start + toPixel(x + side));
+    }
+  }
+  return sharp(pixels, { raw: CORNER }).png().toBuffer();
 }
 
 /** From the camera's next start, it shows each picture on black for 30 frames. */

@@ -58,6 +58,7 @@ export async function up(db: Schema): Promise<void> {
     .addColumn('status', 'text', required)
     .addColumn('at', 'bigint')
     .addColumn('photoUrl', 'text')
+    .addColumn('updateId', 'text')
     .execute();
   await index(db, 'complaints', ['messageId']);
 }

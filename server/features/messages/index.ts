@@ -17,6 +17,7 @@ import { PHOTO_HOLDER } from './send.service';
 
 export { toMessageRow } from './message-row';
 export { readMessage } from './reading.service';
+export { withdrawWorkUpdate } from './revise.service';
 export { postWorkUpdate } from './send.service';
 export { stemRowsOf } from './stems';
 

@@ -13,7 +13,7 @@ import {
   quoteOf,
 } from '../../../core/rules/messages';
 import { emit, markChanged } from '../../services/events/audience';
-import { found, type Caller } from '../../services/work';
+import { found, type Caller, type CompanyScope } from '../../services/work';
 import { detachPhotos } from '../photos';
 import { toMessage, toMessageRow } from './message-row';
 import {
@@ -27,7 +27,7 @@ import { selectAudience } from './seats.queries';
 import { PHOTO_HOLDER } from './send.service';
 import { deleteStems } from './stems.queries';
 import { enterThread } from './thread-view.service';
-import { updateThread } from './threads.queries';
+import { lockThread, updateThread } from './threads.queries';
 
 interface Held {
   thread: ThreadRow;
@@ -58,7 +58,7 @@ function requireChangeable(
 
 /** Stores each changed message under the thread's next `rev`, and tells everyone. */
 async function revise(
-  caller: Caller,
+  scope: CompanyScope,
   { thread, message }: Held,
   changes: Partial<Message>,
   replies: Message[] = [],
@@ -69,31 +69,43 @@ async function revise(
     replyTo: quoteOf(revised),
     rev: revised.rev + at + 1,
   }));
-  const seats = await selectAudience(caller, { threadId: thread.id });
+  const seats = await selectAudience(scope, { threadId: thread.id });
   const audience = { userIds: idsOf(seats) };
   for (const changed of [revised, ...requoted]) {
-    await updateMessage(caller, toMessageRow(changed));
-    emit(caller, audience, { type: 'message.changed', message: changed });
+    await updateMessage(scope, toMessageRow(changed));
+    emit(scope, audience, { type: 'message.changed', message: changed });
   }
-  await updateThread(caller, thread.id, { rev: revised.rev + requoted.length });
+  await updateThread(scope, thread.id, { rev: revised.rev + requoted.length });
   return revised;
 }
 
 /** A change of wording also reaches the search index, quotes of it and clock-in. */
 async function reword(
-  caller: Caller,
+  scope: CompanyScope,
   held: Held,
   changes: Partial<Message>,
 ): Promise<Message> {
   const { thread, message } = held;
-  const replies = (await selectReplies(caller, message)).map(toMessage);
-  const revised = await revise(caller, held, changes, replies);
-  await deleteStems(caller, thread, toMessageRow(message));
+  const replies = (await selectReplies(scope, message)).map(toMessage);
+  const revised = await revise(scope, held, changes, replies);
+  await deleteStems(scope, thread, toMessageRow(message));
   if (message.notice?.asksAcknowledgement) {
-    const seats = await selectAudience(caller, { threadId: thread.id });
-    markChanged(caller, { userIds: idsOf(seats) }, 'notices');
+    const seats = await selectAudience(scope, { threadId: thread.id });
+    markChanged(scope, { userIds: idsOf(seats) }, 'notices');
   }
   return revised;
+}
+
+async function erase(scope: CompanyScope, held: Held): Promise<Message> {
+  const { id, photoUrl } = held.message;
+  if (photoUrl) {
+    await detachPhotos(scope, [photoUrl], { kind: PHOTO_HOLDER, holderId: id });
+  }
+  return reword(scope, held, {
+    ...plainMessage,
+    text: '',
+    deletedAt: toIso(scope.now),
+  });
 }
 
 export async function editMessage(
@@ -130,22 +142,23 @@ export async function deleteMessage(
   id: string,
 ): Promise<Message> {
   const held = await lockMessage(caller, id);
-  const { photoUrl, deletedAt, senderId } = held.message;
+  const { deletedAt, senderId } = held.message;
   if (deletedAt && senderId === caller.userId) {
     return held.message;
   }
   requireChangeable(caller, held.message, mayDelete);
-  if (photoUrl) {
-    await detachPhotos(caller, [photoUrl], {
-      kind: PHOTO_HOLDER,
-      holderId: id,
-    });
-  }
-  return reword(caller, held, {
-    ...plainMessage,
-    text: '',
-    deletedAt: toIso(caller.now),
-  });
+  return erase(caller, held);
+}
+
+/** For an update that has stopped being true. Its photo goes with it. */
+export async function withdrawWorkUpdate(
+  scope: CompanyScope,
+  id: string,
+): Promise<void> {
+  const { threadId } = found(await selectMessage(scope, id));
+  const thread = found(await lockThread(scope, threadId));
+  const message = toMessage(found(await selectMessage(scope, id)));
+  await erase(scope, { thread, message });
 }
 
 export async function acknowledgeNotice(

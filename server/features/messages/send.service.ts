@@ -8,11 +8,13 @@ import { Refusal } from '../../../core/contract/refusal';
 import type { BodyOf, Role } from '../../../core/contract/route';
 import { toIso } from '../../../core/rules/durations';
 import {
+  answersClient,
   closureOf,
   contentOf,
   plainMessage,
   quoteOf,
   wordingOf,
+  writtenAtOf,
   type MessageContent,
 } from '../../../core/rules/messages';
 import { toBit } from '../../services/database/tables';
@@ -56,10 +58,20 @@ async function takeSlot(
   scope: CompanyScope,
   threadId: string,
   sender: Sender,
+  workUpdate: WorkUpdate | null = null,
 ): Promise<Slot> {
   const { companyId, now } = scope;
   const isFromClient = toBit(sender.role === 'client');
-  await advanceThread(scope, { id: threadId, companyId, now, isFromClient });
+  const isAnswer = toBit(
+    answersClient({ senderRole: sender.role, workUpdate }),
+  );
+  await advanceThread(scope, {
+    id: threadId,
+    companyId,
+    now,
+    isFromClient,
+    isAnswer,
+  });
   await noteArrival(scope, {
     threadId,
     companyId,
@@ -148,6 +160,7 @@ export async function sendMessage(
   const message = await fillSlot(caller, slot, {
     ...content,
     id,
+    writtenAt: writtenAtOf(body, caller.now),
     replyTo: body.replyToId
       ? await quoteFrom(caller, threadId, body.replyToId)
       : null,
@@ -174,12 +187,19 @@ export async function postWorkUpdate(
   { replyToId, sender, update: workUpdate, photoUrl = null }: WorkUpdatePost,
 ): Promise<Message> {
   const { threadId } = found(await selectMessage(scope, replyToId));
-  const slot = await takeSlot(scope, threadId, sender);
+  const slot = await takeSlot(scope, threadId, sender, workUpdate);
   // Read again under the lock, in case it was being edited or deleted.
   const request = toMessage(found(await selectMessage(scope, replyToId)));
   const id = randomUUID();
   if (photoUrl) {
     await sharePhotos(scope, [photoUrl], { kind: PHOTO_HOLDER, holderId: id });
+  }
+  if (workUpdate.status === 'done') {
+    // A client who reads only email has had the thread's one mail, which said "Scheduled".
+    const clients = slot.addressees.filter(({ role }) => role === 'client');
+    await updateSeats(scope, threadId, idsOf(clients), {
+      mailDueAt: scope.now + MAIL_AFTER_MS,
+    });
   }
   return fillSlot(scope, slot, {
     id,

@@ -124,7 +124,10 @@ export async function lockThread(
 
 /** Locks the thread and takes its next `seq` and `rev` for a new message. */
 export const advanceThread = preparedWrite(
-  (db, args: ThreadKey & { now: number; isFromClient: number }) => {
+  (
+    db,
+    args: ThreadKey & { now: number; isFromClient: number; isAnswer: number },
+  ) => {
     // A server whose clock lags must not date a message before the last one.
     const sentAt = sql<number>`case when "lastMessageAt" > ${args.now} then "lastMessageAt" else ${args.now} end`;
     return db
@@ -133,7 +136,7 @@ export const advanceThread = preparedWrite(
         lastSeq: sql`"lastSeq" + 1`,
         rev: sql`"rev" + 1`,
         lastMessageAt: sentAt,
-        waitingSince: sql`case when ${args.isFromClient} = 1 then coalesce("waitingSince", ${sentAt}) end`,
+        waitingSince: sql`case when ${args.isFromClient} = 1 then coalesce("waitingSince", ${sentAt}) when ${args.isAnswer} = 0 then "waitingSince" end`,
       })
       .where('id', '=', args.id)
       .where('companyId', '=', args.companyId);

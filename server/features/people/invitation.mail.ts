@@ -11,7 +11,7 @@ export async function queueInvitation(
   const company = caller.company.name;
   const link = linkTo(
     caller.platform,
-    `sign-in?email=${encodeURIComponent(user.email)}`,
+    `#email=${encodeURIComponent(user.email)}`,
   );
   const wording: InEachLanguage<{ subject: string; body: string }> = {
     en: {

@@ -37,7 +37,7 @@ async function complain() {
     ).items.flatMap(({ workUpdate }) =>
       workUpdate ? [[workUpdate.status, workUpdate.at]] : [],
     );
-  return { id, updates };
+  return { id, thread, updates };
 }
 
 beforeAll(async () => {
@@ -123,6 +123,28 @@ test('the time promised for a request follows the schedule, and a night when nob
   ]);
   const mails = await server.mailTo(admin.email);
   expect(mails.filter(({ body }) => /carries over/.test(body))).toHaveLength(1);
+});
+
+test('work that is done is emailed, and does not answer what the client has asked since', async () => {
+  const { id: shiftId } = await addShift('02-08');
+  const { id: itemId, thread } = await complain();
+  const waitingSince = async () =>
+    (await admin.call(messagesRoutes.getThread, { params: { id: thread.id } }))
+      .waitingSince;
+  expect(await waitingSince()).toBeNull();
+  await say(client, thread, 'And the kitchen tap leaks');
+  await runDueWorkAt('02-08 12:15');
+  await punchAt(server, staff, 'in', site, chicago('02-08 18:00'));
+  const { url: photoUrl } = await staff.uploadPhoto(await plainJpeg());
+  await staff.call(checklistsRoutes.createChecklistRun, {
+    body: { shiftId, itemId, photoUrl },
+  });
+  expect(await waitingSince()).toBe(chicagoIso('02-08 12:00'));
+  await runDueWorkAt('02-08 18:15');
+  expect((await server.mailTo(client.email)).slice(-2)).toMatchObject([
+    { body: expect.not.stringContaining('Done') },
+    { body: expect.stringContaining('Done') },
+  ]);
 });
 
 test("a cleaner's tick and clock-out land after the client and the manager of a request have left", async () => {

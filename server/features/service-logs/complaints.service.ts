@@ -15,7 +15,7 @@ import { when } from '../../services/happenings';
 import { found, type Caller, type CompanyScope } from '../../services/work';
 import { lockSite, selectAreas } from '../areas';
 import { addOneOff, cancelOneOff } from '../checklists';
-import { postWorkUpdate, readMessage } from '../messages';
+import { postWorkUpdate, readMessage, withdrawWorkUpdate } from '../messages';
 import { selectUsers } from '../people';
 import { requireOpenSite } from '../sites';
 import {
@@ -57,12 +57,13 @@ async function tellThread(
   senderId: string,
 ): Promise<void> {
   const { id, name, role } = found((await selectUsers(scope, [senderId]))[0]);
-  await postWorkUpdate(scope, {
+  const update = await postWorkUpdate(scope, {
     replyToId: row.messageId,
     sender: { id, name, role },
     update: toUpdate(row),
     photoUrl: row.photoUrl,
   });
+  await updateComplaint(scope, row.id, { updateId: update.id });
   markChanged(scope, managers, 'service-logs');
 }
 
@@ -82,6 +83,9 @@ export async function report(
     row &&
     (row.status !== status || row.at !== at || row.photoUrl !== photoUrl)
   ) {
+    if (row.status === 'done' && row.updateId) {
+      await withdrawWorkUpdate(scope, row.updateId);
+    }
     const standing = { status, at, photoUrl };
     await updateComplaint(scope, id, standing);
     await tellThread(scope, { ...row, ...standing }, senderId ?? row.managerId);
@@ -133,6 +137,7 @@ export async function createComplaint(
     status: 'scheduled',
     at: nextShiftAt,
     photoUrl: null,
+    updateId: null,
   };
   await insertComplaint(caller, row);
   await tellThread(caller, row, caller.userId);

@@ -225,8 +225,13 @@ describe("a client's complaint", () => {
   test('is not left as done in the thread when the tick is undone', async () => {
     const { id } = (await schedule()).body;
     await punch('in', '02-08 18:00');
-    await undo(await tick(id, { photoUrl: (await newPhoto()).url }));
-    expect((await updates()).at(-1).status).toBe('scheduled');
+    const photo = await newPhoto();
+    await undo(await tick(id, { photoUrl: photo.url }));
+    expect((await updates()).map(({ status }) => status)).toEqual([
+      'scheduled',
+      'scheduled',
+    ]);
+    expect(await clientSees(photo)).toBe(false);
   });
 
   test('leaves the checklist when cancelled, and the thread is told once', async () => {

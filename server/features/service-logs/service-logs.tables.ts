@@ -60,6 +60,8 @@ export interface ComplaintRow {
   status: WorkUpdate['status'];
   at: number | null;
   photoUrl: string | null;
+  /** The message that said so. */
+  updateId: string | null;
 }
 
 declare module '../../services/database/tables' {

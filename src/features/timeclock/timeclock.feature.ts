@@ -9,6 +9,7 @@ declare global {
     TimeClaim: {
       kind: string;
       entryId?: string;
+      shiftId?: string;
       site?: string;
       start?: string;
       end?: string;

@@ -4,6 +4,7 @@ import {
   type Quote,
 } from '../../../core/contract/messages.contract';
 import type { BodyOf } from '../../../core/contract/route';
+import { toIso } from '../../../core/rules/durations';
 import { contentOf, excerptOf, quoteOf } from '../../../core/rules/messages';
 import { ApiError, isRefusal } from '../api/api-error';
 import { newRecordId } from '../api/record-id';
@@ -52,7 +53,7 @@ export function createSending(
     }
     const answer = await realtime
       .request(
-        { ...body, type: 'message.send', threadId },
+        { ...body, type: 'message.send', threadId, sentAt: toIso(Date.now()) },
         frame =>
           (frame.type === 'message.new' && frame.message.id === id) ||
           (frame.type === 'message.rejected' && frame.id === id),
@@ -76,6 +77,7 @@ export function createSending(
     kind: 'message',
     route: routes.sendMessage,
     topics: [],
+    stampsAttempts: true,
     deliver,
     onSent,
   });
@@ -97,6 +99,7 @@ export function createSending(
       const body = {
         ...marks,
         id: newRecordId(),
+        writtenAt: toIso(Date.now()),
         text: text?.trim(),
         photoUrl: kept?.url,
         replyToId: replyTo?.id,

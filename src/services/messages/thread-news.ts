@@ -1,5 +1,6 @@
 import type { Message } from '../../../core/contract/messages.contract';
 import type { Thread } from '../../../core/contract/threads.contract';
+import { answersClient } from '../../../core/rules/messages';
 
 /** The thread as it now stands, or null when only the server can say. */
 export type ThreadNews = (thread: Thread) => Thread | null;
@@ -24,7 +25,9 @@ export function newsOfMessage(message: Message, viewerId: string): ThreadNews {
       waitingSince:
         message.senderRole === 'client'
           ? (thread.waitingSince ?? message.sentAt)
-          : null,
+          : answersClient(message)
+            ? null
+            : thread.waitingSince,
     };
   };
 }

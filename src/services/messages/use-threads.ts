@@ -18,8 +18,9 @@ const NONE: ThreadCounts = { unread: 0, waiting: 0 };
 
 export function useThreads(
   filter?: ThreadFilter,
+  { enabled = true } = {},
 ): UseInfiniteQueryResult<InfiniteData<Page<Thread>>> {
-  return useInfiniteQuery(threads.list(filter));
+  return useInfiniteQuery({ ...threads.list(filter), enabled });
 }
 
 /** Starts from the list's copy, so that a thread opens at once, and offline. */

@@ -33,6 +33,11 @@ export function readAccountLink(text: string): AccountLink | null {
   };
 }
 
+/** The address that an invitation's link was sent to. */
+export function readInvitedEmail(url: string): string | null {
+  return parameter('email', url.replace(/'/g, '%27'));
+}
+
 export function webLinkOf({ kind, server, token }: AccountLink): string {
   return `${server}/app/${kind}#token=${token}`;
 }

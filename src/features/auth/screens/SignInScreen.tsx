@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useAuthTexts } from '../../../i18n/texts/auth.texts';
+import { addressBar, readInvitedEmail } from '../../../services/navigation';
 import { canChooseServer, useSession } from '../../../services/session';
 import { Column, MonogramCard } from '../../../shared/components/layout';
 import { Button, Callout } from '../../../shared/components/ui';
@@ -25,6 +26,16 @@ export function SignInScreen({ onLink }: SignInScreenProps): ReactElement {
     email: '',
     wasEmailed: false,
   });
+  useEffect(
+    () =>
+      addressBar.watch(url => {
+        const invited = readInvitedEmail(url);
+        if (invited) {
+          setAwaited({ email: invited, wasEmailed: false });
+        }
+      }),
+    [],
+  );
 
   const heading = {
     server: { title: t('serverTitle'), subtitle: t('serverIntro') },
@@ -57,6 +68,7 @@ export function SignInScreen({ onLink }: SignInScreenProps): ReactElement {
       )}
       {step === 'email' && (
         <EmailStep
+          key={email}
           email={email}
           onLink={onLink}
           onNext={awaited => {

@@ -33,11 +33,15 @@ const Summary = memo(function SummaryView({
               icon="clipboard-check-outline"
               tone={next ? 'blue' : 'green'}
             />
-            <ProgressLine progress={progressOf(items)} />
+            <Column grow gap="xs">
+              <Row>
+                <ProgressLine progress={progressOf(items)} />
+              </Row>
+              <AppText variant="detail" ink="secondary">
+                {next ? t('next', { area }) : t('allDone')}
+              </AppText>
+            </Column>
           </Row>
-          <AppText ink="secondary">
-            {next ? t('next', { area }) : t('allDone')}
-          </AppText>
           <Button
             large
             variant="secondary"

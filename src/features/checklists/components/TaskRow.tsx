@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { skipReasonIn } from '../../../../core/rules/checklists/skip-reasons';
 import { describeRefusal, useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
 import { ApiError } from '../../../services/api';
@@ -35,18 +36,14 @@ export const TaskRow = memo(function TaskRowView({
 }: TaskRowProps): ReactElement {
   const t = useChecklistTexts();
   const format = useFormat();
-  const text = wordingOf(item, useLanguage());
+  const language = useLanguage();
+  const text = wordingOf(item, language);
   const { tick, refused } = item;
   const isMine = tick?.userId === useMe().id;
   const isDone = item.doneAt !== null;
   // There is always this line, and a tick hides none, so that no row moves under a thumb.
   const detail = tick
-    ? joinDetails(
-        isMine ? !item.waiting && t('you') : tick.userName,
-        format.time(tick.doneAt),
-        tick.scannedAt !== null && t('scanned'),
-        item.waiting && t('waiting'),
-      )
+    ? joinDetails(!isMine && tick.userName, format.time(tick.doneAt))
     : joinDetails(
         item.qrRequired && t(cover ?? 'needsScan'),
         item.photoRequired && t('needsPhoto'),
@@ -57,7 +54,11 @@ export const TaskRow = memo(function TaskRowView({
       <Tappable
         role="checkbox"
         aria-label={text}
-        accessibilityHint={detail}
+        accessibilityHint={joinDetails(
+          detail,
+          !!tick?.scannedAt && t('scanned'),
+          item.waiting && t('waiting'),
+        )}
         aria-checked={isDone}
         disabled={disabled}
         onPress={() => onPress(item)}
@@ -86,12 +87,27 @@ export const TaskRow = memo(function TaskRowView({
           {!!item.instructions && (
             <AppText variant="detail">{item.instructions}</AppText>
           )}
-          <AppText variant="detail" ink="secondary">
-            {detail}
-          </AppText>
+          <View style={styles.detail}>
+            <AppText variant="detail" ink="secondary" style={styles.shrinks}>
+              {detail}
+            </AppText>
+            {!!tick?.scannedAt && (
+              <Icon name="qrcode" size={14} label={t('scanned')} />
+            )}
+            {item.waiting && (
+              <Icon
+                name="cloud-upload-outline"
+                size={14}
+                ink="amber"
+                label={t('waiting')}
+              />
+            )}
+          </View>
           {tick?.outcome === 'skipped' && (
             <AppText variant="label" ink="amber">
-              {t('skipped', { reason: tick.reason })}
+              {t('skipped', {
+                reason: skipReasonIn(tick.reason ?? '', language),
+              })}
             </AppText>
           )}
           {tick?.outcome === 'label_damaged' && (
@@ -143,5 +159,12 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: corners.card,
   },
+  detail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+  },
+  shrinks: { flexShrink: 1 },
   words: { flex: 1, gap: 2, alignItems: 'flex-start' },
 });

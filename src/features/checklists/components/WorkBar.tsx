@@ -42,7 +42,7 @@ export const WorkBar = memo(function WorkBarView({
           message={t('allDone')}
         />
       )}
-      {isClockedIn && canScan && (
+      {isClockedIn && canScan && !isAllDone && (
         <Button large icon="qrcode-scan" label={t('scan')} onPress={onScan} />
       )}
     </ActionBar>

@@ -4,6 +4,8 @@ import type {
   LoggedArea,
   LoggedVisit,
 } from '../../../../core/contract/service-logs.contract';
+import { skipReasonIn } from '../../../../core/rules/checklists/skip-reasons';
+import { useLanguage } from '../../../i18n';
 import { useLogTexts } from '../../../i18n/texts/service-logs.texts';
 import { useMe } from '../../../services/session';
 import { Column, Section } from '../../../shared/components/layout';
@@ -33,6 +35,7 @@ function byStart(a: LoggedArea, b: LoggedArea): number {
 export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
   const t = useLogTexts();
   const format = useFormat();
+  const language = useLanguage();
   const isClient = useMe().role === 'client';
   const timesOf = ({ startedAt, finishedAt }: LoggedArea): string => {
     if (!startedAt || !finishedAt) {
@@ -79,7 +82,10 @@ export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
                   <AppText variant="detail" ink="muted">
                     {joinDetails(
                       areaName,
-                      !isClient && (reason ?? t('leftOpen')),
+                      !isClient &&
+                        (reason
+                          ? skipReasonIn(reason, language)
+                          : t('leftOpen')),
                     )}
                   </AppText>
                 </View>

@@ -45,7 +45,9 @@ function useCounts(standing: ClockStanding | undefined): HeroCount[] {
       : []),
     {
       label: t('shiftsAhead'),
-      value: shifts.filter(({ start }) => Date.parse(start) > now).length,
+      value: shifts.filter(
+        ({ id, start }) => id !== open?.shiftId && Date.parse(start) > now,
+      ).length,
       onPress: () => openPath('schedule'),
     },
   ];

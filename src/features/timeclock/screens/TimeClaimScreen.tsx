@@ -7,6 +7,7 @@ import { FormPage, TextField } from '../../../shared/components/form';
 import { DateTimeField, SelectField } from '../../../shared/components/pickers';
 import { Callout, Card, joinDetails } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
+import { LastTickChoice } from '../components/LastTickChoice';
 import { useClaimForm } from '../hooks/useClaimForm';
 import { useFences } from '../hooks/useClock';
 import { useSpanWords } from '../hooks/useSpanWords';
@@ -54,6 +55,13 @@ export function TimeClaimScreen(): ReactElement {
             <DateTimeField form={form} name="start" label={t('start')} />
             <DateTimeField form={form} name="end" label={t('end')} />
           </>
+        )}
+        {kind === 'forgot_out' && !!params.shiftId && !!params.start && (
+          <LastTickChoice
+            shiftId={params.shiftId}
+            start={params.start}
+            onChoose={end => form.setValue('end', end, { shouldDirty: true })}
+          />
         )}
         {kind === 'forgot_out' && (
           <DateTimeField

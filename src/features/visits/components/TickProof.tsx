@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Tick } from '../../../../core/contract/checklists.contract';
+import { skipReasonIn } from '../../../../core/rules/checklists/skip-reasons';
+import { useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
 import { PhotoStrip } from '../../../shared/components/photos';
 import { AppText, StatusTag } from '../../../shared/components/ui';
@@ -13,11 +15,12 @@ export function TickProof({
   tick: { outcome, reason, photoUrl, labelPhotoUrl },
 }: TickProofProps): ReactElement {
   const t = useChecklistTexts();
+  const language = useLanguage();
   return (
     <>
       {outcome === 'skipped' && (
         <AppText variant="label" ink="amber">
-          {t('skipped', { reason })}
+          {t('skipped', { reason: skipReasonIn(reason ?? '', language) })}
         </AppText>
       )}
       {outcome === 'label_damaged' && (

@@ -52,7 +52,12 @@ export function Receipt({
       >
         {joinDetails(
           !!message.editedAt && !message.deletedAt && t('edited'),
-          format.time(message.sentAt),
+          message.writtenAt
+            ? t('sentLate', {
+                written: format.dayTime(message.writtenAt),
+                sent: format.time(message.sentAt),
+              })
+            : format.time(message.sentAt),
           look && progress,
         )}
       </AppText>
