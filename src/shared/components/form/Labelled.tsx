@@ -94,7 +94,9 @@ export const inputStyles = StyleSheet.create({
   text: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.touch - 2,
+    minHeight: sizes.touch,
+    // Over the border of its box, so that the whole box takes a tap.
+    marginVertical: -1,
     paddingHorizontal: 0,
     paddingVertical: space.sm,
     // Below 16, Safari on a phone zooms the page when an input takes the focus.

@@ -39,7 +39,8 @@ export function WallInput({
 const bareInput: CSSProperties = {
   width: '100%',
   minWidth: 0,
-  height: 46,
+  height: 48,
+  marginBlock: -1,
   padding: 0,
   border: 0,
   outline: 0,

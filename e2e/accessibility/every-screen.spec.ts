@@ -1,0 +1,61 @@
+import { isInAudience } from '../../src/services/navigation/registry';
+import { expect, screenshot } from '../support';
+import { addressesFor } from './addresses';
+import { test } from './demo-test';
+import { flawsOf } from './flaws';
+import { registeredScreens } from './registered-screens';
+
+const SCREENS_PER_TEST = 24;
+
+// Spanish runs longer, so it goes with the narrow screen.
+const tours = [
+  { role: 'manager', width: 1280, language: 'en' },
+  { role: 'manager', width: 390, language: 'es' },
+  { role: 'staff', width: 390, language: 'es' },
+  { role: 'client', width: 1280, language: 'en' },
+];
+
+async function inspect(page, name) {
+  await page.settle();
+  await screenshot(page, name);
+  expect.soft(await flawsOf(page), name).toEqual([]);
+}
+
+for (const { role, ...device } of tours) {
+  const screens = registeredScreens.filter(({ access }) =>
+    isInAudience(access, { role, isAdmin: role === 'manager' }),
+  );
+  for (let from = 0; from < screens.length; from += SCREENS_PER_TEST) {
+    const part = screens.slice(from, from + SCREENS_PER_TEST);
+
+    test(`${role} at ${device.width}: ${part[0].name} to ${part.at(-1).name}`, async ({
+      demo,
+      openAs,
+    }) => {
+      test.slow();
+      const addressOf = await addressesFor(demo, role);
+      const page = await openAs(role, device);
+      const refused = [];
+      page.on('response', response => {
+        if (response.status() >= 400) {
+          refused.push(`${response.status()} ${response.url()}`);
+        }
+      });
+
+      for (const screen of part) {
+        const name = `${role}-${screen.name}`;
+        await page.goto(addressOf(screen));
+        await page.getByRole('main').waitFor();
+        await inspect(page, name);
+
+        const views = page.getByRole('main').getByRole('tab');
+        const hasOwnViews = screen.name !== 'TimePunches';
+        for (let at = 1; hasOwnViews && at < (await views.count()); at++) {
+          await views.nth(at).click();
+          await inspect(page, `${name}-${at}`);
+        }
+      }
+      expect(refused, 'an error would stand in for the screen').toEqual([]);
+    });
+  }
+}
