@@ -16,7 +16,6 @@ const tours = [
 ];
 
 async function inspect(page, name) {
-  await page.settle();
   await screenshot(page, name);
   expect.soft(await flawsOf(page), name).toEqual([]);
 }
@@ -46,12 +45,18 @@ for (const { role, ...device } of tours) {
         const name = `${role}-${screen.name}`;
         await page.goto(addressOf(screen));
         await page.getByRole('main').waitFor();
+        await page.settle();
         await inspect(page, name);
 
         const views = page.getByRole('main').getByRole('tab');
-        const hasOwnViews = screen.name !== 'TimePunches';
-        for (let at = 1; hasOwnViews && at < (await views.count()); at++) {
+        const { pathname } = new URL(page.url());
+        for (let at = 1; at < (await views.count()); at++) {
           await views.nth(at).click();
+          await page.settle();
+          // A tab that leads to another screen is inspected in its turn.
+          if (new URL(page.url()).pathname !== pathname) {
+            break;
+          }
           await inspect(page, `${name}-${at}`);
         }
       }

@@ -89,6 +89,14 @@ test('a form, message actions and the photo viewer work by keyboard', async ({
     page.getByRole('textbox', { name: 'Message', exact: true }),
   ).toBeFocused();
 
+  await activate(button(page, /Weekend floor work/));
+  await expect(page.getByText('Meet at 8.')).toBeVisible();
+  await activate(button(page, /details/i));
+  await activate(button(page, 'Rename group'));
+  await expect(dialog.getByRole('textbox')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Rename group')).toBeFocused();
+
   await open('service-logs/:logId');
   const thumbnail = button(page, /photo 1 of 2/i);
   await activate(thumbnail);

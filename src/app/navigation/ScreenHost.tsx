@@ -6,6 +6,7 @@ import {
 import {
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -22,6 +23,7 @@ import {
 import { useMe } from '../../services/session';
 import { CrashBoundary } from '../CrashBoundary';
 import { Deferred } from '../../shared/components/layout';
+import { useScreenFocus } from '../../shared/hooks/keyboard-focus';
 import { NoScreen } from './NoScreen';
 import { TitleBar } from './TitleBar';
 
@@ -40,6 +42,8 @@ export function ScreenHost(): ReactElement {
   const me = useMe();
   const [ownTitle, setTitle] = useState<string>();
   const [actions, setActions] = useState<ReactNode>();
+  const frame = useRef<View>(null);
+  useScreenFocus(frame, useIsFocused());
 
   const described = screenNamed(name);
   const screen =
@@ -66,7 +70,7 @@ export function ScreenHost(): ReactElement {
   );
 
   return (
-    <View role="main" style={styles.screen}>
+    <View ref={frame} role="main" style={styles.screen}>
       {screen?.titleBar === false ? (
         <StatusBarOverHero />
       ) : (
@@ -82,5 +86,5 @@ export function ScreenHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -45,11 +45,6 @@ export function LogsScreen(): ReactElement {
             label={titles('types')}
             onPress={() => openScreen('ServiceTypes')}
           />
-          <IconButton
-            icon="plus"
-            label={titles('logService')}
-            onPress={() => openScreen('LogService')}
-          />
         </TitleBarActions>
       )}
       <LogList
@@ -60,6 +55,15 @@ export function LogsScreen(): ReactElement {
             value={show}
             onChange={value => setParams({ show: value })}
           />
+        }
+        action={
+          isManager
+            ? {
+                label: titles('logService'),
+                icon: 'plus',
+                onPress: () => openScreen('LogService'),
+              }
+            : undefined
         }
         header={<UnsentLogs />}
         countLabel={count => t('count', { count })}

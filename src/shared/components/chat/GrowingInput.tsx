@@ -7,7 +7,7 @@ import {
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
-import { colors, corners, space } from '../../../theme';
+import { colors, corners, sizes, space } from '../../../theme';
 import { inputStyles } from '../form/Labelled';
 
 const IS_WEB = Platform.OS === 'web';
@@ -73,9 +73,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   text: {
+    minHeight: sizes.touch,
     maxHeight: 134,
+    marginVertical: -1,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: 13,
     // Below 16, Safari on a phone zooms the page when an input takes the focus.
     fontSize: 16,
     lineHeight: 22,

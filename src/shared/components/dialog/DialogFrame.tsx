@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../../../i18n';
 import { colors, corners, shadows, space, type Tone } from '../../../theme';
+import { useFocusReturn } from '../../hooks/keyboard-focus';
 import { useIsWide } from '../../hooks/useIsWide';
 import { FormScrollView } from '../layout/FormScrollView';
 import { AppText } from '../ui/AppText';
@@ -46,6 +47,7 @@ export function DialogFrame({
   const { top, bottom } = useSafeAreaInsets();
   const onDismiss = holdsInput ? undefined : onClose;
   const align = icon ? 'center' : undefined;
+  useFocusReturn();
 
   const grip = (
     <View style={[styles.head, icon && styles.centredHead]}>

@@ -199,7 +199,15 @@ const styles = StyleSheet.create({
     paddingLeft: space.xs,
     justifyContent: 'center',
   },
-  opener: { flexGrow: 1, justifyContent: 'center', outlineOffset: 2 },
+  opener: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touch,
+    margin: -space.sm,
+    padding: space.sm,
+    borderRadius: corners.input,
+    outlineOffset: -2,
+  },
   cell: {
     justifyContent: 'center',
     paddingHorizontal: space.md,

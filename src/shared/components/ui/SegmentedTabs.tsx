@@ -13,7 +13,7 @@ interface SegmentedTabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Shares the width, and scrolls when long labels or large text need more. */
+/** Shares a phone's width, and scrolls when long labels or large text need more. */
 export function SegmentedTabs<Value extends string>({
   tabs,
   value,
@@ -38,7 +38,7 @@ export function SegmentedTabs<Value extends string>({
             aria-selected={isActive}
             onPress={() => onChange(tab.value)}
             pressedColor={isActive ? colors.brandPressed : colors.pressed}
-            style={[styles.tab, isActive && styles.active]}
+            style={[styles.tab, isWide && styles.tabAtDesk, isActive && styles.active]}
           >
             <AppText variant="label" ink={isActive ? 'onSolid' : 'secondary'}>
               {tab.label}
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
     backgroundColor: colors.card,
   },
-  atDesk: { width: '100%', maxWidth: 560 },
+  atDesk: { alignSelf: 'flex-start', maxWidth: '100%' },
+  tabAtDesk: { minWidth: 140, paddingHorizontal: space.lg },
   tabs: { flexGrow: 1, padding: 2 },
   tab: {
     flexGrow: 1,
