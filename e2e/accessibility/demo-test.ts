@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { openDemoEvening } from '../support/demo-evening';
 import { watchLoading } from '../support/settle';
 
-/** A worker's tests share one demo, so they may look but must change nothing. */
+/** A worker's tests share one demo, so they look but save nothing. */
 export const test = base.extend({
   demo: [
     async ({ browser }, provide) => {

@@ -5,7 +5,7 @@ import { test } from './demo-test';
 import { flawsOf } from './flaws';
 import { registeredScreens } from './registered-screens';
 
-const SCREENS_PER_TEST = 24;
+const SCREENS_PER_TEST = 25;
 
 // Spanish runs longer, so it goes with the narrow screen.
 const tours = [
@@ -44,7 +44,7 @@ for (const { role, ...device } of tours) {
       for (const screen of part) {
         const name = `${role}-${screen.name}`;
         await page.goto(addressOf(screen));
-        await page.getByRole('main').waitFor();
+        await page.getByRole('heading', { level: 1 }).first().waitFor();
         await page.settle();
         await inspect(page, name);
 

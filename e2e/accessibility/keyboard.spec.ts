@@ -97,7 +97,7 @@ test('a form, message actions and the photo viewer work by keyboard', async ({
   await page.keyboard.press('Escape');
   await expect(button(page, 'Rename group')).toBeFocused();
 
-  await open('service-logs/:logId');
+  await open('service-logs');
   const thumbnail = button(page, /photo 1 of 2/i);
   await activate(thumbnail);
   await expectFocusTrapped(dialog);

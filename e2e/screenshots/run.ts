@@ -27,8 +27,10 @@ async function open(
   role: Role,
   width?: number,
 ): Promise<Subject> {
+  const { lat, lng } = demo.sites.tower;
   const page = await demo.openAs(role, {
     width,
+    position: { lat: lat + 0.0007, lng },
     permissions: ['notifications'],
     context: { deviceScaleFactor: SCALE },
   });
@@ -61,7 +63,7 @@ async function phonePictures(demo: DemoEvening): Promise<Buffer[]> {
   const conversation = await manager.picture();
 
   const client = await open(demo, 'client');
-  await client.press(/Meridian Tower/);
+  await client.press(/Meridian Tower.*tasks done/s);
   return [today, checklist, conversation, await client.picture()];
 }
 

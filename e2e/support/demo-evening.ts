@@ -20,7 +20,6 @@ export interface DemoEvening {
   server: RunningServer;
   people: Record<Role, Person>;
   sites: DemoCast['sites'];
-  /** Signed in, at the door of the cleaner's building. */
   openAs(role: Role, options?: DeviceOptions): Promise<Device>;
   close(): Promise<void>;
 }
@@ -45,7 +44,6 @@ export async function openDemoEvening(browser: Browser): Promise<DemoEvening> {
     staff: await signInAs(server, cast.cleaners.maria.id),
     client: await signInAs(server, cast.clients.meridian.id),
   };
-  const { lat, lng } = cast.sites.tower;
 
   return {
     server,
@@ -55,7 +53,6 @@ export async function openDemoEvening(browser: Browser): Promise<DemoEvening> {
       await people[role].call(peopleRoutes.editMe, { body: { language } });
       const device = await openDevice(browser, server.url, {
         language,
-        position: { lat: lat + 0.0003, lng },
         ...options,
       });
       await device.clock.setSystemTime(clock.now());

@@ -21,6 +21,8 @@ export function useScreenFocus(
   const lastFocused = useRef<Element>(null);
   useEffect(() => {
     const element = screen.current as unknown as HTMLElement;
+    // A tab that is not showing is only covered, and Tab would still stop in it.
+    element.inert = !isShowing;
     if (!isShowing) {
       return;
     }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Timesheet } from '../../../../core/contract/timesheets.contract';
-import { daysOfWeek } from '../../../../core/rules/dates';
+import { addDays, daysOfWeek } from '../../../../core/rules/dates';
 import {
   weeksOf,
   type PayRange,
@@ -30,7 +30,9 @@ export const SheetCard = memo(function PersonCard({
 }: SheetCardProps): ReactElement {
   const t = useTimesheetTexts();
   const format = useFormat();
-  const weeks = weeksOf({ from, to }, useCalendar().weekStartsOn);
+  const { weekStartsOn } = useCalendar();
+  const fitsOneLine = to < addDays(from, 7);
+  const weeks = fitsOneLine ? [from] : weeksOf({ from, to }, weekStartsOn);
   return (
     <RecordCard
       leading={<Avatar name={sheet.userName} />}

@@ -1,19 +1,16 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useMe } from '../../../services/session';
+import { Deferred } from '../../../shared/components/layout';
 import { ClientRecords } from '../../service-logs';
 import { CleanerToday } from '../components/CleanerToday';
 
-const ManagerToday = lazy(async () => ({
-  default: (await import('../components/ManagerToday')).ManagerToday,
-}));
+const loadManagerToday = async (): Promise<ComponentType> =>
+  (await import('../components/ManagerToday')).ManagerToday;
 
 export function TodayScreen(): ReactElement {
   const { role } = useMe();
-  return role === 'staff' ? (
-    <CleanerToday />
-  ) : (
-    <Suspense>
-      {role === 'manager' ? <ManagerToday /> : <ClientRecords />}
-    </Suspense>
-  );
+  if (role === 'manager') {
+    return <Deferred load={loadManagerToday} props={{}} />;
+  }
+  return role === 'staff' ? <CleanerToday /> : <ClientRecords />;
 }

@@ -38,7 +38,11 @@ export function SegmentedTabs<Value extends string>({
             aria-selected={isActive}
             onPress={() => onChange(tab.value)}
             pressedColor={isActive ? colors.brandPressed : colors.pressed}
-            style={[styles.tab, isWide && styles.tabAtDesk, isActive && styles.active]}
+            style={[
+              styles.tab,
+              isWide && styles.tabAtDesk,
+              isActive && styles.active,
+            ]}
           >
             <AppText variant="label" ink={isActive ? 'onSolid' : 'secondary'}>
               {tab.label}
