@@ -40,7 +40,7 @@ function onEntry(body?: object): Probe['prepare'] {
 
 export const timeReviewProbes: Probe[] = [
   probe(routes.getManagerToday, readingWith()),
-  probe(routes.listOnSite, readingWith({})),
+  probe(routes.listOnSite, readingWith()),
   probe(routes.listReviewQueue, readingWith({})),
   probe(routes.getReviewCounts, readingWith({})),
   probe(routes.dismissMissedShift, async ({ addShift }) => ({
