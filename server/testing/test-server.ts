@@ -111,7 +111,7 @@ export async function startTestServer(
     queriesOf: async action => {
       const recorded: string[] = (statements = []);
       await action().finally(() => (statements = undefined));
-      // The mail queue and the socket watch run on their own timers.
+      // The mail queue and the socket watch, which shares the session lookup, run on their own timers.
       return recorded.filter(
         statement =>
           !/from "mails"|update "mails"|"sessions"."id" in/.test(statement),

@@ -141,7 +141,7 @@ test('pages give everyone once, in order, with a fixed number of queries', async
     (await co.admin.call(routes.listUsers, { query: {} })).items,
   );
   expect(paged).toHaveLength(9);
-  expect(await server.queriesOf(() => namesFor(co.admin))).toHaveLength(2);
+  expect(await server.queriesOf(() => namesFor(co.admin))).toHaveLength(1);
 });
 
 test("archiving a customer archives its sites and ends its contacts' access", async () => {
