@@ -38,6 +38,18 @@ export const standardReasons = {
   not_worked: { en: 'Not worked', es: 'No se trabajó' },
   mistake: { en: 'Punched by mistake', es: 'Marcado por error' },
   travel: { en: 'Travel from', es: 'Traslado desde' },
+  room_locked: { en: 'Room locked', es: 'Cuarto cerrado con llave' },
+  room_in_use: { en: 'Room in use', es: 'Cuarto ocupado' },
+  no_supplies: { en: 'Out of supplies', es: 'Sin insumos' },
+  no_time: { en: 'Out of time', es: 'Sin tiempo' },
+  next_visit: {
+    en: 'We will finish this on our next visit.',
+    es: 'Terminaremos esto en nuestra próxima visita.',
+  },
+  locked_until_next_visit: {
+    en: 'The room was locked. We will do it on our next visit.',
+    es: 'El lugar estaba cerrado con llave. Lo haremos en nuestra próxima visita.',
+  },
 } satisfies Record<string, InEachLanguage<string>>;
 
 export type StandardReason = keyof typeof standardReasons;

@@ -1,4 +1,4 @@
-import { skipReasonIn } from '../../../core/rules/checklists/skip-reasons';
+import { reasonIn } from '../../../core/rules/standard-reasons';
 import { found, type Caller, type CompanyScope } from '../../services/work';
 import { selectAreas } from '../areas';
 import { alertPeople, selectManagers } from '../people';
@@ -46,11 +46,11 @@ export function alertSkipped(
     site => ({
       en: {
         title: `Skipped at ${site}`,
-        body: `${caller.name} could not do “${task.text}”: ${skipReasonIn(reason, 'en')}`,
+        body: `${caller.name} could not do “${task.text}”: ${reasonIn('en', reason)}`,
       },
       es: {
         title: `Tarea omitida en ${site}`,
-        body: `${caller.name} no pudo hacer “${task.textEs ?? task.text}”: ${skipReasonIn(reason, 'es')}`,
+        body: `${caller.name} no pudo hacer “${task.textEs ?? task.text}”: ${reasonIn('es', reason)}`,
       },
     }),
   );

@@ -90,6 +90,24 @@ test("a site's next customer gets none of the records or photos from before", as
   });
 });
 
+test("a manager's one-tap word reaches a client in their own language", async () => {
+  const { id } = await admin.call(routes.createServiceLog, {
+    body: { siteId: site.id, type: 'Floor care' },
+  });
+  await admin.call(routes.annotateServiceLog, {
+    params: { id },
+    body: {
+      text: 'Terminaremos esto en nuestra próxima visita.',
+      visibleToClient: true,
+    },
+  });
+  expect(
+    await client.call(routes.getServiceLog, { params: { id } }),
+  ).toMatchObject({
+    annotations: [{ text: 'We will finish this on our next visit.' }],
+  });
+});
+
 test.each(['moved', 'archived'])(
   'an open request is cancelled when its site is %s',
   async change => {

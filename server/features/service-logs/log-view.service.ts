@@ -7,6 +7,7 @@ import {
 } from '../../../core/contract/service-logs.contract';
 import { DAY_MS, toIso } from '../../../core/rules/durations';
 import { asClientSeesIt } from '../../../core/rules/service-logs';
+import { reasonIn } from '../../../core/rules/standard-reasons';
 import { managers, markChanged } from '../../services/events/audience';
 import { found, type Caller, type CompanyScope } from '../../services/work';
 import { userIdsWorkingAt } from '../people';
@@ -69,7 +70,9 @@ async function describeLogs(
       visit: row.visit ? JSON.parse(row.visit) : null,
       annotations: annotations
         .filter(({ logId }) => logId === row.id)
-        .map(toAnnotation),
+        .map(note =>
+          toAnnotation({ ...note, text: reasonIn(caller.language, note.text) }),
+        ),
     };
   });
   return caller.role === 'client' ? logs.map(asClientSeesIt) : logs;

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { skipReasonIn } from '../../../../core/rules/checklists/skip-reasons';
+import { reasonIn } from '../../../../core/rules/standard-reasons';
 import { describeRefusal, useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
 import { ApiError } from '../../../services/api';
@@ -106,7 +106,7 @@ export const TaskRow = memo(function TaskRowView({
           {tick?.outcome === 'skipped' && (
             <AppText variant="label" ink="amber">
               {t('skipped', {
-                reason: skipReasonIn(tick.reason ?? '', language),
+                reason: reasonIn(language, tick.reason ?? ''),
               })}
             </AppText>
           )}

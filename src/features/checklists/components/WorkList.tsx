@@ -6,7 +6,7 @@ import {
   type AreaGroup,
 } from '../../../../core/rules/checklists/progress';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
-import { centred } from '../../../shared/components/layout';
+import { centred, plainFlow } from '../../../shared/components/layout';
 import { useNow } from '../../../shared/hooks';
 import { toggled } from '../../../shared/utils/toggled';
 import { space } from '../../../theme';
@@ -121,7 +121,7 @@ export function WorkList({
           renderItem={renderPlace}
           initialNumToRender={14}
           windowSize={3}
-          contentContainerStyle={styles.rows}
+          contentContainerStyle={[styles.rows, plainFlow]}
         />
       </WorkRowsContext>
       <WorkBar

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { Checklist } from '../../../../core/contract/checklists.contract';
 import { areaOfCode } from '../../../../core/rules/checklists/scans';
-import { usualSkipReasons } from '../../../../core/rules/checklists/skip-reasons';
+import { standardReasons } from '../../../../core/rules/standard-reasons';
 import { toIso } from '../../../../core/rules/durations';
 import { currentLanguage } from '../../../i18n';
 import { checklistText as t } from '../../../i18n/texts/checklists.texts';
@@ -24,6 +24,12 @@ import {
 } from '../checklist-writes';
 import { wordingOf, type ShownItem } from '../shown-items';
 
+const SKIP_REASONS = [
+  'room_locked',
+  'room_in_use',
+  'no_supplies',
+  'no_time',
+] as const;
 /** A gloved double tap must not tick and then undo. */
 const DOUBLE_TAP_MS = 400;
 
@@ -108,7 +114,9 @@ export function useChecklistWork(
       title: t('skip'),
       message: t('skipHint'),
       confirmLabel: t('skipConfirm'),
-      suggestions: usualSkipReasons.map(words => words[currentLanguage()]),
+      suggestions: SKIP_REASONS.map(
+        key => standardReasons[key][currentLanguage()],
+      ),
       action: async reason => {
         await queueTick(list, item, { outcome: 'skipped', reason });
         setStep(null);

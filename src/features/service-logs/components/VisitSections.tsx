@@ -4,7 +4,7 @@ import type {
   LoggedArea,
   LoggedVisit,
 } from '../../../../core/contract/service-logs.contract';
-import { skipReasonIn } from '../../../../core/rules/checklists/skip-reasons';
+import { reasonIn } from '../../../../core/rules/standard-reasons';
 import { useLanguage } from '../../../i18n';
 import { useLogTexts } from '../../../i18n/texts/service-logs.texts';
 import { useMe } from '../../../services/session';
@@ -83,9 +83,7 @@ export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
                     {joinDetails(
                       areaName,
                       !isClient &&
-                        (reason
-                          ? skipReasonIn(reason, language)
-                          : t('leftOpen')),
+                        (reason ? reasonIn(language, reason) : t('leftOpen')),
                     )}
                   </AppText>
                 </View>

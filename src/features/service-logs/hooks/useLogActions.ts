@@ -4,6 +4,8 @@ import {
   type ServiceLog,
 } from '../../../../core/contract/service-logs.contract';
 import { searchWords } from '../../../../core/rules/search-text';
+import { standardReasons } from '../../../../core/rules/standard-reasons';
+import { useLanguage } from '../../../i18n';
 import { useLogTexts } from '../../../i18n/texts/service-logs.texts';
 import { newRecordId } from '../../../services/api';
 import { serviceLogsApi } from '../../../services/api/endpoints/service-logs.api';
@@ -30,6 +32,7 @@ export function useSavePdf({
 
 export function useRelease(id: string): () => Promise<void> {
   const t = useLogTexts();
+  const language = useLanguage();
   return async () => {
     const word = await askReason({
       title: t('release'),
@@ -38,7 +41,10 @@ export function useRelease(id: string): () => Promise<void> {
       confirmLabel: t('releaseConfirm'),
       tone: 'green',
       icon: 'send-check-outline',
-      suggestions: [t('word_next'), t('word_locked')],
+      suggestions: [
+        standardReasons.next_visit[language],
+        standardReasons.locked_until_next_visit[language],
+      ],
       action: text =>
         serviceLogsApi.release({ params: { id }, body: { text } }),
     });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tick } from '../../../../core/contract/checklists.contract';
-import { skipReasonIn } from '../../../../core/rules/checklists/skip-reasons';
+import { reasonIn } from '../../../../core/rules/standard-reasons';
 import { useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
 import { PhotoStrip } from '../../../shared/components/photos';
@@ -20,7 +20,7 @@ export function TickProof({
     <>
       {outcome === 'skipped' && (
         <AppText variant="label" ink="amber">
-          {t('skipped', { reason: skipReasonIn(reason ?? '', language) })}
+          {t('skipped', { reason: reasonIn(language, reason ?? '') })}
         </AppText>
       )}
       {outcome === 'label_damaged' && (
