@@ -14,7 +14,9 @@ const serverOn = engine => ({
   displayName: engine,
   roots: ['<rootDir>/server'],
   globals: { TEST_ENGINE: engine },
-  testPathIgnorePatterns: engine === 'postgres' ? [] : ['\\.postgres\\.test'],
+  testPathIgnorePatterns: [
+    engine === 'postgres' ? '\\.sqlite\\.test' : '\\.postgres\\.test',
+  ],
 });
 
 const appOn = platform => ({

@@ -1,10 +1,10 @@
 import { createHook } from 'node:async_hooks';
 import { authRoutes } from '../../core/contract/auth.contract';
 import { DAY_MS } from '../../core/rules/durations';
-import { PROBE_TIME } from '../../server/testing/probe';
-import { allProbes } from '../../server/testing/probes';
-import { startTestServer } from '../../server/testing/test-server';
-import { startTestSmtp } from '../../server/testing/test-smtp';
+import { PROBE_TIME } from './probe';
+import { allProbes } from './probes';
+import { startTestServer } from './test-server';
+import { startTestSmtp } from './test-smtp';
 
 /** Node's requests for every way out of a process, whichever library takes it. */
 const WAYS_OUT =
