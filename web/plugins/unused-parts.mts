@@ -18,10 +18,12 @@ const standIns: Record<string, string> = {
   '/axios/lib/adapters/fetch.js': 'export const getFetch = () => false',
 };
 
-// For features that the app does not use, these two require('react-native')
-// whole, which would keep every part of it in the first load.
+// For features that the web app does not use, these require() a whole library,
+// which would keep every part of React Native in the first load.
 const requiresEverything =
-  /\/(dynamicLoading\/asset-registry|integrations\/deeplink)\.js$/;
+  /\/(dynamicLoading\/asset-registry|integrations\/deeplink|reactNavigationImport|views\/ScreenFallback)\.js$/;
+const wholeLibrary =
+  /require\('(react-native|react-native-screens|@react-navigation\/native)'\)/;
 
 export function unusedParts(): Plugin {
   const files = Object.keys(standIns);
@@ -30,7 +32,7 @@ export function unusedParts(): Plugin {
     enforce: 'pre',
     transform: {
       filter: { id: requiresEverything },
-      handler: code => code.replace("require('react-native')", '({})'),
+      handler: code => code.replace(wholeLibrary, '({})'),
     },
     load: {
       filter: { id: new RegExp(`(${files.join('|')})$`) },
