@@ -35,29 +35,39 @@ const ShiftDetails = memo(function ShiftDetailsView({
   );
 });
 
-export function CleanerToday(): ReactElement {
-  const query = useClockQuery();
+function LiveClockButton(): ReactElement | undefined {
   const standing = useClock();
-  // On a slow phone the button answers a tap first, and the page follows.
-  const shown = useDeferredValue(standing) ?? standing;
+  return (
+    standing && (
+      <ClockButton
+        standing={standing}
+        beforeClockOut={() => mayClockOut(standing.open?.shiftId)}
+      />
+    )
+  );
+}
+
+const ShiftPage = memo(function ShiftPageView({
+  standing,
+}: Partial<ShiftDetailsProps>): ReactElement {
+  const query = useClockQuery();
   return (
     <Page
-      hero={<Greeting standing={shown} />}
-      footer={
-        standing && (
-          <ClockButton
-            standing={standing}
-            beforeClockOut={() => mayClockOut(standing.open?.shiftId)}
-          />
-        )
-      }
+      hero={<Greeting standing={standing} />}
+      footer={standing && <LiveClockButton />}
       onRefresh={query.refetch}
     >
-      {shown ? (
-        <ShiftDetails standing={shown} />
+      {standing ? (
+        <ShiftDetails standing={standing} />
       ) : (
         <NotLoaded query={query} rows={2} />
       )}
     </Page>
   );
+});
+
+export function CleanerToday(): ReactElement {
+  const standing = useClock();
+  // On a slow phone the button answers a tap first, and the page follows.
+  return <ShiftPage standing={useDeferredValue(standing) ?? standing} />;
 }
