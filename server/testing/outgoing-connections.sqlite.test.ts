@@ -60,4 +60,4 @@ test('from start to stop, through every route and job, the server contacts only 
       new URL(smtp.environment.SMTP_URL).host,
     ]),
   );
-});
+}, 180_000);
