@@ -23,9 +23,11 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
   for (const day of ['02-08', '02-09', '02-10']) {
     await company.addShift(chicago(`${day} 18:00`), chicago(`${day} 22:00`));
   }
-  await company.addShift(chicago('02-10 18:00'), chicago('02-10 22:00'), {
-    userId: rosa.id,
-  });
+  for (const day of ['02-09', '02-10']) {
+    await company.addShift(chicago(`${day} 18:00`), chicago(`${day} 22:00`), {
+      userId: rosa.id,
+    });
+  }
   await workAt(server, sam, site, '02-08 18:00', '02-08 22:00');
   await workAt(server, sam, site, '02-09 18:20', '02-09 22:00');
   await punchAt(server, sam, 'in', site, chicago('02-10 18:00'));
@@ -52,6 +54,10 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await expect(shownText(phone, 'On site now')).toBeVisible();
     await expect(button(phone, 'Cover for Rosa Díaz')).toBeHidden();
     await screenshot(phone, 'manager-04-covered');
+    await button(phone, /On site/).click();
+    await expect(shownText(phone, 'Inside fence')).toBeVisible();
+    await screenshot(phone, 'manager-04-on-site');
+    await pressIn(phone, 'Back');
   });
 
   await test.step('answers the client', async () => {
@@ -123,6 +129,7 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await screenshot(desk, 'manager-18-today');
     await button(desk, /^Pay periods/).click();
     await expect(button(desk, 'Lock period')).toBeDisabled();
+    await expect(button(desk, /^1 missed shift is undecided/)).toBeVisible();
     await screenshot(desk, 'manager-19-period');
     await button(desk, /entries need review/).click();
     await expect(caseOf(desk, 'Sam Cleaner, Late in')).toBeVisible();
@@ -132,7 +139,8 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
       'End at 10:00 PM',
     );
     await pressIn(caseOf(desk, 'Sam Cleaner, Late in'), 'Approve');
-    await expect(caseOf(desk, 'Sam Cleaner')).toHaveCount(0);
+    await pressIn(caseOf(desk, 'Rosa Díaz'), 'Confirm no-show');
+    await expect(shownText(desk, 'Nothing needs review')).toBeVisible();
     await screenshot(desk, 'manager-21-queue-done');
     await pressIn(desk, 'Back');
     await pressIn(desk, 'Approve all');

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import type { ClaimStatus } from '../../../../../core/contract/timeclock.contract';
+import type {
+  ClaimStatus,
+  TimeClaim,
+} from '../../../../../core/contract/timeclock.contract';
 import { useHoursTexts } from '../../../../i18n/texts/hours.texts';
 import { useEntryTexts } from '../../../../i18n/texts/time-entry.texts';
 import { useFlagTexts } from '../../../../i18n/texts/time-flags.texts';
@@ -25,6 +28,11 @@ export function EntryClaims({ entry }: EntryClaimsProps): ReactElement {
   const acceptance = useMayDecide()(entry) && acceptsClaim(entry) && entry.fix;
   const statusName = (status: ClaimStatus): string =>
     status === 'pending' ? t('claim_pending') : own(`claim_${status}`);
+  // A dispute names only the ends that it wants changed.
+  const claimedSpan = (claim: TimeClaim): Pick<TimeClaim, 'start' | 'end'> =>
+    claim.kind === 'dispute' && (claim.start ?? claim.end)
+      ? { start: claim.start ?? entry.start, end: claim.end ?? entry.end }
+      : claim;
   return (
     <Section title={t('claims')}>
       {entry.claims.map(claim => (
@@ -51,7 +59,10 @@ export function EntryClaims({ entry }: EntryClaimsProps): ReactElement {
           }
         >
           <Column gap="sm">
-            <Fact label={t('claimed')} value={spanWords(claim, true)} />
+            <Fact
+              label={t('claimed')}
+              value={spanWords(claimedSpan(claim), true)}
+            />
             <Remark label={entry.userName} text={claim.reason} />
             <Remark
               label={own('answerBy', { name: claim.answeredByName })}
