@@ -1,16 +1,12 @@
 import {
+  button,
   expect,
   expectAccessible,
   metresFromSite,
   screenshot,
   test,
 } from '../support';
-import {
-  addShiftNow,
-  button,
-  punchesOf,
-  statusOf,
-} from '../timeclock/clock-steps';
+import { addShiftNow, punchesOf, statusOf } from '../timeclock/clock-steps';
 
 test('1. Clock-in inside fence', async ({ company, openAs }) => {
   const shift = await addShiftNow(company);

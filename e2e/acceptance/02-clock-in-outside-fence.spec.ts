@@ -1,11 +1,12 @@
 import {
+  button,
   expect,
   expectAccessible,
   metresFromSite,
   screenshot,
   test,
 } from '../support';
-import { addShiftNow, button, punchesOf } from '../timeclock/clock-steps';
+import { addShiftNow, punchesOf } from '../timeclock/clock-steps';
 
 test('2. Clock-in outside fence', async ({ company, openAs }) => {
   await addShiftNow(company);

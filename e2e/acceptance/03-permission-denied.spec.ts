@@ -1,5 +1,5 @@
-import { expect, metresFromSite, screenshot, test } from '../support';
-import { addShiftNow, button, punchesOf } from '../timeclock/clock-steps';
+import { button, expect, metresFromSite, screenshot, test } from '../support';
+import { addShiftNow, punchesOf } from '../timeclock/clock-steps';
 
 // A page cannot link to the browser's settings, so it gives the steps. The phone's
 // Settings link is checked in src/features/today/clock-flow.test.tsx.

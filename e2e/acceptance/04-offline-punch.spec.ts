@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../core/rules/durations';
-import { expect, metresFromSite, screenshot, test } from '../support';
-import { addShiftNow, button, punchesOf } from '../timeclock/clock-steps';
+import { button, expect, metresFromSite, screenshot, test } from '../support';
+import { addShiftNow, punchesOf } from '../timeclock/clock-steps';
 
 test('4. Offline punch', async ({ server, company, openAs }) => {
   await addShiftNow(company);

@@ -2,14 +2,8 @@ import {
   allShifts,
   local,
 } from '../../server/features/schedule/testing/schedule-scene';
-import {
-  button,
-  comingMonday,
-  input,
-  pick,
-  typeHours,
-} from '../schedule/steps';
-import { expect, screenshot, test } from '../support';
+import { comingMonday, pick, typeHours } from '../schedule/steps';
+import { button, expect, input, screenshot, test } from '../support';
 
 test('5. Shift overlap', async ({ company, openAs }) => {
   const monday = comingMonday();

@@ -1,7 +1,14 @@
 import { addSupply } from '../../server/testing/test-inventory';
 import { tab } from '../inventory/steps';
-import { button, input, shownText } from '../schedule/steps';
-import { expect, expectAccessible, screenshot, test } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  screenshot,
+  shown,
+  test,
+} from '../support';
 
 test('8. Reconciliation', async ({ company, openAs }) => {
   const towels = await addSupply(company);
@@ -13,16 +20,16 @@ test('8. Reconciliation', async ({ company, openAs }) => {
   await tab(page, 'Reconcile').click();
   await button(page, 'Count stock').click();
   await input(page, 'Paper towels').fill('17');
-  await expect(shownText(page, 'Variance −3')).toBeVisible();
+  await expect(shown(page, 'Variance −3')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save count').click();
 
-  await expect(shownText(page, 'Expected 20 · Counted 17 case')).toBeVisible();
-  await expect(shownText(page, 'Variance −3')).toBeVisible();
+  await expect(shown(page, 'Expected 20 · Counted 17 case')).toBeVisible();
+  await expect(shown(page, 'Variance −3')).toBeVisible();
   await screenshot(page, 'count');
   await button(page, 'Back').click();
-  await expect(shownText(page, '1 variance')).toBeVisible();
+  await expect(shown(page, '1 variance')).toBeVisible();
   await tab(page, 'Stock').click();
-  await expect(shownText(page, '17 case')).toBeVisible();
+  await expect(shown(page, '17 case')).toBeVisible();
   expect([await towels.level(), await soap.level()]).toEqual([17, 4]);
 });

@@ -1,6 +1,5 @@
 import { serviceLogsRoutes as routes } from '../../core/contract/service-logs.contract';
-import { expect, expectAccessible, test } from '../support';
-import { button, shown } from '../timeclock/clock-steps';
+import { button, expect, expectAccessible, shown, test } from '../support';
 
 test('a client is shown only the service logs of their own sites', async ({
   company,

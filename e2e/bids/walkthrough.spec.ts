@@ -1,7 +1,14 @@
 import { bidsRoutes } from '../../core/contract/bids.contract';
 import { plainJpeg } from '../../server/testing/test-photo';
-import { button, input, shownText } from '../schedule/steps';
-import { expect, expectAccessible, screenshot, test } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  screenshot,
+  shown,
+  test,
+} from '../support';
 import { untilStored } from '../timeclock/clock-steps';
 
 for (const width of [390, 1280]) {
@@ -28,7 +35,7 @@ for (const width of [390, 1280]) {
       mimeType: 'image/jpeg',
       buffer: await plainJpeg(),
     });
-    await expect(shownText(page, '1 of 50')).toBeVisible();
+    await expect(shown(page, '1 of 50')).toBeVisible();
     await input(page, 'Notes').fill('Key under the mat');
     await untilStored(page, ['Key under the mat']);
 
@@ -42,12 +49,12 @@ for (const width of [390, 1280]) {
     await button(page, 'Save and price').click();
     await input(page, 'Rate per sq ft per visit').fill('.05');
     await button(page, 'Save bid').click();
-    await expect(shownText(page, '$1,299.00 a month')).toBeVisible();
+    await expect(shown(page, '$1,299.00 a month')).toBeVisible();
 
     await button(page, 'Edit walkthrough').click();
     await button(page, 'Remove area 2').click();
     await button(page, 'Save').click();
-    await expect(shownText(page, '$1,082.50 a month')).toBeVisible();
+    await expect(shown(page, '$1,082.50 a month')).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'prospect');
     await button(page, 'Mark sent').click();
@@ -66,7 +73,7 @@ for (const width of [390, 1280]) {
       { notes: 'Key under the mat', photoUrls: [expect.any(String)] },
     ]);
     await page.goto(new URL('../bids', page.url()).href);
-    await expect(shownText(page, '$1,082.50')).toBeVisible();
+    await expect(shown(page, '$1,082.50')).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'prospects');
     await button(page, 'New walkthrough').click();

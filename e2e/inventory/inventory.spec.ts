@@ -1,7 +1,6 @@
 import { inventoryRoutes as routes } from '../../core/contract/inventory.contract';
 import { addSupply } from '../../server/testing/test-inventory';
-import { button, input, shownText } from '../schedule/steps';
-import { expect, screenshot, test } from '../support';
+import { button, expect, input, screenshot, shown, test } from '../support';
 import { untilStored } from '../timeclock/clock-steps';
 import { requestSupplies } from './steps';
 
@@ -18,28 +17,26 @@ test('a cleaner requests from a cold start with no signal, corrects it and sees 
 
   await requestSupplies(page, 'Paper towels', '2,5');
   await requestSupplies(page, 'Hand soap', '1');
-  await expect(shownText(page, '2 requests')).toBeVisible();
+  await expect(shown(page, '2 requests')).toBeVisible();
   await screenshot(page, 'requests-offline');
   await company.manager.call(routes.editSupplyItem, {
     params: { id: soap.item.id },
     body: { archived: true },
   });
   await page.restoreNetwork();
-  await expect(
-    shownText(page, /Acme Tower · Hand soap is archived/),
-  ).toBeVisible();
+  await expect(shown(page, /Acme Tower · Hand soap is archived/)).toBeVisible();
 
   await button(page, /^Paper towels 2.5 case .* Pending/).click();
   await button(page, 'Edit request').click();
   await input(page, 'Quantity').fill('3');
   await button(page, 'Save').click();
-  await expect(shownText(page, '3 case')).toBeVisible();
+  await expect(shown(page, '3 case')).toBeVisible();
 
   const manager = await openAs(company.manager, { path: 'inventory' });
   await button(manager, 'Reject Paper towels').click();
   await manager.getByRole('dialog').getByRole('textbox').fill('Look upstairs');
   await button(manager, 'Reject').click();
-  await expect(shownText(page, /Today · Look upstairs/)).toBeVisible();
+  await expect(shown(page, /Today · Look upstairs/)).toBeVisible();
   await screenshot(page, 'requests-answered');
 });
 
@@ -55,7 +52,7 @@ test('a manager adds an item, is asked again when stock moves under a count, and
   await input(page, 'Unit').fill('gal');
   await input(page, 'Cost per unit').fill('$12,5');
   await button(page, 'Save').click();
-  await expect(shownText(page, '$12.50 / gal')).toBeVisible();
+  await expect(shown(page, '$12.50 / gal')).toBeVisible();
 
   await page.goto(`/app/inventory/sites/${company.site.id}/count`);
   await button(page, 'Save count').click();
@@ -71,16 +68,16 @@ test('a manager adds an item, is asked again when stock moves under a count, and
   await towels.deliver(5);
   await button(page, 'Save count').click();
   await expect(page.getByRole('alert')).toContainText('Stock changed');
-  await expect(shownText(page, 'Expected 25')).toBeVisible();
+  await expect(shown(page, 'Expected 25')).toBeVisible();
   expect(await towels.level()).toBe(25);
   await screenshot(page, 'count-stale');
   await input(page, 'Paper towels').fill('22');
   await button(page, 'Save count').click();
-  await expect(shownText(page, 'Expected 0 · Counted 0.3 gal')).toBeVisible();
+  await expect(shown(page, 'Expected 0 · Counted 0.3 gal')).toBeVisible();
   expect(await towels.level()).toBe(22);
 
   await button(page, 'Undo count').click();
   await page.getByRole('dialog').getByText('Undo count').last().click();
-  await expect(shownText(page, 'Undone')).toBeVisible();
+  await expect(shown(page, 'Undone')).toBeVisible();
   expect(await towels.level()).toBe(25);
 });

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, input, pick } from '../schedule/steps';
+import { pick } from '../schedule/steps';
+import { button, input } from '../support/locators';
 
 export function tab(page: Page, name: string): Locator {
   return page.getByRole('tab', { name: new RegExp(`^${name}`) });

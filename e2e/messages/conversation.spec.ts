@@ -1,6 +1,5 @@
 import { say, startThread } from '../../server/client/chat';
-import { shownText } from '../schedule/steps';
-import { expect, expectAccessible, screenshot, test } from '../support';
+import { expect, expectAccessible, screenshot, shown, test } from '../support';
 import {
   attachPhoto,
   bubble,
@@ -37,7 +36,7 @@ test('typing, quotes, links, photos, urgent, editing and deleting, seen from bot
   await chooseFromMenu(phone, 'The plan', 'Reply');
   await composer(phone).fill('There is a leek');
   // In the list and under the conversation.
-  await expect(shownText(desk, 'Sam Cleaner is typing…')).toHaveCount(2);
+  await expect(shown(desk, 'Sam Cleaner is typing…')).toHaveCount(2);
   await phone.getByRole('checkbox', { name: 'Urgent' }).click();
   await attachPhoto(phone);
   await phone.reload();

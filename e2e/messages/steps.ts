@@ -1,6 +1,5 @@
 import sharp from 'sharp';
-import { button } from '../schedule/steps';
-import { expect } from '../support';
+import { button, expect } from '../support';
 
 export { button };
 

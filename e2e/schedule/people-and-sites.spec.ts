@@ -6,13 +6,16 @@ import {
   local,
 } from '../../server/features/schedule/testing/schedule-scene';
 import {
+  button,
   expect,
   expectAccessible,
+  input,
   metresFromSite,
   screenshot,
+  shown,
   test,
 } from '../support';
-import { button, comingMonday, input, pick, shownText } from './steps';
+import { comingMonday, pick } from './steps';
 
 const monday = comingMonday();
 const field = (page, label: string) =>
@@ -24,7 +27,7 @@ test('a new company is led from nothing to its first shift', async ({
 }) => {
   const { admin } = await server.newEmptyCompany();
   const page = await openAs(admin, { position: metresFromSite(0) });
-  await expect(shownText(page, '0 of 3 steps done')).toBeVisible();
+  await expect(shown(page, '0 of 3 steps done')).toBeVisible();
   await screenshot(page, 'getting-started');
 
   await button(page, /^Add a site/).click();
@@ -42,7 +45,7 @@ test('a new company is led from nothing to its first shift', async ({
   await expect(button(page, 'Add area')).toBeVisible();
   await button(page, 'Back').click();
 
-  await expect(shownText(page, '1 of 3 steps done')).toBeVisible();
+  await expect(shown(page, '1 of 3 steps done')).toBeVisible();
   await button(page, /^Invite your employees/).click();
   await field(page, 'Name').fill('María Delgado');
   await field(page, 'Email').fill(' Maria@Example.com ');
@@ -51,14 +54,14 @@ test('a new company is led from nothing to its first shift', async ({
   await screenshot(page, 'invite');
   await button(page, 'Send invitation').click();
 
-  await expect(shownText(page, '2 of 3 steps done')).toBeVisible();
+  await expect(shown(page, '2 of 3 steps done')).toBeVisible();
   await button(page, /^Schedule a shift/).click();
   await pick(page, 'Employee', 'María Delgado');
   await input(page, 'Date').fill(monday);
   await button(page, 'Save').click();
 
   await expect(page).toHaveURL(/today/);
-  await expect(shownText(page, 'Get started')).toHaveCount(0);
+  await expect(shown(page, 'Get started')).toHaveCount(0);
   expect(await allShifts(admin)).toMatchObject([
     {
       userName: 'María Delgado',
@@ -81,10 +84,10 @@ test('a site is found, corrected, archived and restored', async ({
   await company.addSite({ name: 'Riverside Lofts', lat: 41.9 });
   await company.addShift(local(`${monday} 18:00`), local(`${monday} 22:00`));
   const page = await openAs(company.manager, { path: 'sites' });
-  await expect(shownText(page, '2 sites')).toBeVisible();
+  await expect(shown(page, '2 sites')).toBeVisible();
   await expectAccessible(page);
   await page.getByPlaceholder('Search sites').fill('tower');
-  await expect(shownText(page, /^1 site$/)).toBeVisible();
+  await expect(shown(page, /^1 site$/)).toBeVisible();
   await button(page, /Acme Tower.*Acme Offices/).click();
 
   await button(page, 'Edit site').click();
@@ -95,14 +98,12 @@ test('a site is found, corrected, archived and restored', async ({
   await expect(field(page, 'Radius')).toHaveAttribute('aria-invalid', 'true');
   await field(page, 'Radius').fill('200');
   await button(page, 'Save').click();
-  await expect(shownText(page, '41.882500, -87.644100')).toBeVisible();
+  await expect(shown(page, '41.882500, -87.644100')).toBeVisible();
 
   const cleaner = await openAs(company.staff, {
     path: `sites/${company.site.id}`,
   });
-  await expect(
-    shownText(cleaner, 'Alarm code is with the guard.'),
-  ).toBeVisible();
+  await expect(shown(cleaner, 'Alarm code is with the guard.')).toBeVisible();
   await expect(button(cleaner, 'Edit site')).toHaveCount(0);
 
   await button(page, 'Archive site').click();
@@ -149,9 +150,7 @@ test('an admin shows a sign-in code, then deactivates and hands the shifts over'
     .getByRole('dialog')
     .getByRole('button', { name: 'Deactivate' })
     .click();
-  await expect(
-    shownText(page, 'Sam Cleaner has 55 future shifts'),
-  ).toBeVisible();
+  await expect(shown(page, 'Sam Cleaner has 55 future shifts')).toBeVisible();
   await pick(page, 'Give them to', 'Morgan Manager');
   await screenshot(page, 'hand-over');
   await button(page, 'Hand over').click();

@@ -8,15 +8,16 @@ import {
   onWall,
 } from '../../server/features/schedule/testing/schedule-scene';
 import { addChecklist } from '../../server/testing/test-checklists';
-import { expect, expectAccessible, screenshot, test } from '../support';
 import {
   button,
-  comingMonday,
+  expect,
+  expectAccessible,
   input,
-  pick,
-  shownText,
-  typeHours,
-} from './steps';
+  screenshot,
+  shown,
+  test,
+} from '../support';
+import { comingMonday, pick, typeHours } from './steps';
 
 const monday = comingMonday();
 const day = (offset: number): string => addDays(monday, offset);
@@ -62,12 +63,12 @@ for (const width of [390, 1280]) {
     await typeHours(page, monday, '22:00', '21:00');
     await button(page, 'Save').click();
     await expect(
-      shownText(page, 'A shift can last at most 16 hours.'),
+      shown(page, 'A shift can last at most 16 hours.'),
     ).toBeVisible();
     await input(page, 'End').fill('06:00');
     await page.getByRole('switch', { name: 'Repeat weekly' }).click();
     await page.getByRole('checkbox', { name: 'Wed' }).click();
-    await expect(shownText(page, /8 h, ending on Tue/)).toBeVisible();
+    await expect(shown(page, /8 h, ending on Tue/)).toBeVisible();
     await expectAccessible(page);
     await screenshot(page, 'shift-form');
     await button(page, 'Save').click();
@@ -145,12 +146,12 @@ test('a cleaner sees only their own shifts, live, and after a cold start with no
     userId: company.manager.id,
   });
   const page = await openAs(company.staff, { path: 'schedule' });
-  await expect(shownText(page, 'No shifts coming up')).toBeVisible();
+  await expect(shown(page, 'No shifts coming up')).toBeVisible();
 
   await company.addShift(local(`${monday} 22:00`), local(`${day(1)} 06:00`));
   const shift = button(page, /10:00\sPM – 6:00\sAM.*Acme Tower.*Overnight/);
   await expect(shift).toBeVisible();
-  await expect(shownText(page, /9:00\sAM/)).toHaveCount(0);
+  await expect(shown(page, /9:00\sAM/)).toHaveCount(0);
   await expectAccessible(page);
 
   await page.cutNetwork();
@@ -245,7 +246,7 @@ test('a missed shift alerts the manager, who sends a free cleaner', async ({
     phone: '312 555 0142',
   });
   const page = await openAs(company.manager, { path: `shifts/${missed.id}` });
-  await expect(shownText(page, /^Missed$/)).toBeVisible();
+  await expect(shown(page, /^Missed$/)).toBeVisible();
 
   await button(page, 'Cover').click();
   await expect(button(page, 'Send Frankie Free')).toBeVisible();
@@ -253,12 +254,12 @@ test('a missed shift alerts the manager, who sends a free cleaner', async ({
   await expectAccessible(page);
   await screenshot(page, 'cover');
   await server.runDueWork();
-  await expect(shownText(page, 'Missed shift: Sam Cleaner')).toBeVisible();
+  await expect(shown(page, 'Missed shift: Sam Cleaner')).toBeVisible();
   await button(page, 'Send Frankie Free').click();
   await page.getByRole('dialog').getByText('In 30 min').click();
 
   await expect(button(page, /Covered by Frankie Free/)).toBeVisible();
-  await expect(shownText(page, /^Missed$/)).toBeVisible();
+  await expect(shown(page, /^Missed$/)).toBeVisible();
   expect(await allShifts(free)).toMatchObject([
     { end: missed.end, status: 'scheduled' },
   ]);

@@ -1,23 +1,12 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { addDays, firstDayOfWeek } from '../../core/rules/dates';
 import { wallTimeOf } from '../../core/rules/workdays';
+import { input } from '../support/locators';
 
 /** A Monday more than seven days ahead, whatever today is. */
 export function comingMonday(): string {
   const today = wallTimeOf(Date.now(), 'America/Chicago').date;
   return addDays(firstDayOfWeek(today, 1), 14);
-}
-
-export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function shownText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
-export function input(page: Page, label: string): Locator {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 
 export async function pick(

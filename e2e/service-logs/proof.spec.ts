@@ -7,18 +7,15 @@ import { plainJpeg } from '../../server/testing/test-photo';
 import { punchBody } from '../../server/testing/test-time';
 import { bubble, chooseFromMenu, write } from '../messages/steps';
 import {
+  button,
   expect,
   expectAccessible,
   metresFromSite,
   screenshot,
+  shown,
   test,
 } from '../support';
-import {
-  addShiftNow,
-  button,
-  shown,
-  untilStored,
-} from '../timeclock/clock-steps';
+import { addShiftNow, untilStored } from '../timeclock/clock-steps';
 
 const punch = ({ staff, site }, type) =>
   staff.call(timeclockRoutes.createPunch, {

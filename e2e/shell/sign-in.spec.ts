@@ -2,6 +2,7 @@ import { peopleRoutes } from '../../core/contract/people.contract';
 import { issueSetupLink } from '../../server/features/company';
 import { beginWork } from '../../server/services/work';
 import {
+  button,
   codeFor,
   expect,
   expectAccessible,
@@ -9,7 +10,6 @@ import {
   test,
 } from '../support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const moreTab = page => page.getByRole('tab', { name: 'More' });
 

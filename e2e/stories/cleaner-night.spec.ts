@@ -7,8 +7,8 @@ import { addSupply } from '../../server/testing/test-inventory';
 import { chicago, chicagoIso } from '../../server/testing/test-time';
 import { visitOf, withCamera } from '../checklists/night';
 import { bubble } from '../messages/steps';
-import { button, input, pick, shownText } from '../schedule/steps';
-import { expect, metresFromSite } from '../support';
+import { pick } from '../schedule/steps';
+import { button, expect, input, metresFromSite, shown } from '../support';
 import { printedLabel, putCameraAway, showToCamera } from '../support/camera';
 import { entriesOf, untilStored } from '../timeclock/clock-steps';
 import {
@@ -115,7 +115,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     ]);
     const network = await page.context().newCDPSession(page);
     await network.send('Network.emulateNetworkConditions', SLOW_NETWORK);
-    await expect(shownText(page, /^En el sitio/)).toBeVisible();
+    await expect(shown(page, /^En el sitio/)).toBeVisible();
     await step(page, 'arrives');
     await press('Marcar entrada');
     await expect(button(page, 'Marcar salida')).toBeVisible();
@@ -127,7 +127,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await expect(item('Trapear el piso')).toContainText('Escaneado');
     await item('Trapear el piso').click();
     await item('Clean the glass').click();
-    await expect(shownText(page, '2 de 5 hechas')).toBeVisible();
+    await expect(shown(page, '2 de 5 hechas')).toBeVisible();
     await step(page, 'lobby-done');
     await network.detach();
   });
@@ -142,11 +142,11 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await press('Más opciones de Reponer las toallas de papel');
     await step(page, 'item-menu');
     await page.getByRole('dialog').getByText('No pude hacerlo').click();
-    await shownText(page, 'Sin insumos').click();
+    await shown(page, 'Sin insumos').click();
     await step(page, 'skip');
     await press('Omitir tarea');
     await item('Lock the doors').click();
-    await expect(shownText(page, 'No queda nada por hacer')).toBeVisible();
+    await expect(shown(page, 'No queda nada por hacer')).toBeVisible();
     await step(page, 'list-done');
     await press('Atrás');
 
@@ -157,7 +157,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await input(page, 'Cantidad').fill('2');
     await step(page, 'request');
     await press('Enviar solicitud');
-    await expect(shownText(page, '1 solicitud')).toBeVisible();
+    await expect(shown(page, '1 solicitud')).toBeVisible();
     await step(page, 'requested');
 
     await openTab('Mensajes');
@@ -180,7 +180,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await passTimeTo('02-08 21:28', server, page);
     await page.moveTo(metresFromSite(3_020));
     await page.reload();
-    await expect(shownText(page, /^En el sitio/)).toBeVisible();
+    await expect(shown(page, /^En el sitio/)).toBeVisible();
     await step(page, 'second-site');
     await press('Marcar entrada');
     await press('Abrir la lista');
@@ -201,8 +201,8 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await page.restoreNetwork();
     await page.goto('/app/');
     await expect(button(page, 'Olvidé marcar la salida')).toBeVisible();
-    await expect(shownText(page, '1 de 1 hechas')).toBeVisible();
-    await expect(shownText(page, /en espera/)).toHaveCount(0);
+    await expect(shown(page, '1 de 1 hechas')).toBeVisible();
+    await expect(shown(page, /en espera/)).toHaveCount(0);
     await step(page, 'morning');
     await press('Olvidé marcar la salida');
     await press(/^A mi última tarea: 11:2/);
@@ -217,7 +217,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
     await openTab('Más');
     await step(page, 'more');
     await press(/^Mis horas/);
-    await expect(shownText(page, 'En revisión').first()).toBeVisible();
+    await expect(shown(page, 'En revisión').first()).toBeVisible();
     await step(page, 'hours');
     await page.goto('/app/messages');
     await press(/^Acme Tower/);

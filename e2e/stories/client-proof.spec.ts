@@ -3,8 +3,7 @@ import { addChecklist } from '../../server/testing/test-checklists';
 import { chicago } from '../../server/testing/test-time';
 import { withCamera } from '../checklists/night';
 import { attachPhoto, bubble, chooseFromMenu, write } from '../messages/steps';
-import { button, shownText } from '../schedule/steps';
-import { expect, metresFromSite } from '../support';
+import { button, expect, metresFromSite, shown } from '../support';
 import { printedLabel, putCameraAway, showToCamera } from '../support/camera';
 import {
   linkIn,
@@ -45,7 +44,7 @@ test('a client comes from the invitation, complains about a restroom and finds t
     await step(client, 'code');
     await code.fill((await lastMail()).body.match(/\b\d{6}\b/)[0]);
     await button(client, 'Sign in').click();
-    await expect(shownText(client, 'No visits yet')).toBeVisible();
+    await expect(shown(client, 'No visits yet')).toBeVisible();
     await step(client, 'first-look');
     await button(client, 'Write to us').click();
     await attachPhoto(client);
@@ -107,7 +106,7 @@ test('a client comes from the invitation, complains about a restroom and finds t
     ]);
     await takePhoto(page, 'Take photo');
     await item('Lock the doors').click();
-    await expect(shownText(page, '5 of 5 done')).toBeVisible();
+    await expect(shown(page, '5 of 5 done')).toBeVisible();
     await expect(
       page.getByRole('img', { name: 'Waiting to send' }),
     ).toHaveCount(0);

@@ -3,8 +3,7 @@ import { addSupply } from '../../server/testing/test-inventory';
 import { chicago, punchAt, workAt } from '../../server/testing/test-time';
 import { tab } from '../inventory/steps';
 import { bubble, write } from '../messages/steps';
-import { button, input, shownText } from '../schedule/steps';
-import { expect, screenshot } from '../support';
+import { button, expect, input, screenshot, shown } from '../support';
 import { caseOf, pressIn, test } from '../time-review/steps';
 import { csvRows, download } from '../timesheets/exported-files';
 
@@ -51,11 +50,11 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await pressIn(phone, 'Send Omar Haddad');
     await screenshot(phone, 'manager-03-send');
     await dialog.getByRole('button', { name: /now/i }).click();
-    await expect(shownText(phone, 'On site now')).toBeVisible();
+    await expect(shown(phone, 'On site now')).toBeVisible();
     await expect(button(phone, 'Cover for Rosa Díaz')).toBeHidden();
     await screenshot(phone, 'manager-04-covered');
     await button(phone, /On site/).click();
-    await expect(shownText(phone, 'Inside fence')).toBeVisible();
+    await expect(shown(phone, 'Inside fence')).toBeVisible();
     await screenshot(phone, 'manager-04-on-site');
     await pressIn(phone, 'Back');
   });
@@ -83,7 +82,7 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await phone.getByRole('checkbox', { name: /all/i }).click();
     await screenshot(phone, 'manager-09-merge');
     await pressIn(phone, 'Merge 2 requests into an order');
-    await expect(shownText(phone, '$171.50')).toBeVisible();
+    await expect(shown(phone, '$171.50')).toBeVisible();
     await screenshot(phone, 'manager-10-order');
     await pressIn(phone, 'Mark as placed');
     await expect(button(phone, 'Mark as placed')).toBeHidden();
@@ -91,11 +90,11 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await input(phone, 'Paper towels').fill('4');
     await screenshot(phone, 'manager-11-receive');
     await pressIn(phone, 'Add to stock');
-    await expect(shownText(phone, 'Received').first()).toBeVisible();
+    await expect(shown(phone, 'Received').first()).toBeVisible();
     await screenshot(phone, 'manager-12-received');
     await pressIn(phone, 'Back');
     await tab(phone, 'Stock').click();
-    await expect(shownText(phone, '4 case')).toBeVisible();
+    await expect(shown(phone, '4 case')).toBeVisible();
     await screenshot(phone, 'manager-13-stock');
   });
 
@@ -114,7 +113,7 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await input(phone, 'Rate per sq ft per visit').fill('0,05');
     await screenshot(phone, 'manager-16-price');
     await pressIn(phone, 'Save bid');
-    await expect(shownText(phone, '$1,082.50 a month')).toBeVisible();
+    await expect(shown(phone, '$1,082.50 a month')).toBeVisible();
     await screenshot(phone, 'manager-17-bid');
   });
   await phone.close();
@@ -140,7 +139,7 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     );
     await pressIn(caseOf(desk, 'Sam Cleaner, Late in'), 'Approve');
     await pressIn(caseOf(desk, 'Rosa Díaz'), 'Confirm no-show');
-    await expect(shownText(desk, 'Nothing needs review')).toBeVisible();
+    await expect(shown(desk, 'Nothing needs review')).toBeVisible();
     await screenshot(desk, 'manager-21-queue-done');
     await pressIn(desk, 'Back');
     await pressIn(desk, 'Approve all');
@@ -148,7 +147,7 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await pressIn(desk, 'Lock period');
     await screenshot(desk, 'manager-22-lock');
     await pressIn(desk.getByRole('dialog'), 'Lock');
-    await expect(shownText(desk, 'Only an admin can reopen it.')).toBeVisible();
+    await expect(shown(desk, 'Only an admin can reopen it.')).toBeVisible();
     await screenshot(desk, 'manager-23-locked');
     const { bytes } = await download(desk, 'Summary CSV');
     expect(
@@ -164,6 +163,6 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     path: 'hours?view=changes',
   });
   await expect(
-    shownText(inSpanish, 'Se cerró a la hora de fin del turno.').first(),
+    shown(inSpanish, 'Se cerró a la hora de fin del turno.').first(),
   ).toBeVisible();
 });

@@ -3,8 +3,16 @@ import { issueSetupLink } from '../../server/features/company';
 import { beginWork } from '../../server/services/work';
 import { chicago } from '../../server/testing/test-time';
 import { tab } from '../inventory/steps';
-import { button, input, pick, shownText, typeHours } from '../schedule/steps';
-import { expect, expectAccessible, screenshot, test } from '../support';
+import { pick, typeHours } from '../schedule/steps';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  screenshot,
+  shown,
+  test,
+} from '../support';
 import { download } from '../timesheets/exported-files';
 
 const SITES = [
@@ -73,7 +81,7 @@ test('an owner at a desk sets up a company and prints its labels', async ({
     await field(page, 'Your email').fill('zoe@example.com');
     await screenshot(page, 'owner-01-company');
     await button(page, 'Create company').click();
-    await expect(shownText(page, '0 of 3 steps done')).toBeVisible();
+    await expect(shown(page, '0 of 3 steps done')).toBeVisible();
     await screenshot(page, 'owner-02-today');
   });
 
@@ -119,7 +127,7 @@ test('an owner at a desk sets up a company and prints its labels', async ({
       await printLabels(page);
       await button(page, 'Back').click();
     }
-    await expect(shownText(page, '5 sites')).toBeVisible();
+    await expect(shown(page, '5 sites')).toBeVisible();
     await screenshot(page, 'owner-09-sites');
   });
 
@@ -137,15 +145,15 @@ test('an owner at a desk sets up a company and prints its labels', async ({
     }
     await screenshot(page, 'owner-10-invite');
     await button(page, 'Send invitation').click();
-    await expect(shownText(page, '2 of 3 steps done')).toBeVisible();
+    await expect(shown(page, '2 of 3 steps done')).toBeVisible();
     await tab(page, 'More').click();
     await expectAccessible(page);
     await screenshot(page, 'owner-11-more');
     await button(page, /^People/).click();
-    await expect(shownText(page, 'Rosa Díaz').first()).toBeVisible();
+    await expect(shown(page, 'Rosa Díaz').first()).toBeVisible();
     await screenshot(page, 'owner-12-people');
     await tab(page, 'Customers').click();
-    await expect(shownText(page, '3 customers')).toBeVisible();
+    await expect(shown(page, '3 customers')).toBeVisible();
     await screenshot(page, 'owner-13-customers');
   });
 
@@ -167,7 +175,7 @@ test('an owner at a desk sets up a company and prints its labels', async ({
     ).toHaveCount(16);
     await screenshot(page, 'owner-15-week');
     await tab(page, 'Today').click();
-    await expect(shownText(page, 'Get started')).toHaveCount(0);
+    await expect(shown(page, 'Get started')).toHaveCount(0);
     await screenshot(page, 'owner-16-today');
   });
 });

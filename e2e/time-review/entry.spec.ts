@@ -6,13 +6,16 @@ import {
   workAt,
 } from '../../server/testing/test-time';
 import {
+  button,
   expect,
   expectAccessible,
   metresFromSite,
   screenshot,
+  shown,
+  typeMoment,
 } from '../support';
-import { button, entriesOf, shown } from '../timeclock/clock-steps';
-import { entryOf, pressIn, test, typeMoment } from './steps';
+import { entriesOf } from '../timeclock/clock-steps';
+import { entryOf, pressIn, test } from './steps';
 
 const reasonBox = page => page.getByRole('textbox', { name: 'Reason' });
 

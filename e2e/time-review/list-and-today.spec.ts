@@ -1,6 +1,12 @@
 import { chicago, punchAt, workAt } from '../../server/testing/test-time';
-import { expect, expectAccessible, screenshot } from '../support';
-import { button, entriesOf, shown } from '../timeclock/clock-steps';
+import {
+  button,
+  expect,
+  expectAccessible,
+  screenshot,
+  shown,
+} from '../support';
+import { entriesOf } from '../timeclock/clock-steps';
 import { pressIn, test } from './steps';
 
 const total = (page, name: string) =>

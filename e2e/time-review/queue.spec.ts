@@ -8,12 +8,13 @@ import {
   workAt,
 } from '../../server/testing/test-time';
 import {
+  button,
   expect,
   expectAccessible,
   metresFromSite,
   screenshot,
+  shown,
 } from '../support';
-import { button, shown } from '../timeclock/clock-steps';
 import { caseOf, claim, entryOf, pressIn, test } from './steps';
 
 async function haveAMessyWeek(server, company) {

@@ -31,12 +31,6 @@ export const caseOf = (page: Page, name: string) =>
 export const pressIn = (scope: Pick<Page, 'getByRole'>, name: string) =>
   scope.getByRole('button', { name, exact: true }).click();
 
-/** Types a time written as for `chicago`. */
-export async function typeMoment(page: Page, label: string, time: string) {
-  await page.getByLabel(`${label}: date`).fill(`2027-${time.slice(0, 5)}`);
-  await page.getByLabel(`${label}: time`).fill(time.slice(6));
-}
-
 export const entryOf = (reader: Person, id: string) =>
   reader.call(timeReviewRoutes.getTimeEntry, { params: { id } });
 

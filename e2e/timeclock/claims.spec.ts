@@ -7,24 +7,16 @@ import {
   workAt,
 } from '../../server/testing/test-time';
 import {
+  button,
   expect,
   expectAccessible,
   metresFromSite,
   screenshot,
-  test,
-} from '../support';
-import {
-  addShiftNow,
-  button,
-  entriesOf,
   shown,
-  untilStored,
-} from './clock-steps';
-
-async function typeMoment(page, label, time) {
-  await page.getByLabel(`${label}: date`).fill(`2027-${time.slice(0, 5)}`);
-  await page.getByLabel(`${label}: time`).fill(time.slice(6));
-}
+  test,
+  typeMoment,
+} from '../support';
+import { addShiftNow, entriesOf, untilStored } from './clock-steps';
 
 async function claimsOf({ staff }) {
   return (await staff.call(timeclockRoutes.listTimeClaims, { query: {} }))

@@ -4,12 +4,6 @@ import { timeclockRoutes } from '../../core/contract/timeclock.contract';
 import { HOUR_MS, MINUTE_MS } from '../../core/rules/durations';
 import type { TestCompany } from '../../server/testing/test-company';
 
-export const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
-
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
-
 export const addShiftNow = (company: TestCompany, details = {}) =>
   company.addShift(
     Date.now() - 2 * MINUTE_MS,

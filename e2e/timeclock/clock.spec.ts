@@ -2,13 +2,18 @@ import { sitesRoutes } from '../../core/contract/sites.contract';
 import { timeclockRoutes } from '../../core/contract/timeclock.contract';
 import { MINUTE_MS } from '../../core/rules/durations';
 import { chicago, punchAt, punchBody } from '../../server/testing/test-time';
-import { expect, metresFromSite, screenshot, test } from '../support';
+import {
+  button,
+  expect,
+  metresFromSite,
+  screenshot,
+  shown,
+  test,
+} from '../support';
 import {
   addShiftNow,
-  button,
   entriesOf,
   punchesOf,
-  shown,
   statusOf,
   untilStored,
 } from './clock-steps';

@@ -1,5 +1,5 @@
-import { expect, metresFromSite, test } from '../support';
-import { addShiftNow, button, punchesOf } from './clock-steps';
+import { button, expect, metresFromSite, test } from '../support';
+import { addShiftNow, punchesOf } from './clock-steps';
 
 test('a punch goes through while the system wrongly says that there is no network', async ({
   company,

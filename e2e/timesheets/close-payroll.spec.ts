@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 import { timeReviewRoutes } from '../../core/contract/time-review.contract';
 import { chicago, workAt } from '../../server/testing/test-time';
-import { expect, expectAccessible, screenshot } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  screenshot,
+  shown,
+} from '../support';
 import { caseOf, pressIn, test } from '../time-review/steps';
 import { csvRows, download, pdfTotals } from './exported-files';
 import {
@@ -32,10 +38,6 @@ const BOTH = ['63:55:30', '6:00:00', '1:00:00', '70:55:30'];
 
 const secondsOf = (figure: string) =>
   figure.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
 
 async function expectFigures(page: Page, figures: string[]) {
   for (const [at, rate] of [
