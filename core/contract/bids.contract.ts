@@ -19,7 +19,7 @@ export const bidStatuses = ['draft', 'sent', 'won', 'lost'] as const;
 export type BidStatus = (typeof bidStatuses)[number];
 
 export const RATE_PLACES = 4;
-export const FREQUENCY_PLACES = 2;
+const FREQUENCY_PLACES = 2;
 export const MOST_WALKTHROUGH_PHOTOS = 50;
 
 export interface Prospect {

@@ -13,7 +13,7 @@ import {
 import { languages, type Language } from './language';
 import { replies, route, type Page, type Role } from './route';
 
-export const roles = ['manager', 'staff', 'client'] as const;
+const roles = ['manager', 'staff', 'client'] as const;
 
 export interface User {
   id: string;

@@ -20,7 +20,7 @@ export const MOST_LOG_PHOTOS = 4;
 export const SUMMARY_DAYS = 30;
 
 /** A `held` log waits for a manager's word, and clients do not see it. */
-export const logStatuses = ['published', 'held'] as const;
+const logStatuses = ['published', 'held'] as const;
 export type LogStatus = (typeof logStatuses)[number];
 
 export interface Annotation {

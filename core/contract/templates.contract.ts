@@ -11,7 +11,7 @@ import {
 import { limits } from './limits';
 import { replies, route, type Page } from './route';
 
-export const ITEM_TEXT_LENGTH = 500;
+const ITEM_TEXT_LENGTH = 500;
 
 /** What an item asks of a cleaner. */
 export interface Task {

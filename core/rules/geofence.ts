@@ -6,7 +6,7 @@ const LARGEST_ALLOWANCE_M = 50;
 const APPROXIMATE_FROM_M = 1_000;
 
 export const WEAKEST_ACCURACY_M = 100;
-export const OLDEST_FIX_MS = 30 * SECOND_MS;
+const OLDEST_FIX_MS = 30 * SECOND_MS;
 
 export interface Position {
   lat: number;

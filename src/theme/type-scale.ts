@@ -1,4 +1,4 @@
-export const textSizes = {
+const textSizes = {
   xs: 11,
   sm: 13,
   md: 15,

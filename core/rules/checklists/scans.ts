@@ -2,10 +2,10 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { MINUTE_MS, SECOND_MS } from '../durations';
 
-export const SCAN_COVER_MS = 30 * MINUTE_MS;
+const SCAN_COVER_MS = 30 * MINUTE_MS;
 
 /** No area is cleaned, and the next one reached, in less. */
-export const SHORTEST_STAY_MS = 45 * SECOND_MS;
+const SHORTEST_STAY_MS = 45 * SECOND_MS;
 
 const AREA_CODE = /^JSM-[0-9A-F]{32}$/;
 

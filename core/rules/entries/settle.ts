@@ -31,7 +31,7 @@ export interface Setting {
 
 const heldPunchFlags: TimeFlag[] = ['outside_fence', 'future', 'deactivated'];
 
-export function locksOver<Lock extends Span>(
+function locksOver<Lock extends Span>(
   entry: EntryFacts,
   locks: readonly Lock[],
 ): Lock[] {

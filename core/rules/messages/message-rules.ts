@@ -2,7 +2,7 @@ import type { Message } from '../../contract/messages.contract';
 import type { Thread, ThreadMember } from '../../contract/threads.contract';
 import { MINUTE_MS } from '../durations';
 
-export const CHANGE_WINDOW_MS = 15 * MINUTE_MS;
+const CHANGE_WINDOW_MS = 15 * MINUTE_MS;
 
 export function isWithinChangeWindow(
   { sentAt }: Pick<Message, 'sentAt'>,

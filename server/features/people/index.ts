@@ -12,7 +12,6 @@ export {
 } from './reach.queries';
 export {
   lockUser,
-  selectContacts,
   selectManagers,
   selectUserByEmail,
   selectUsers,

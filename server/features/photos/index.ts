@@ -3,7 +3,6 @@ import { photosEndpoints } from './photos.routes';
 
 export {
   attachPhotos,
-  describePhoto,
   detachPhotos,
   readPhoto,
   sharePhotos,

@@ -38,7 +38,7 @@ export interface ShiftFilter {
   siteId?: string;
 }
 
-export const attendance = sql<Attendance>`(
+const attendance = sql<Attendance>`(
   select case max("running") when 1 then 'clocked_in' when 0 then 'clocked_out' else 'none' end
   from "timeEntries" where "shiftId" = "shifts"."id" and "status" <> 'void')`;
 

@@ -44,7 +44,6 @@ export type { EntryRow, PayPeriodRow, PunchRow } from './timeclock.tables';
 export {
   instantSpan,
   readTimeline,
-  revise,
   saveRevisions,
   settle,
   widen,

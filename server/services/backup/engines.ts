@@ -40,7 +40,7 @@ export const sqliteCopying: CopyEngine = {
   },
 };
 
-export const postgresCopying: CopyEngine = {
+const postgresCopying: CopyEngine = {
   beginSnapshot: 'begin isolation level repeatable read read only',
   async *readBatches(db, table) {
     await sql`declare copying cursor for select * from ${sql.table(table)}`.execute(

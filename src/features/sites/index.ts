@@ -1,8 +1,3 @@
 export { sitesFeature } from './sites.feature';
-export {
-  SiteField,
-  SiteFilter,
-  siteOption,
-  siteSource,
-} from './components/SitePickers';
+export { SiteField, SiteFilter, siteOption } from './components/SitePickers';
 export { useSite, useSites } from './hooks/useSites';

@@ -34,7 +34,7 @@ export function pendingClaims({ claims }: EntryCase): TimeClaim[] {
   return claims.filter(({ status }) => status === 'pending');
 }
 
-export function isApprovable({ status, start, end }: TimeEntry): boolean {
+function isApprovable({ status, start, end }: TimeEntry): boolean {
   return (status === 'ready' || status === 'needs_review') && !!start && !!end;
 }
 

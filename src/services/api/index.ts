@@ -1,7 +1,7 @@
-export { ApiError, isApiError, isRefusal, isUnreachable } from './api-error';
+export { ApiError, isApiError } from './api-error';
 export type { Failure } from './api-error';
-export { itemsOf, pagedRead, read, write } from './builders';
-export { callApi, fetchFile, fileRequest } from './calls';
+export { itemsOf } from './builders';
+export { callApi, fetchFile } from './calls';
 export type { FileRequest } from './calls';
 export type { CallArgs } from './client';
 export { newRecordId } from './record-id';

@@ -12,7 +12,7 @@ import {
 } from '../../../shared/components/pickers';
 import { useCustomers, usePeople } from '../hooks/usePeople';
 
-export const employeeSource: PickSource<User> = {
+const employeeSource: PickSource<User> = {
   useItems: function useMatchingEmployees(search) {
     return usePeople({ role: 'employee', search: search || undefined });
   },

@@ -16,7 +16,7 @@ export function siteOption({ id, name, address }: SiteListing): Picked {
 }
 
 /** With `userId`, only that person's sites. */
-export function siteSource(userId?: string): PickSource<SiteListing> {
+function siteSource(userId?: string): PickSource<SiteListing> {
   return {
     useItems: function useMatchingSites(search) {
       return useSites({ search: search || undefined, userId });

@@ -2,7 +2,7 @@ export { ChoicePills } from './ChoicePills';
 export { CheckboxField, ChoiceField, SwitchField, TextField } from './Fields';
 export { FormGroup, SideBySide, TotalLine } from './FormGroup';
 export { FormPage } from './FormPage';
-export { inputStyles, Labelled } from './Labelled';
+export { Labelled } from './Labelled';
 export { SubmitButton } from './SubmitButton';
 export { TextBox } from './TextBox';
 export { useField, type FieldProps } from './useField';

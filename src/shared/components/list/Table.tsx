@@ -3,7 +3,6 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, corners, sizes, space } from '../../../theme';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
-import { idOf } from './query-like';
 
 export interface TableColumn<Item> {
   title: string;
@@ -140,34 +139,6 @@ export function TableRow<Item>({
   ) : (
     <View role="row" style={style}>
       {cells}
-    </View>
-  );
-}
-
-interface TableProps<Item> {
-  columns: readonly TableColumn<Item>[];
-  items: readonly Item[];
-  keyOf?: (item: Item) => string;
-  onOpen?: (item: Item) => void;
-}
-
-/** A short table inside a page. A long one is a `RecordList` with columns. */
-export function Table<Item>({
-  items,
-  keyOf = idOf,
-  ...row
-}: TableProps<Item>): ReactElement {
-  return (
-    <View role="table">
-      <TableHead columns={row.columns} />
-      {items.map((item, at) => (
-        <TableRow
-          key={keyOf(item) ?? at}
-          item={item}
-          isLast={at === items.length - 1}
-          {...row}
-        />
-      ))}
     </View>
   );
 }

@@ -5,5 +5,4 @@ export { rowsOf, type ListQuery, type QueryLike } from './query-like';
 export { RecordCard, type RecordCardProps } from './RecordCard';
 export { RecordList } from './RecordList';
 export { SearchBox } from './SearchBox';
-export { Skeleton } from './Skeleton';
-export { Table, type TableColumn } from './Table';
+export { type TableColumn } from './Table';

@@ -32,7 +32,7 @@ function LabelledWallInput({
   );
 }
 
-export function DateInput(props: MomentInputProps): ReactElement {
+function DateInput(props: MomentInputProps): ReactElement {
   return <LabelledWallInput mode="date" {...props} />;
 }
 

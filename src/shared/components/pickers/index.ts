@@ -1,6 +1,5 @@
 export {
   DateField,
-  DateInput,
   DateTimeField,
   DateTimeInput,
   TimeField,

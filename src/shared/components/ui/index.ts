@@ -7,7 +7,7 @@ export { Button, IconButton } from './Button';
 export type { ButtonProps, ButtonVariant } from './Button';
 export { Callout } from './Callout';
 export { Card, Divider } from './Card';
-export { Checkbox, SwitchRow, Tick } from './Checkbox';
+export { Checkbox, SwitchRow } from './Checkbox';
 export { Fact } from './Fact';
 export { Icon, type IconName } from './Icon';
 export { IconTile } from './IconTile';
