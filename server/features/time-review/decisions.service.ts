@@ -53,7 +53,9 @@ export function voidTimeEntry(
   id: string,
   { version, reason }: BodyOf<Routes['voidTimeEntry']>,
 ): Promise<TimeEntryDetail> {
-  return decideOnEntry(caller, { id, version }, (desk, entry) =>
-    desk.void(entry.id, reason),
-  );
+  return decideOnEntry(caller, { id, version }, (desk, entry) => {
+    // Where other time takes its place, the person did still make the trip.
+    const trips = desk.inTheWayOf(entry).length ? [] : desk.travelBeside(entry);
+    [entry, ...trips].forEach(voided => desk.void(voided.id, reason));
+  });
 }

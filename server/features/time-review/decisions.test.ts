@@ -252,6 +252,31 @@ test('a gap of up to an hour between two sites is offered as travel, once', asyn
   );
 });
 
+test.each(['departure', 'arrival'])(
+  'voiding the %s voids the paid trip, and leaves the other stop',
+  async voided => {
+    const other = await company.addSite();
+    const stops = {
+      departure: await workAt(
+        server,
+        staff,
+        site,
+        '02-11 08:00',
+        '02-11 10:00',
+      ),
+      arrival: await workAt(server, staff, other, '02-11 10:30', '02-11 12:00'),
+    };
+    const trip = await act(routes.decideTravel, { pay: true }, stops.arrival);
+    await act(routes.voidTimeEntry, { reason: 'Not worked' }, stops[voided]);
+    const secondsOf = async entryId =>
+      (await act(routes.getTimeEntry, undefined, entryId)).body.seconds;
+    expect(await secondsOf(trip.body.id)).toBe(0);
+    expect(
+      (await secondsOf(stops.departure)) + (await secondsOf(stops.arrival)),
+    ).toBe((voided === 'arrival' ? 2 : 1.5) * HOUR);
+  },
+);
+
 test('a shift entered afterwards takes up the unscheduled entry', async () => {
   const entryId = await workAt(
     server,

@@ -95,6 +95,16 @@ export class ReviewDesk {
     return entriesInTheWay(entry, this.entries, this.caller.now);
   }
 
+  /** The paid trips that led to or from this entry. */
+  travelBeside(entry: Entry): Entry[] {
+    const { start, end } = extentOf(entry);
+    return this.entries.filter(
+      trip =>
+        trip.travel === 'paid_here' &&
+        (trip.out?.at === start || trip.in?.at === end),
+    );
+  }
+
   async requireClearWay(entry: Entry): Promise<void> {
     const [other] = this.inTheWayOf(entry);
     if (other) {
