@@ -111,6 +111,8 @@ test('a service logged with no signal survives a reload and arrives once, after 
   await button(page, 'Save log').click();
   const card = page.getByRole('button', { name: /Floor care/ });
   await expect(card).toContainText('Saved on this phone');
+  // The address follows Back a moment after the screen does.
+  await expect(page).toHaveURL(/today/);
   await page.reload();
   await expect(card).toContainText('Saved on this phone');
   await screenshot(page, 'today-unsent');

@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 import { timeReviewRoutes } from '../../core/contract/time-review.contract';
 import { chicago, workAt } from '../../server/testing/test-time';
-import {
-  button,
-  expect,
-  expectAccessible,
-  screenshot,
-  shown,
-} from '../support';
+import { expect, expectAccessible, screenshot, shown } from '../support';
 import { caseOf, pressIn, test } from '../time-review/steps';
 import { csvRows, download, pdfTotals } from './exported-files';
 import {
@@ -38,6 +32,8 @@ const BOTH = ['63:55:30', '6:00:00', '1:00:00', '70:55:30'];
 
 const secondsOf = (figure: string) =>
   figure.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
+const buttonSaying = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name });
 
 async function expectFigures(page: Page, figures: string[]) {
   for (const [at, rate] of [
@@ -64,11 +60,11 @@ test('a messy fortnight goes from the queue to a lock, and screen, CSV and PDF a
 }) => {
   const { manager } = await workMessyFortnight(server);
   const page = await openNow(manager, 1280, 'pay-periods');
-  await expect(button(page, 'Dates: Feb 1 – Feb 14')).toBeVisible();
-  await expect(button(page, 'Lock period')).toBeDisabled();
+  await expect(buttonSaying(page, 'Dates: Feb 1 – Feb 14')).toBeVisible();
+  await expect(buttonSaying(page, 'Lock period')).toBeDisabled();
   await expectAccessible(page);
 
-  await button(page, '5 entries need review').click();
+  await buttonSaying(page, '5 entries need review').click();
   await pressIn(caseOf(page, 'Sam Cleaner, Over 16 hours'), 'End at 6:00 PM');
   await pressIn(caseOf(page, 'Zoë Muñoz, Employee’s claim'), 'Accept claim');
   await pressIn(caseOf(page, 'Zoë Muñoz, Outside the fence'), 'Approve');
@@ -83,14 +79,14 @@ test('a messy fortnight goes from the queue to a lock, and screen, CSV and PDF a
 
   await expect(shown(page, '9 entries await approval')).toBeVisible();
   await pressAndConfirm(page, 'Approve all', 'Approve all');
-  await button(page, '1 trip between sites is undecided').click();
-  await expect(button(page, /^Pay Zoë Muñoz/)).toBeVisible();
+  await buttonSaying(page, '1 trip between sites is undecided').click();
+  await expect(buttonSaying(page, /^Pay Zoë Muñoz/)).toBeVisible();
   await screenshot(page, 'travel');
   await pressAndConfirm(page, 'Pay all', 'Pay');
   await expect(shown(page, 'No travel to decide')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Employees' }).click();
-  await expect(button(page, /^Sam Cleaner/)).toHaveText(
+  await expect(buttonSaying(page, /^Sam Cleaner/)).toHaveText(
     [
       'Sam Cleaner',
       'E-100',
@@ -101,10 +97,10 @@ test('a messy fortnight goes from the queue to a lock, and screen, CSV and PDF a
     { useInnerText: true },
   );
   await screenshot(page, 'grid');
-  await button(page, /^Zoë Muñoz/).click();
+  await buttonSaying(page, /^Zoë Muñoz/).click();
   await expectFigures(page, ZOE);
   await page.goBack();
-  await button(page, /^Sam Cleaner/).click();
+  await buttonSaying(page, /^Sam Cleaner/).click();
   await expectFigures(page, SAM);
   await expect(
     shown(page, '1:00:00 double time: past 12 h in the day'),
@@ -183,7 +179,7 @@ test('on a phone, late time is a labelled adjustment until an admin reopens its 
 
   const page = await openNow(admin, 390, 'pay-periods');
   await expect(shown(page, /^It can be locked once Sun, Feb 28/)).toBeVisible();
-  await button(page, '1 late entry for a locked period').click();
+  await buttonSaying(page, '1 late entry for a locked period').click();
   await caseOf(page, 'Sam Cleaner')
     .getByRole('button', { name: /^(Approve|Pay)/ })
     .click();
@@ -191,7 +187,7 @@ test('on a phone, late time is a labelled adjustment until an admin reopens its 
   await expect(shown(page, 'Includes 3:00:00 of adjustments')).toBeVisible();
 
   await pressIn(page, 'See timesheets');
-  await button(page, /Sam Cleaner.*Adjustment 3:00/).click();
+  await buttonSaying(page, /Sam Cleaner.*Adjustment 3:00/).click();
   await expect(shown(page, 'Adjustment for Feb 1 – Feb 14')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'adjustment');
@@ -206,7 +202,7 @@ test('on a phone, late time is a labelled adjustment until an admin reopens its 
   await page.keyboard.press('Escape');
   await page.goBack();
 
-  await button(page, /Locked by Alex Admin/).click();
+  await buttonSaying(page, /Locked by Alex Admin/).click();
   await expectFigures(page, ['4:00:00', '0:00:00', '0:00:00', '4:00:00']);
   await pressIn(page, 'Reopen');
   await page
@@ -218,6 +214,6 @@ test('on a phone, late time is a labelled adjustment until an admin reopens its 
   await expect(
     shown(page, /Reopened by Alex Admin.*Pay Friday with the rest/),
   ).toBeVisible();
-  await expect(button(page, 'Lock period')).toBeEnabled();
+  await expect(buttonSaying(page, 'Lock period')).toBeEnabled();
   await screenshot(page, 'reopened');
 });
