@@ -11,23 +11,17 @@ import notifee, {
 } from 'react-native-notify-kit';
 import { deviceText } from '../../i18n/texts/device.texts';
 import { colors } from '../../theme';
-import { openStore } from '../storage';
 import type { Notifier, PushAlert, PushPermission } from './push.types';
 
-const memory = openStore('notifications');
-
-async function permissionOf({
+function permissionOf({
   authorizationStatus,
-}: NotificationSettings): Promise<PushPermission> {
-  if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
-    return 'granted';
+}: NotificationSettings): PushPermission {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+    return 'unasked';
   }
-  // Android reports "denied" before it has asked.
-  const wasAsked =
-    Platform.OS === 'android'
-      ? (await memory.getItem('asked')) !== null
-      : authorizationStatus === AuthorizationStatus.DENIED;
-  return wasAsked ? 'denied' : 'unasked';
+  return authorizationStatus === AuthorizationStatus.DENIED
+    ? 'denied'
+    : 'granted';
 }
 
 async function notificationOf({
@@ -62,18 +56,14 @@ async function notificationOf({
 /** Android reads a notification's text as HTML. */
 function asPlainText(text: string): string {
   return Platform.OS === 'android'
-    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
     : text;
 }
 
 export const notifier: Notifier = {
   remindsWhenClosed: true,
 
-  async register() {
-    const settings = await notifee.requestPermission();
-    await memory.setItem('asked', 'yes');
-    return permissionOf(settings);
-  },
+  register: async () => permissionOf(await notifee.requestPermission()),
 
   permission: async () => permissionOf(await notifee.getNotificationSettings()),
 

@@ -1,5 +1,8 @@
 import { AppState, Platform } from 'react-native';
-import notifee, { EventType } from 'react-native-notify-kit';
+import notifee, {
+  AuthorizationStatus,
+  EventType,
+} from 'react-native-notify-kit';
 import { pushService } from '.';
 
 const alert = { id: 'a', title: 'Ana', body: 'Hi', path: '/messages/1' };
@@ -22,16 +25,28 @@ test('in front, an alert goes once to the app and not to the system', async () =
 
 test('in the background it is a system notification whose text stays text', async () => {
   AppState.currentState = 'background';
-  await pushService.show({ ...alert, body: '<b>mop</b> & go' });
+  await pushService.show({ ...alert, body: '<b>mop</b> &\ngo' });
   expect(notifee.displayNotification).toHaveBeenCalledWith(
     expect.objectContaining({
       body: Platform.select({
-        android: '&lt;b>mop&lt;/b> &amp; go',
-        ios: '<b>mop</b> & go',
+        android: '&lt;b>mop&lt;/b> &amp;<br>go',
+        ios: '<b>mop</b> &\ngo',
       }),
       data: { path: alert.path },
     }),
   );
+});
+
+test.each([
+  ['NOT_DETERMINED', 'unasked'],
+  ['DENIED', 'denied'],
+  ['AUTHORIZED', 'granted'],
+  ['PROVISIONAL', 'granted'],
+])("the system's %s is %s", async (status, permission) => {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+  expect(await pushService.permission()).toBe(permission);
 });
 
 test('a tap that comes before anything listens still opens its screen, once', async () => {
