@@ -28,15 +28,17 @@ export function SheetSurface({
     transform: [{ translateY: dragged.value }],
   }));
   const drag = usePanGesture({
+    testID: 'sheet-drag',
     enabled: !!onDismiss,
     activeOffsetY: 8,
     onUpdate: ({ translationY }) => {
       'worklet';
       dragged.value = Math.max(0, translationY);
     },
-    onDeactivate: ({ translationY, velocityY }) => {
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
       'worklet';
-      if (onDismiss && (translationY > FAR_ENOUGH || velocityY > FAST_ENOUGH)) {
+      const isThrown = translationY > FAR_ENOUGH || velocityY > FAST_ENOUGH;
+      if (onDismiss && isThrown && !canceled) {
         scheduleOnRN(onDismiss);
       }
       dragged.value = withTiming(0);

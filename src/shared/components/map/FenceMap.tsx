@@ -39,7 +39,8 @@ function PlatformMap({
       <MapView
         style={StyleSheet.absoluteFill}
         initialRegion={region}
-        region={isMovable ? undefined : region}
+        // Applied only when it changes, so a map that was dragged stays put.
+        region={region}
         scrollEnabled={isMovable}
         zoomEnabled={isMovable}
         rotateEnabled={false}
@@ -68,8 +69,7 @@ function PlatformMap({
         {positions.map(position => {
           const color = tones[position.tone ?? 'blue'].dot;
           return (
-            // Android reads a pin's colour only when it is first drawn.
-            <Fragment key={position.id + color}>
+            <Fragment key={position.id}>
               {!!position.accuracyM && (
                 <Circle
                   center={coordinateOf(position)}

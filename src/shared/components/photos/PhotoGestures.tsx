@@ -47,15 +47,17 @@ export function PhotoGestures({
   });
 
   const pan = usePanGesture({
+    testID: 'photo-drag',
     maxPointers: 1,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
       x.value += changeX;
       y.value += zoom.value > 1 ? changeY : 0;
     },
-    onDeactivate: () => {
+    // A second finger cancels the drag, and then begins a pinch.
+    onDeactivate: ({ canceled }) => {
       'worklet';
-      if (zoom.value === 1 && Math.abs(x.value) > SWIPE_DISTANCE) {
+      if (!canceled && zoom.value === 1 && Math.abs(x.value) > SWIPE_DISTANCE) {
         scheduleOnRN(onStep, -Math.sign(x.value));
       }
       settle();
