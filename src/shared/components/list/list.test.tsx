@@ -1,3 +1,4 @@
+import { QueryClient, useInfiniteQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { renderScreen } from '../../testing/render-screen';
@@ -71,6 +72,35 @@ test('a page that failed is asked for again by a press, not by scrolling', async
   expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
   await press('button', 'Show more');
   expect(query.fetchNextPage).toHaveBeenCalledTimes(2);
+});
+
+test('an end that is reached during a refresh still brings the next page, once', async () => {
+  const client = new QueryClient();
+  const asked = [];
+  function People() {
+    const query = useInfiniteQuery(
+      {
+        queryKey: ['people'],
+        async queryFn({ pageParam }) {
+          asked.push(pageParam);
+          await new Promise(resolve => setTimeout(resolve, 100));
+          return { items: [[ana, tom, zoe][pageParam]] };
+        },
+        initialData: { ...pages([ana]), pageParams: [0] },
+        initialPageParam: 0,
+        getNextPageParam: (_, all) => all.length,
+      },
+      client,
+    );
+    return list({ query });
+  }
+  renderScreen(<People />);
+  expect(client.isFetching()).toBe(1);
+
+  fireEvent(screen.getByText('Ana'), 'endReached');
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  expect(screen.getByText('Tom')).toBeOnTheScreen();
+  expect(asked).toEqual([0, 1]);
 });
 
 test('the bulk button acts on the selected rows that are still listed', async () => {
