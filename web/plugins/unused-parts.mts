@@ -15,7 +15,8 @@ const standIns: Record<string, string> = {
   '/bottom-tabs/lib/module/views/BottomTabItem.js':
     'export const BottomTabItem = () => null',
   // Requests use XMLHttpRequest, which reports an upload's progress.
-  '/axios/lib/adapters/fetch.js': 'export const getFetch = () => false',
+  '/axios/lib/adapters/fetch.js':
+    'export const getFetch = () => false, isFetchAdapter = () => false',
 };
 
 // For features that the web app does not use, these require() a whole library,
