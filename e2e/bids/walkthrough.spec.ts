@@ -1,4 +1,5 @@
 import { bidsRoutes } from '../../core/contract/bids.contract';
+import { addWalkthrough } from '../../server/testing/test-bids';
 import { plainJpeg } from '../../server/testing/test-photo';
 import {
   button,
@@ -10,6 +11,53 @@ import {
   test,
 } from '../support';
 import { untilStored } from '../timeclock/clock-steps';
+
+test('a draft keeps a removed area removed, and is gone once it is discarded', async ({
+  company,
+  openAs,
+}) => {
+  const page = await openAs(company.manager, { width: 390, path: 'bids' });
+  const open = () => button(page, 'New walkthrough').first().click();
+  const reopen = async () => {
+    await button(page, 'Back').click();
+    await open();
+    await expect(input(page, 'Prospect name')).toBeVisible();
+  };
+  await open();
+  await input(page, 'Area name').fill('Lobby');
+  await button(page, 'Add area').click();
+  await input(page, 'Area name').last().fill('Stairs');
+  await button(page, 'Remove area 1').click();
+  await reopen();
+  await expect(input(page, 'Area name')).toHaveValue('Stairs');
+
+  await button(page, 'Discard draft').click();
+  await button(page.getByRole('dialog'), 'Discard draft').click();
+  await expect(input(page, 'Area name')).toHaveValue('');
+  await reopen();
+  await expect(button(page, 'Discard draft')).toHaveCount(0);
+});
+
+test("a walkthrough opens for editing with a colleague's change in it", async ({
+  company,
+  openAs,
+}) => {
+  const { id, prospectId } = await addWalkthrough(company);
+  const page = await openAs(company.manager, {
+    width: 390,
+    path: `prospects/${prospectId}`,
+  });
+  await button(page, 'Quick bid').click();
+  await expect(input(page, 'Rate per sq ft per visit')).toBeVisible();
+  await button(page, 'Back').click();
+  await company.admin.call(bidsRoutes.editWalkthrough, {
+    params: { id },
+    body: { notes: 'Marble floors' },
+  });
+  await expect(shown(page, 'Marble floors')).toBeVisible();
+  await button(page, 'Edit walkthrough').click();
+  await expect(input(page, 'Notes')).toHaveValue('Marble floors');
+});
 
 for (const width of [390, 1280]) {
   test(`a walkthrough's draft survives a restart and ends as a won bid, ${width} wide`, async ({

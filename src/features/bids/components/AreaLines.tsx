@@ -2,21 +2,27 @@ import type { ReactElement } from 'react';
 import type { WalkedArea } from '../../../../core/contract/bids.contract';
 import { useBidTexts } from '../../../i18n/texts/bids.texts';
 import { Column } from '../../../shared/components/layout';
-import { Fact } from '../../../shared/components/ui';
+import { Fact, joinDetails } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
+import { areaTypes } from '../walkthrough-values';
 
 export function AreaLines({ areas }: { areas: WalkedArea[] }): ReactElement {
   const t = useBidTexts();
   const f = useFormat();
+  const labelOf = ({ name, type }: WalkedArea): string => {
+    const known = areaTypes.find(each => each === type);
+    const kind = known ? t(`type_${known}`) : type;
+    return joinDetails(name, kind !== name && kind);
+  };
   return (
     <Column>
-      {areas.map(({ name, sqft, freqPerWeek }, at) => (
+      {areas.map((area, at) => (
         <Fact
           key={at}
-          label={name}
+          label={labelOf(area)}
           value={t('areaSize', {
-            sqft: f.quantity(sqft),
-            visits: f.quantity(freqPerWeek),
+            sqft: f.quantity(area.sqft),
+            visits: f.quantity(area.freqPerWeek),
           })}
         />
       ))}

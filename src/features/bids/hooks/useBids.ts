@@ -21,12 +21,13 @@ export function useProspect(id: string): QueryLike<Prospect> {
   return useQuery(bidsApi.prospect({ params: { id } }));
 }
 
+/** Not kept, nor is a bid: a form that opened on an old copy would save it over a colleague's change. */
 export function useWalkthrough(id: string): QueryLike<Walkthrough> {
-  return useQuery(bidsApi.walkthrough({ params: { id } }));
+  return useQuery({ ...bidsApi.walkthrough({ params: { id } }), gcTime: 0 });
 }
 
 export function useBid(id: string): QueryLike<Bid> {
-  return useQuery(bidsApi.bid({ params: { id } }));
+  return useQuery({ ...bidsApi.bid({ params: { id } }), gcTime: 0 });
 }
 
 /** A prospect has few of either, so every page is loaded. */
