@@ -23,6 +23,10 @@ test('a manager adds an area and builds a template from a pasted list and a read
   await button('Save').click();
   await button('Add checklist').click();
   await button('Add items · Kitchen').click();
+  await field('Items, one per line').fill(`Mop\n${'and again '.repeat(60)}`);
+  await expect(page.getByRole('dialog')).toContainText(
+    'Item 2: Use at most 500 characters.',
+  );
   await field('Items, one per line').fill(
     '1. Wipe the toaster\n\n• Water plants',
   );

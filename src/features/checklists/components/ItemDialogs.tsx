@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Area } from '../../../../core/contract/areas.contract';
+import { checkInput } from '../../../../core/contract/check-input';
 import { Refusal } from '../../../../core/contract/refusal';
 import {
   templateItemInput,
@@ -11,7 +12,7 @@ import {
   readySets,
   type ReadyItem,
 } from '../../../../core/rules/checklists/ready-sets';
-import { useCommonTexts } from '../../../i18n';
+import { describeRefusal, useCommonTexts } from '../../../i18n';
 import { useTemplateTexts } from '../../../i18n/texts/templates.texts';
 import { newRecordId } from '../../../services/api';
 import { Dialog } from '../../../shared/components/dialog';
@@ -45,6 +46,11 @@ export function AddItemsDialog({
   const [typed, setTyped] = useState('');
   const [qrRequired, setQrRequired] = useState(area !== undefined);
   const lines = linesOf(typed);
+  const [problem] = lines.flatMap((text, at) =>
+    (checkInput(templateItemInput, { text }).refusals ?? []).map(refusal =>
+      t('lineProblem', { number: at + 1, problem: describeRefusal(refusal) }),
+    ),
+  );
 
   function add(): void {
     // A line that came from a ready set keeps its Spanish and its weekdays.
@@ -77,7 +83,7 @@ export function AddItemsDialog({
       footer={
         <Button
           label={t('addItems')}
-          disabled={lines.length === 0}
+          disabled={lines.length === 0 || problem !== undefined}
           onPress={add}
         />
       }
@@ -86,6 +92,7 @@ export function AddItemsDialog({
         kind="multiline"
         label={t('lines')}
         hint={t('linesHint')}
+        error={problem}
         value={typed}
         onChangeText={setTyped}
       />
