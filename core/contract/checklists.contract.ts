@@ -44,6 +44,8 @@ export interface ChecklistRun extends Tick {
 export interface ChecklistItem extends Task {
   /** Added for one visit, outside the template. */
   oneOff: boolean;
+  /** What the client who asked for a one-off item photographed. */
+  requestPhotoUrl?: string | null;
   /** Null while the item is open or skipped. */
   doneAt: string | null;
   tick: Tick | null;
@@ -65,6 +67,7 @@ export interface Checklist {
   templateName: string | null;
   /** Send it with each tick, which is then judged by the items that the phone showed. */
   versionId: string | null;
+  /** All of the site's, so that a label with nothing due is told from a wrong one. */
   areas: ChecklistArea[];
   items: ChecklistItem[];
 }

@@ -35,6 +35,7 @@ export interface User {
 const alertSwitches = {
   messages: flag(),
   messageEmails: flag(),
+  recordEmails: flag(),
   shiftReminders: flag(),
   scheduleChanges: flag(),
   clockInPrompt: flag(),

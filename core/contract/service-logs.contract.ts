@@ -32,6 +32,11 @@ export interface Annotation {
   stampedAt: string;
 }
 
+export interface TaskWording {
+  text: string;
+  textEs?: string | null;
+}
+
 export interface LoggedArea {
   /** Null for the items that have no area. */
   name: string | null;
@@ -40,16 +45,18 @@ export interface LoggedArea {
   /** When its first and last items were done. */
   startedAt: string | null;
   finishedAt: string | null;
+  /** Those that were done. A list of logs leaves them out. */
+  tasks?: TaskWording[];
   photoUrls: string[];
 }
 
-export interface UnfinishedItem {
-  text: string;
+export interface UnfinishedItem extends TaskWording {
   areaName: string | null;
   /** Why the cleaner skipped it. Always null for clients. */
   reason: string | null;
 }
 
+/** With a `total` of 0, it had no checklist and records only who came and when. */
 export interface LoggedVisit {
   endedAt: string;
   done: number;
@@ -235,7 +242,7 @@ export const serviceLogsRoutes = {
     method: 'POST',
     path: '/complaints',
     summary:
-      "Turn a client's message into an item on the site's next shift, with a photo required.",
+      "Turn a client's message into an item on the site's next shift, with a photo required. `withPhoto` shows the cleaner the message's photo.",
     access: 'manager',
     body: shape({
       id: newId(),
@@ -243,7 +250,9 @@ export const serviceLogsRoutes = {
       siteId: reference().required(),
       areaId: reference().nullable(),
       text: filledText().required(),
+      textEs: filledText().nullable(),
       instructions: filledText(limits.noteLength).nullable(),
+      withPhoto: flag(),
     }),
     reply: replies<Complaint>(),
     status: 201,

@@ -18,7 +18,7 @@ export interface CrewMember {
 export interface VisitListing {
   /** The visit's, or while there is none its first shift's. */
   id: string;
-  /** Null until someone clocks in, and for a crew with no checklist. */
+  /** Null until someone clocks in, and for a crew with no checklist until a shift is over. */
   visitId: string | null;
   state: VisitState;
   siteId: string;

@@ -4,7 +4,11 @@ import type {
   ServiceLog,
   UnfinishedItem,
 } from '../contract/service-logs.contract';
+import { addDays } from './dates';
 import { CLOCK_TOLERANCE_MS } from './entries/punch-time';
+import { instantAt, wallTimeOf } from './workdays';
+
+const MORNING = '07:00';
 
 const UNNAMED_VISIT: Record<Language, string> = {
   en: 'Cleaning visit',
@@ -17,6 +21,12 @@ export function serviceNameOf(
   language: Language,
 ): string {
   return (language === 'es' && typeEs) || type || UNNAMED_VISIT[language];
+}
+
+/** When clients are told of work that ended at that instant. */
+export function morningAfter(endedAt: number, zone: string): number {
+  const { date, time } = wallTimeOf(endedAt, zone);
+  return instantAt(addDays(date, time < MORNING ? 0 : 1), MORNING, zone);
 }
 
 export function wasSentLate({

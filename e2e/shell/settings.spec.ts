@@ -42,7 +42,7 @@ test('a switch that could not be saved goes back, and says why', async ({
   openAs,
 }) => {
   const page = await openAs(company.client, { path: 'settings' });
-  await expect(page.getByRole('switch')).toHaveCount(2);
+  await expect(page.getByRole('switch')).toHaveCount(3);
   await page.cutNetwork();
   const messages = page.getByRole('switch', { name: 'New messages' });
   await messages.click();

@@ -121,9 +121,9 @@ test('a client comes from the invitation, complains about a restroom and finds t
   await test.step('the client finds the proof', async () => {
     await passTimeTo('02-09 08:00', server, client);
     await server.runDueWork();
-    const mail = await lastMail();
-    expect(mail.body).toMatch(/Done .*7:45.*Restroom, Acme Tower/);
-    await client.goto(linkIn(mail));
+    const mails = await server.mailTo(company.client.email);
+    const mailSaying = words => mails.find(({ body }) => words.test(body));
+    await client.goto(linkIn(mailSaying(/Done .*7:45.*Restroom, Acme Tower/)));
     const answer = bubble(client, /Done .*7:45.*Restroom, Acme Tower/);
     await expect(answer.locator('img').first()).toBeVisible();
     await answer.scrollIntoViewIfNeeded();
@@ -133,7 +133,8 @@ test('a client comes from the invitation, complains about a restroom and finds t
     const record = client.getByRole('button', { name: /All 5 tasks done/ });
     await expect(record).toBeVisible();
     await step(client, 'records');
-    await record.click();
+    await client.goto(linkIn(mailSaying(/Nightly · 5 of 5 done/)));
+    await expect(shown(client, 'Deep clean the floor')).toBeVisible();
     await expect(
       client
         .getByRole('listitem')

@@ -12,6 +12,7 @@ import * as checklists from './010-checklists';
 import * as serviceLogs from './011-service-logs';
 import * as inventory from './012-inventory';
 import * as bids from './013-bids';
+import * as requestsAndRecordMail from './014-requests-and-record-mail';
 
 /** Run in the order of their names. One that has been released is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011-service-logs': serviceLogs,
   '012-inventory': inventory,
   '013-bids': bids,
+  '014-requests-and-record-mail': requestsAndRecordMail,
 };

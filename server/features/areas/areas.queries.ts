@@ -95,6 +95,21 @@ export function selectAreasOfSite(
     .execute();
 }
 
+/** Removed ones too, of sites that are known to be the company's. */
+export async function selectAreasAt(
+  { db }: CompanyScope,
+  siteIds: readonly string[],
+): Promise<AreaRow[]> {
+  return siteIds.length
+    ? db
+        .selectFrom('areas')
+        .selectAll()
+        .where('siteId', 'in', siteIds)
+        .orderBy('sortName')
+        .execute()
+    : [];
+}
+
 /** The area that had this code at that instant. */
 export async function selectAreaByCode(
   scope: CompanyScope,

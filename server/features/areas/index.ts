@@ -1,7 +1,12 @@
 import type { ServerFeature } from '../../services/feature';
 import { areasEndpoints } from './areas.routes';
 
-export { lockSite, selectAreas, selectAreasOfSite } from './areas.queries';
+export {
+  lockSite,
+  selectAreas,
+  selectAreasAt,
+  selectAreasOfSite,
+} from './areas.queries';
 export {
   areaScanned,
   matchAreasAt,

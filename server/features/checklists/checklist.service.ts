@@ -8,7 +8,7 @@ import { DAY_MS } from '../../../core/rules/durations';
 import { LONGEST_SHIFT_MS } from '../../../core/rules/shift-status';
 import { workdayOf } from '../../../core/rules/workdays';
 import { found, type Caller, type CompanyScope } from '../../services/work';
-import { selectAreas } from '../areas';
+import { selectAreasAt } from '../areas';
 import { groupedBy } from './attendance';
 import {
   selectNextShift,
@@ -92,16 +92,19 @@ async function checklistsOf(
       items: [...extra.map(task => withTick(task, null)), ...own],
     };
   });
-  const areas = await selectAreas(
-    scope,
-    lists.flatMap(({ items }) => items.map(({ areaId }) => areaId)),
-  );
+  const areas = await selectAreasAt(scope, [
+    ...new Set(lists.map(({ siteId }) => siteId)),
+  ]);
   return lists.map(list => {
     const usedIds = new Set(list.items.map(({ areaId }) => areaId));
     return {
       ...list,
       areas: areas
-        .filter(({ id }) => usedIds.has(id))
+        .filter(
+          ({ id, siteId, removed }) =>
+            usedIds.has(id) ||
+            (siteId === list.siteId && !removed && usedIds.size > 0),
+        )
         .map(({ id, name, codeHash }) => ({ id, name, codeHash })),
     };
   });

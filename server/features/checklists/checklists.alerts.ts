@@ -84,7 +84,7 @@ export async function alertLabelDamaged(
 export function alertCarriedOver(
   scope: CompanyScope,
   visit: Occasion,
-  { id, text }: Pick<OneOffRow, 'id' | 'text'>,
+  { id, text, textEs }: Pick<OneOffRow, 'id' | 'text' | 'textEs'>,
 ): Promise<void> {
   return alertManagers(
     scope,
@@ -98,7 +98,7 @@ export function alertCarriedOver(
       },
       es: {
         title: `Sin hacer en ${site}`,
-        body: `“${text}” no se hizo y pasa al siguiente turno.`,
+        body: `“${textEs ?? text}” no se hizo y pasa al siguiente turno.`,
       },
     }),
   );

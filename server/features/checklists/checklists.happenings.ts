@@ -1,3 +1,7 @@
+import type {
+  TaskWording,
+  UnfinishedItem,
+} from '../../../core/contract/service-logs.contract';
 import type { Progress } from '../../../core/rules/checklists/progress';
 
 export interface AreaOutcome extends Progress {
@@ -7,6 +11,8 @@ export interface AreaOutcome extends Progress {
   /** When its first and last items were done. */
   startedAt: number | null;
   finishedAt: number | null;
+  /** Those that were done. */
+  tasks: TaskWording[];
   /** Of the work, never of a damaged label or a skip. */
   photoUrls: string[];
 }
@@ -24,11 +30,7 @@ export interface VisitOutcome {
   progress: Progress;
   areas: AreaOutcome[];
   /** `reason` is null for an item that was left open rather than skipped. */
-  unfinished: {
-    text: string;
-    areaName: string | null;
-    reason: string | null;
-  }[];
+  unfinished: UnfinishedItem[];
 }
 
 declare module '../../services/happenings' {

@@ -107,7 +107,9 @@ export interface OneOffRow {
   siteId: string;
   areaId: string | null;
   text: string;
+  textEs: string | null;
   instructions: string | null;
+  requestPhotoUrl: string | null;
   photoRequired: Bit;
   createdAt: number;
   /** `waiting` for the next clock-in at its site, or `assigned` to `visitId`. */

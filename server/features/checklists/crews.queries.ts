@@ -138,6 +138,28 @@ export function selectNextShift(
     .executeTakeFirst();
 }
 
+/** Shifts that began after an instant, are over, have time that counts and are part of no visit. */
+export function selectWorkedWithoutVisit(
+  scope: CompanyScope,
+  since: number,
+): Promise<CrewShift[]> {
+  return crewShifts(scope)
+    .where('shifts.companyId', '=', scope.companyId)
+    .where('shifts.startAt', '>', since)
+    .where('shifts.startAt', '<', scope.now)
+    .where('shifts.endAt', '<=', scope.now)
+    .where('visitShifts.visitId', 'is', null)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('timeEntries')
+          .select('timeEntries.id')
+          .whereRef('timeEntries.shiftId', '=', 'shifts.id')
+          .where('timeEntries.standing', '=', 'counted'),
+      ),
+    )
+    .execute();
+}
+
 export function selectStints(
   { db }: CompanyScope,
   shifts: readonly CrewShift[],

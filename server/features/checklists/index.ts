@@ -5,6 +5,8 @@ import { when } from '../../services/happenings';
 import { reportLastActivity } from './activity.queries';
 import { maySeeVisit } from './checklist.service';
 import { checklistsEndpoints } from './checklists.routes';
+import { maySeeOneOff, ONE_OFF_HOLDER } from './one-offs.service';
+import { recordPlainVisits } from './plain-visits.service';
 import { dropItemsOfArea, requireTemplateOfSite } from './templates.service';
 import {
   beginVisits,
@@ -31,6 +33,11 @@ export const checklistsFeature: ServerFeature = {
       everyMs: 5 * MINUTE_MS,
       run: work => forEachActiveCompany(work, endAbandonedVisits),
     },
+    {
+      name: 'record-plain-visits',
+      everyMs: 5 * MINUTE_MS,
+      run: work => forEachActiveCompany(work, recordPlainVisits),
+    },
   ],
-  photoHolders: { visit: maySeeVisit },
+  photoHolders: { visit: maySeeVisit, [ONE_OFF_HOLDER]: maySeeOneOff },
 };

@@ -14,6 +14,21 @@ export function selectOneOff(
     .executeTakeFirst();
 }
 
+/** Of items that are known to be the company's. */
+export async function selectRequestPhotos(
+  { db }: CompanyScope,
+  ids: readonly string[],
+): Promise<Map<string, string | null>> {
+  const rows = ids.length
+    ? await db
+        .selectFrom('oneOffItems')
+        .select(['id', 'requestPhotoUrl'])
+        .where('id', 'in', ids)
+        .execute()
+    : [];
+  return new Map(rows.map(row => [row.id, row.requestPhotoUrl]));
+}
+
 const oneOffsAt = prepared(
   (db, args: { siteIds: readonly string[]; state: OneOffRow['state'] }) =>
     db

@@ -2,8 +2,10 @@ import type { Tick } from '../../../core/contract/checklists.contract';
 import { toBit } from '../../services/database/tables';
 import { employees, markChanged } from '../../services/events/audience';
 import { announce } from '../../services/happenings';
-import { found, type CompanyScope } from '../../services/work';
+import { found, type Caller, type CompanyScope } from '../../services/work';
 import { lockSite, requireAreaAt } from '../areas';
+import { worksAt } from '../people';
+import { sharePhotos } from '../photos';
 import { requireOpenSite } from '../sites';
 import { alertCarriedOver } from './checklists.alerts';
 import type { OneOffRow, VisitRow } from './checklists.tables';
@@ -18,36 +20,56 @@ import { selectRunsOfItem } from './runs.queries';
 import { reviseVisit } from './visit-outcome';
 import {
   appendVisitItems,
-  deleteOpenVisitItem,
+  deleteUnfinishedVisitItem,
   type VisitTask,
 } from './visits.queries';
+
+export const ONE_OFF_HOLDER = 'one-off';
 
 export interface NewOneOff {
   id: string;
   siteId: string;
   areaId: string | null;
   text: string;
+  textEs?: string | null;
   instructions?: string | null;
+  requestPhotoUrl?: string | null;
   photoRequired: boolean;
 }
 
 export function taskOfOneOff({
   id,
   text,
+  textEs,
   instructions,
+  requestPhotoUrl,
   areaId,
   photoRequired,
 }: OneOffRow): VisitTask {
   return {
     id,
     text,
-    textEs: null,
+    textEs,
     instructions,
+    requestPhotoUrl,
     areaId,
     qrRequired: false,
     photoRequired: photoRequired === 1,
     oneOff: true,
   };
+}
+
+export async function maySeeOneOff(
+  caller: Caller,
+  id: string,
+): Promise<boolean> {
+  const item = await selectOneOff(caller, id);
+  return (
+    item !== undefined &&
+    (caller.role === 'manager' ||
+      (caller.role === 'staff' &&
+        (await worksAt(caller, caller.userId, item.siteId))))
+  );
 }
 
 function markOneOffsChanged(scope: CompanyScope): void {
@@ -67,7 +89,14 @@ export async function addOneOff(
   scope: CompanyScope,
   item: NewOneOff,
 ): Promise<{ nextShiftAt: number | null }> {
-  const { siteId, areaId, instructions = null } = item;
+  const {
+    id,
+    siteId,
+    areaId,
+    textEs = null,
+    instructions = null,
+    requestPhotoUrl = null,
+  } = item;
   await requireOpenSite(scope, siteId);
   await lockSite(scope, siteId);
   if (areaId) {
@@ -75,13 +104,19 @@ export async function addOneOff(
   }
   await insertOneOff(scope, {
     ...item,
+    textEs,
     instructions,
+    requestPhotoUrl,
     photoRequired: toBit(item.photoRequired),
     companyId: scope.companyId,
     createdAt: scope.now,
     state: 'waiting',
     visitId: null,
   });
+  if (requestPhotoUrl) {
+    const holder = { kind: ONE_OFF_HOLDER, holderId: id };
+    await sharePhotos(scope, [requestPhotoUrl], holder);
+  }
   markOneOffsChanged(scope);
   return { nextShiftAt: await nextShiftStart(scope, siteId) };
 }
@@ -91,7 +126,7 @@ async function withdraw(
   { id, state, visitId }: OneOffRow,
 ): Promise<void> {
   if (state === 'assigned' && visitId) {
-    await deleteOpenVisitItem(scope, visitId, id);
+    await deleteUnfinishedVisitItem(scope, visitId, id);
     await reviseVisit(scope, visitId);
   }
   markOneOffsChanged(scope);
@@ -130,7 +165,10 @@ export async function settleOneOff(
 ): Promise<void> {
   const item = found(await selectOneOff(scope, itemId));
   const isHere = item.visitId === visit.id;
-  if (tick && tick.outcome !== 'skipped') {
+  if (item.state === 'cancelled') {
+    // A phone had not heard. Work that was done stays in the visit, but the site may no longer be that client's.
+    await deleteUnfinishedVisitItem(scope, visit.id, itemId);
+  } else if (tick && tick.outcome !== 'skipped') {
     if (item.state === 'done' && !isHere) {
       return;
     }

@@ -149,6 +149,7 @@ function noteActivity(
 ): Promise<VisitRow> {
   return reviseVisit(caller, visit.id, {
     lastActivityAt: latest([visit.lastActivityAt, at]),
+    endedAt: visit.endedAt && Math.max(visit.endedAt, at),
     authorId: caller.userId,
   });
 }

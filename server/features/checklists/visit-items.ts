@@ -2,6 +2,7 @@ import type { ChecklistItem } from '../../../core/contract/checklists.contract';
 import { withTick } from '../../../core/rules/checklists/progress';
 import type { CompanyScope } from '../../services/work';
 import { groupedBy } from './attendance';
+import { selectRequestPhotos } from './one-offs.queries';
 import { selectRunsOfVisits, toTick, type NamedRun } from './runs.queries';
 import { selectVisitItems, toTask } from './visits.queries';
 
@@ -17,9 +18,11 @@ export async function readVisitWork(
   if (visitIds.length === 0) {
     return { itemsOf: () => [], runs: [] };
   }
-  const rows = groupedBy(
-    await selectVisitItems(scope, visitIds),
-    ({ visitId }) => visitId,
+  const items = await selectVisitItems(scope, visitIds);
+  const rows = groupedBy(items, ({ visitId }) => visitId);
+  const requestPhotos = await selectRequestPhotos(
+    scope,
+    items.filter(({ oneOff }) => oneOff).map(({ itemId }) => itemId),
   );
   const runs = await selectRunsOfVisits(scope, visitIds);
   const ticks = new Map(runs.map(run => [run.id, toTick(run)]));
@@ -27,7 +30,10 @@ export async function readVisitWork(
     runs,
     itemsOf: visitId =>
       (rows.get(visitId) ?? []).map(row =>
-        withTick(toTask(row), ticks.get(row.runId ?? '') ?? null),
+        withTick(
+          { ...toTask(row), requestPhotoUrl: requestPhotos.get(row.itemId) },
+          ticks.get(row.runId ?? '') ?? null,
+        ),
       ),
   };
 }

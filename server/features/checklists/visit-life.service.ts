@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDueOn, openCountOf } from '../../../core/rules/checklists/progress';
 import { HOUR_MS, MINUTE_MS } from '../../../core/rules/durations';
+import { LONGEST_ORDINARY_MS } from '../../../core/rules/entries/entry';
 import { CLOCK_TOLERANCE_MS } from '../../../core/rules/entries/punch-time';
 import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
 import { workdayOf } from '../../../core/rules/workdays';
@@ -55,7 +56,7 @@ function frozenAt({ now }: CompanyScope, arrivedAt: number): number {
   return now - arrivedAt > CLOCK_TOLERANCE_MS ? arrivedAt : now;
 }
 
-async function openVisit(
+export async function openVisit(
   scope: CompanyScope,
   { shift, template }: Plan,
   arrivedAt: number,
@@ -225,11 +226,19 @@ export function endVisits(
   scope: CompanyScope,
   clocking: Clocking,
 ): Promise<void> {
-  return forEachPlan(
-    scope,
-    clocking,
-    async ({ visit }) => visit && endIfOver(scope, visit),
-  );
+  return forEachPlan(scope, clocking, async ({ shift, visit }, at) => {
+    if (visit?.endedAt === null) {
+      await endIfOver(scope, visit);
+    } else if (
+      visit &&
+      at !== null &&
+      at > visit.endedAt &&
+      at - shift.startAt <= LONGEST_ORDINARY_MS
+    ) {
+      // The visit was ended while this clock-out waited on a phone.
+      await reviseVisit(scope, visit.id, { endedAt: at });
+    }
+  });
 }
 
 /** For visits that no clock-out will end: it was forgotten or early, or a crewmate never came. */

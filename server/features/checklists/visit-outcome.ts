@@ -52,6 +52,7 @@ async function outcomeOf(
         name: nameOf(group.areaId),
         startedAt: earliest(times),
         finishedAt: latest(times),
+        tasks: done.map(({ text, textEs }) => ({ text, textEs })),
         photoUrls: [
           ...new Set(done.flatMap(({ tick }) => tick?.photoUrl ?? [])),
         ],
@@ -59,8 +60,9 @@ async function outcomeOf(
     }),
     unfinished: items
       .filter(({ doneAt }) => doneAt === null)
-      .map(({ text, areaId, tick }) => ({
+      .map(({ text, textEs, areaId, tick }) => ({
         text,
+        textEs,
         areaName: nameOf(areaId),
         reason: tick?.reason ?? null,
       })),
@@ -88,15 +90,11 @@ export async function reviseVisit(
     ...tally,
     fastScans: paced.filter(({ tooSoonAfter }) => tooSoonAfter).length,
   });
-  if (visit.endedAt !== null && visit.total > 0) {
+  if (visit.endedAt !== null) {
     await announce(
       scope,
       'visitEnded',
-      await outcomeOf(
-        scope,
-        visit,
-        Math.max(visit.endedAt, visit.lastActivityAt ?? 0),
-      ),
+      await outcomeOf(scope, visit, visit.endedAt),
     );
   }
   const userIds = (await crewOf(scope, visit))

@@ -1,7 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { ChecklistItem } from '../../../core/contract/checklists.contract';
 import type { Paging } from '../../../core/contract/fields';
 import type { Page } from '../../../core/contract/route';
-import type { Task } from '../../../core/contract/templates.contract';
 import type { Span } from '../../../core/rules/durations';
 import { readPage } from '../../services/database/paging';
 import { prepared, preparedWrite } from '../../services/database/prepared';
@@ -9,9 +9,7 @@ import { toBit, type Tables } from '../../services/database/tables';
 import { found, type CompanyScope } from '../../services/work';
 import type { VisitItemRow, VisitRow } from './checklists.tables';
 
-export interface VisitTask extends Task {
-  oneOff: boolean;
-}
+export type VisitTask = Omit<ChecklistItem, 'tick' | 'doneAt'>;
 
 type Tally = Pick<VisitRow, 'total' | 'done' | 'skipped' | 'damagedLabels'>;
 
@@ -182,7 +180,7 @@ export async function updateVisitItem(
     .execute();
 }
 
-export async function deleteOpenVisitItem(
+export async function deleteUnfinishedVisitItem(
   { db }: CompanyScope,
   visitId: string,
   itemId: string,
@@ -191,7 +189,7 @@ export async function deleteOpenVisitItem(
     .deleteFrom('visitItems')
     .where('visitId', '=', visitId)
     .where('itemId', '=', itemId)
-    .where('runId', 'is', null)
+    .where('doneAt', 'is', null)
     .execute();
 }
 

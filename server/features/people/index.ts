@@ -12,6 +12,7 @@ export {
 } from './reach.queries';
 export {
   lockUser,
+  selectContacts,
   selectManagers,
   selectUserByEmail,
   selectUsers,

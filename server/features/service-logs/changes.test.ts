@@ -122,6 +122,21 @@ test.each(['moved', 'archived'])(
   },
 );
 
+test("a request done offline sends no photo to the site's former customer", async () => {
+  const { id: shiftId } = await addShift('02-08');
+  const { id: itemId, updates } = await complain();
+  await editSite({ customerId: (await company.addCustomer()).id });
+  await punchAt(server, staff, 'in', site, chicago('02-08 18:00'));
+  const { id, url: photoUrl } = await staff.uploadPhoto(await plainJpeg());
+  await staff.call(checklistsRoutes.createChecklistRun, {
+    body: { shiftId, itemId, photoUrl, queued: true },
+  });
+  expect((await updates()).at(-1)).toEqual(['cancelled', null]);
+  expect(
+    await client.attempt(photosRoutes.getPhoto, { params: { id }, query: {} }),
+  ).toMatchObject({ status: 404 });
+});
+
 test('the time promised for a request follows the schedule, and a night when nobody came', async () => {
   const { updates } = await complain();
   await addShift('02-09');

@@ -7,6 +7,7 @@ export interface ComplaintWithItem extends ComplaintRow {
   siteId: string;
   areaId: string | null;
   text: string;
+  textEs: string | null;
   visitId: string | null;
 }
 
@@ -22,7 +23,13 @@ function complaints({
     .selectFrom('complaints')
     .innerJoin('oneOffItems as item', 'item.id', 'complaints.id')
     .selectAll('complaints')
-    .select(['item.siteId', 'item.areaId', 'item.text', 'item.visitId'])
+    .select([
+      'item.siteId',
+      'item.areaId',
+      'item.text',
+      'item.textEs',
+      'item.visitId',
+    ])
     .where('complaints.companyId', '=', companyId)
     .orderBy('item.createdAt');
 }

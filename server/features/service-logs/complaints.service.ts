@@ -113,8 +113,8 @@ export async function createComplaint(
   id: string,
   body: BodyOf<typeof routes.createComplaint>,
 ): Promise<Complaint> {
-  const { messageId, siteId, areaId = null, text, instructions } = body;
-  const { customerId } = await readClientMessage(caller, messageId);
+  const { messageId, siteId, areaId = null, text, textEs, instructions } = body;
+  const { message, customerId } = await readClientMessage(caller, messageId);
   const site = await requireOpenSite(caller, siteId);
   if (site.customerId !== customerId) {
     throw new Refusal('site_of_other_customer', { field: 'siteId' });
@@ -124,7 +124,9 @@ export async function createComplaint(
     siteId,
     areaId,
     text,
+    textEs,
     instructions,
+    requestPhotoUrl: body.withPhoto ? message.photoUrl : null,
     photoRequired: true,
   });
   const [area] = await selectAreas(caller, [areaId]);

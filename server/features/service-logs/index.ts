@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../../core/rules/durations';
 import { forEachActiveCompany } from '../../services/company-scope';
 import type { ServerFeature } from '../../services/feature';
 import { when } from '../../services/happenings';
+import { mailNewRecords } from './client-mail.service';
 import { complaintReactions } from './complaints.service';
 import { followSchedule, followSite } from './follow-complaints.service';
 import { PHOTO_HOLDER } from './log-view.service';
@@ -23,6 +24,11 @@ export const serviceLogsFeature: ServerFeature = {
       name: 'mail-held-logs',
       everyMs: 5 * MINUTE_MS,
       run: work => forEachActiveCompany(work, mailHeldLogs),
+    },
+    {
+      name: 'mail-new-records',
+      everyMs: 5 * MINUTE_MS,
+      run: work => forEachActiveCompany(work, mailNewRecords),
     },
     {
       name: 'follow-complaints',

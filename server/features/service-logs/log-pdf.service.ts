@@ -1,9 +1,11 @@
 import { DateTime } from 'luxon';
+import type { Language } from '../../../core/contract/language';
 import { idOfPhoto } from '../../../core/contract/photos.contract';
 import type {
   LoggedVisit,
   ServiceLog,
 } from '../../../core/contract/service-logs.contract';
+import { wordingOf } from '../../../core/rules/checklists/wording';
 import { searchWords } from '../../../core/rules/search-text';
 import {
   asClientSeesIt,
@@ -33,6 +35,7 @@ const MOST_FULL_SIZE_PHOTOS = 12;
 
 interface Sheet {
   pdf: Pdf;
+  language: Language;
   words: PdfWords;
   time(instant: string): string;
 }
@@ -76,24 +79,30 @@ function drawLine(pdf: Pdf, label: string, value: string | null): void {
   pdf.y = y + 5;
 }
 
-function drawVisit({ pdf, words, time }: Sheet, visit: LoggedVisit): void {
+function drawVisit(
+  { pdf, language, words, time }: Sheet,
+  visit: LoggedVisit,
+): void {
   drawHeading(pdf, words.areas);
-  for (const { name, done, total, startedAt, finishedAt } of visit.areas) {
+  for (const area of visit.areas) {
+    const { name, done, total, startedAt, finishedAt, tasks = [] } = area;
     const times = new Set(
       [startedAt, finishedAt].flatMap(at => (at ? time(at) : [])),
     );
     const span = times.size > 0 ? `  ·  ${[...times].join(' – ')}` : '';
-    const mark = done === total ? '✓ ' : '';
     drawLine(
       pdf,
       name ?? words.noArea,
-      `${mark}${done} ${words.of} ${total}${span}`,
+      [
+        `${done} ${words.of} ${total}${span}`,
+        ...tasks.map(task => `✓ ${wordingOf(task, language)}`),
+      ].join('\n'),
     );
   }
   if (visit.unfinished.length > 0) {
     drawHeading(pdf, words.unfinished);
-    for (const { areaName, text } of visit.unfinished) {
-      drawLine(pdf, areaName ?? words.noArea, text);
+    for (const item of visit.unfinished) {
+      drawLine(pdf, item.areaName ?? words.noArea, wordingOf(item, language));
     }
   }
 }
@@ -150,7 +159,7 @@ export async function printLog(caller: Caller, id: string): Promise<Download> {
   });
   const title = `${words.record}: ${log.siteName}`;
   const pdf = await openPdf(title);
-  const sheet = { pdf, words, time: writer(DateTime.TIME_SIMPLE) };
+  const sheet = { pdf, language, words, time: writer(DateTime.TIME_SIMPLE) };
 
   addTitledPage(pdf, title, `${log.siteAddress}  ·  ${company.name}`);
   if (log.status === 'held') {
@@ -168,12 +177,12 @@ export async function printLog(caller: Caller, id: string): Promise<Download> {
   drawLine(
     pdf,
     words.tasks,
-    visit && `${visit.done} ${words.of} ${visit.total}`,
+    visit?.total ? `${visit.done} ${words.of} ${visit.total}` : null,
   );
   drawLine(pdf, words.note, log.note);
   drawLine(pdf, words.stamped, dayTime(log.stampedAt));
   drawLine(pdf, words.reference, id);
-  if (visit) {
+  if (visit?.total) {
     drawVisit(sheet, visit);
   }
   if (log.annotations.length > 0) {

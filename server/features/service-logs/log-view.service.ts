@@ -83,12 +83,24 @@ export async function getLog(caller: Caller, id: string): Promise<ServiceLog> {
   return found((await describeLogs(caller, [row]))[0]);
 }
 
+/** A page of long checklists would be too much for a phone to fetch and keep. */
+function withoutTasks({ visit, ...log }: ServiceLog): ServiceLog {
+  return {
+    ...log,
+    visit: visit && {
+      ...visit,
+      areas: visit.areas.map(({ tasks: _, ...area }) => area),
+    },
+  };
+}
+
 export async function listLogs(
   caller: Caller,
   filter: LogFilter,
 ): Promise<Page<ServiceLog>> {
   const { items, nextCursor } = await selectLogPage(caller, filter);
-  return { items: await describeLogs(caller, items), nextCursor };
+  const logs = await describeLogs(caller, items);
+  return { items: logs.map(withoutTasks), nextCursor };
 }
 
 export function summariseLogs(caller: Caller): Promise<ServiceSummary> {

@@ -12,6 +12,10 @@ import { siteIdsWorkedBy } from '../people';
 import type { AnnotationRow, LogRow } from './service-logs.tables';
 
 export type LogFilter = QueryOf<typeof serviceLogsRoutes.listServiceLogs>;
+type SiteLabel = Pick<
+  Tables['sites'],
+  'id' | 'name' | 'address' | 'customerId' | 'archived'
+>;
 type LogQuery = SelectQueryBuilder<Tables, 'serviceLogs', object>;
 
 /** The sites whose logs a cleaner or a client may see. */
@@ -137,10 +141,10 @@ export async function sumLogsSince(
 export function selectSiteLabels(
   { db }: CompanyScope,
   ids: readonly string[],
-): Promise<{ id: string; name: string; address: string }[]> {
+): Promise<SiteLabel[]> {
   return db
     .selectFrom('sites')
-    .select(['id', 'name', 'address'])
+    .select(['id', 'name', 'address', 'customerId', 'archived'])
     .where('id', 'in', ids)
     .execute();
 }
@@ -177,7 +181,7 @@ export async function updateLog(
 }
 
 /** The held logs whose mail is due, each given once. One whose crew is back from a break is left. */
-export function takeLogsToMail({
+export function takeHeldLogsToMail({
   db,
   companyId,
   now,
@@ -197,6 +201,25 @@ export function takeLogsToMail({
     )
     .returningAll()
     .execute();
+}
+
+/** The published logs that their clients are due to hear of, each given once. */
+export function takePublishedLogsToMail({
+  db,
+  companyId,
+  now,
+}: CompanyScope): Promise<LogRow[]> {
+  return (
+    db
+      .updateTable('serviceLogs')
+      .set({ mailDueAt: null })
+      .where('companyId', '=', companyId)
+      .where('mailDueAt', '<=', now)
+      // As an expression, so that the index of due mail is the one used.
+      .where(sql`coalesce("heldIn", '')`, '=', '')
+      .returningAll()
+      .execute()
+  );
 }
 
 export function selectAnnotations(

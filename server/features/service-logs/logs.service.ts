@@ -7,6 +7,7 @@ import type {
   serviceLogsRoutes as routes,
 } from '../../../core/contract/service-logs.contract';
 import { clockCorrection } from '../../../core/rules/entries/punch-time';
+import { morningAfter } from '../../../core/rules/service-logs';
 import { toBit } from '../../services/database/tables';
 import { found, type Caller } from '../../services/work';
 import { lockSite, selectAreas, type AreaRow } from '../areas';
@@ -102,7 +103,7 @@ export async function createLog(
     itemsDone: 0,
     itemsDue: 0,
     heldIn: null,
-    mailDueAt: null,
+    mailDueAt: morningAfter(performedAt, caller.company.timezone),
   });
   await markLogsChanged(caller, siteId);
   return getLog(caller, id);
@@ -151,10 +152,14 @@ export async function releaseLog(
   id: string,
   text: string,
 ): Promise<ServiceLog> {
-  if (!(await lockLog(caller, id)).heldIn) {
+  const { heldIn, performedAt } = await lockLog(caller, id);
+  if (!heldIn) {
     throw new Refusal('log_already_published');
   }
-  await updateLog(caller, id, { heldIn: null, mailDueAt: null });
+  await updateLog(caller, id, {
+    heldIn: null,
+    mailDueAt: morningAfter(performedAt, caller.company.timezone),
+  });
   await annotateLog(caller, id, randomUUID(), { text, visibleToClient: true });
   return getLog(caller, id);
 }

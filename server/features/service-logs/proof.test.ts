@@ -2,11 +2,17 @@ import { checklistsRoutes } from '../../../core/contract/checklists.contract';
 import { messagesRoutes } from '../../../core/contract/messages.contract';
 import { photosRoutes } from '../../../core/contract/photos.contract';
 import { serviceLogsRoutes as routes } from '../../../core/contract/service-logs.contract';
+import { timeclockRoutes } from '../../../core/contract/timeclock.contract';
 import { say, startThread } from '../../client/chat';
 import { addChecklist } from '../../testing/test-checklists';
 import { plainJpeg } from '../../testing/test-photo';
 import { startTestServer } from '../../testing/test-server';
-import { chicago, chicagoIso, punchAt } from '../../testing/test-time';
+import {
+  chicago,
+  chicagoIso,
+  punchAt,
+  punchBody,
+} from '../../testing/test-time';
 
 let server, company, admin, staff, client, lobby, restroom, shift;
 
@@ -82,6 +88,16 @@ describe("a visit's log", () => {
       startedAt: chicagoIso('02-08 18:10'),
       finishedAt: chicagoIso('02-08 18:25'),
     });
+    const { visit } = await client.call(routes.getServiceLog, {
+      params: { id: log.id },
+    });
+    expect([log.visit.areas[0].tasks, visit.areas[0].tasks]).toEqual([
+      undefined,
+      [
+        { text: 'Mop the floor', textEs: 'Trapear el piso' },
+        { text: 'Clean the glass', textEs: null },
+      ],
+    ]);
     expect(await clientSees(photo)).toBe(true);
     expect(await client.call(routes.getServiceSummary)).toEqual({
       visits: 1,
@@ -125,6 +141,27 @@ describe("a visit's log", () => {
     await tick('lock', { queued: true, doneAt: chicagoIso('02-08 20:55') });
     expect(await logsOf(client)).toMatchObject([{ visit: { done: 4 } }]);
     expect(await heldMail('02-08 22:00')).toEqual([]);
+  });
+
+  test('takes its end from a clock-out that arrives after the visit was given up', async () => {
+    await punch('in', '02-08 18:00');
+    await heldMail('02-09 01:00');
+    at('02-09 07:00');
+    const ends = async () => [
+      (await logsOf(admin))[0].visit.endedAt,
+      (await admin.call(checklistsRoutes.listVisits, { query: {} })).items[0]
+        .endedAt,
+    ];
+    await tick('lock', { queued: true, doneAt: chicagoIso('02-08 20:00') });
+    expect(await ends()).toEqual(Array(2).fill(chicagoIso('02-08 20:00')));
+    await staff.call(timeclockRoutes.createPunch, {
+      body: {
+        ...punchBody('out', company.site, chicago('02-08 21:00')),
+        queued: true,
+        sentAt: chicagoIso('02-09 07:00'),
+      },
+    });
+    expect(await ends()).toEqual(Array(2).fill(chicagoIso('02-08 21:00')));
   });
 
   test('stays one log across a break, and is held again if work is undone', async () => {
@@ -247,6 +284,57 @@ describe("a client's complaint", () => {
       'scheduled',
       'cancelled',
     ]);
+  });
+
+  test('holds no log back once cancelled, whether it was skipped before or after', async () => {
+    const ids = [(await schedule()).body.id, (await schedule()).body.id];
+    const skip = { outcome: 'skipped', reason: 'No time', queued: true };
+    await workRooms();
+    await tick('lock');
+    await tick(ids[0], skip);
+    for (const id of ids) {
+      await cancel(id);
+    }
+    await tick(ids[1], skip);
+    await punch('out', '02-08 21:00');
+    expect(await logsOf(client)).toMatchObject([
+      { visit: { done: 4, total: 4 } },
+    ]);
+  });
+
+  test("reaches the cleaner in Spanish and with the client's photo, which other cleaners cannot see", async () => {
+    const { id, url: photoUrl } = await client.uploadPhoto(await plainJpeg());
+    message = await client.call(messagesRoutes.sendMessage, {
+      params: { id: thread.id },
+      body: { text: 'Here', photoUrl },
+    });
+    const statusFor = async person =>
+      (
+        await person.attempt(photosRoutes.getPhoto, {
+          params: { id },
+          query: {},
+        })
+      ).status;
+    const requests = async () =>
+      (
+        await staff.call(checklistsRoutes.getChecklist, {
+          params: { id: shift.id },
+        })
+      ).items.filter(({ oneOff }) => oneOff);
+    await schedule();
+    expect(await statusFor(staff)).toBe(404);
+    at('02-08 12:01');
+    await schedule({ textEs: 'Quitar la mancha', withPhoto: true });
+
+    const expected = [
+      { textEs: null, requestPhotoUrl: null },
+      { textEs: 'Quitar la mancha', requestPhotoUrl: photoUrl },
+    ];
+    expect(await requests()).toMatchObject(expected);
+    await punch('in', '02-08 18:00');
+    expect(await requests()).toMatchObject(expected);
+    expect(await statusFor(staff)).toBe(200);
+    expect(await statusFor(await company.addPerson('staff'))).toBe(404);
   });
 
   test("needs a client's message and one of that customer's sites", async () => {

@@ -28,7 +28,7 @@ export interface LogRow {
   itemsDue: number;
   /** The company's id while the log is held, so that one index finds the few that are. */
   heldIn: string | null;
-  /** When to email the managers that it is held. */
+  /** When to email about it: the managers while it is held, and the client once it is published. */
   mailDueAt: number | null;
 }
 

@@ -1,6 +1,9 @@
 import type { LoggedVisit } from '../../../core/contract/service-logs.contract';
 import { MINUTE_MS, toIso } from '../../../core/rules/durations';
-import { missesNothingNew } from '../../../core/rules/service-logs';
+import {
+  missesNothingNew,
+  morningAfter,
+} from '../../../core/rules/service-logs';
 import { found, inTransaction, type CompanyScope } from '../../services/work';
 import type { VisitOutcome } from '../checklists';
 import { alertPeople, selectManagers, selectUsers } from '../people';
@@ -10,7 +13,7 @@ import { markLogsChanged, PHOTO_HOLDER } from './log-view.service';
 import {
   insertLog,
   selectLog,
-  takeLogsToMail,
+  takeHeldLogsToMail,
   updateLog,
 } from './logs.queries';
 import type { LogRow } from './service-logs.tables';
@@ -34,6 +37,7 @@ function toLoggedVisit({
       total: area.total,
       startedAt: area.startedAt === null ? null : toIso(area.startedAt),
       finishedAt: area.finishedAt === null ? null : toIso(area.finishedAt),
+      tasks: area.tasks,
       photoUrls: area.photoUrls,
     })),
     unfinished,
@@ -46,6 +50,21 @@ function mustWait(visit: LoggedVisit, earlier: LogRow | undefined): boolean {
     published ? JSON.parse(published) : { unfinished: [] },
     visit,
   );
+}
+
+/** One mail is owed each time that a log is held, and each time that it is published. */
+function mailDueAt(
+  { now, company }: CompanyScope,
+  { endedAt }: VisitOutcome,
+  isHeld: boolean,
+  earlier: LogRow | undefined,
+): number | null {
+  if (earlier && !!earlier.heldIn === isHeld && !earlier.mailDueAt) {
+    return null;
+  }
+  return isHeld
+    ? now + WAIT_BEFORE_MAIL_MS
+    : morningAfter(endedAt, company.timezone);
 }
 
 async function tellManagers(
@@ -85,7 +104,6 @@ export async function logVisit(
   const photoUrls = [...new Set(visit.areas.flatMap(area => area.photoUrls))];
   const isHeld = mustWait(visit, earlier);
   const isNewlyHeld = isHeld && !earlier?.heldIn;
-  const owesMail = isNewlyHeld || (isHeld && !!earlier?.mailDueAt);
   const row: LogRow = {
     id,
     companyId: scope.companyId,
@@ -108,7 +126,7 @@ export async function logVisit(
     itemsDone: visit.done,
     itemsDue: visit.total,
     heldIn: isHeld ? scope.companyId : null,
-    mailDueAt: owesMail ? scope.now + WAIT_BEFORE_MAIL_MS : null,
+    mailDueAt: mailDueAt(scope, outcome, isHeld, earlier),
   };
   if (earlier?.visit === row.visit && earlier.crew === row.crew) {
     return;
@@ -129,7 +147,7 @@ export async function logVisit(
 
 export function mailHeldLogs(company: CompanyScope): Promise<void> {
   return inTransaction(company, async scope => {
-    for (const log of await takeLogsToMail(scope)) {
+    for (const log of await takeHeldLogsToMail(scope)) {
       await tellManagers(scope, log, 'email');
     }
   });

@@ -4,6 +4,7 @@ import type {
   checklistsRoutes,
 } from '../../../core/contract/checklists.contract';
 import type { BodyOf } from '../../../core/contract/route';
+import { wordingOf } from '../../../core/rules/checklists/wording';
 import { scanCovers } from '../../../core/rules/checklists/scans';
 import { toIso } from '../../../core/rules/durations';
 import { currentLanguage } from '../../i18n';
@@ -18,7 +19,7 @@ import { vibrate } from '../../services/haptics';
 import { outbox } from '../../services/outbox';
 import { drafts, type KeptPhoto } from '../../services/storage';
 import { PUNCH_LANE } from '../timeclock';
-import { wordingOf, type ShownItem } from './shown-items';
+import type { ShownItem } from './shown-items';
 
 export type Proof = Pick<
   BodyOf<typeof checklistsRoutes.createChecklistRun>,

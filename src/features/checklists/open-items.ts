@@ -1,3 +1,4 @@
+import { wordingOf } from '../../../core/rules/checklists/wording';
 import { currentLanguage } from '../../i18n';
 import { checklistText } from '../../i18n/texts/checklists.texts';
 import {
@@ -8,7 +9,7 @@ import {
 import { session } from '../../services/session';
 import { confirm } from '../../shared/components/dialog';
 import { joinDetails } from '../../shared/components/ui';
-import { showItems, wordingOf } from './shown-items';
+import { showItems } from './shown-items';
 
 const MOST_LISTED = 8;
 

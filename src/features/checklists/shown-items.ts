@@ -3,9 +3,7 @@ import type {
   ChecklistItem,
   Tick,
 } from '../../../core/contract/checklists.contract';
-import type { Language } from '../../../core/contract/language';
 import type { Me } from '../../../core/contract/people.contract';
-import type { Task } from '../../../core/contract/templates.contract';
 import {
   standingTick,
   withTick,
@@ -25,13 +23,6 @@ export interface ShownItem extends ChecklistItem {
   waiting?: boolean;
   /** The last change to it, if the server turned that down. */
   refused?: OutboxItem;
-}
-
-export function wordingOf(
-  { text, textEs }: Pick<Task, 'text' | 'textEs'>,
-  language: Language,
-): string {
-  return (language === 'es' && textEs) || text;
 }
 
 function toTick({ id, body, createdAt }: QueuedTick, me: Me): Tick {

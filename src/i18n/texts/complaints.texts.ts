@@ -9,7 +9,10 @@ export const { useTexts: useComplaintTexts } = defineTexts('complaints', {
     task: 'Task for the cleaner',
     site: 'Site',
     text: 'What to do',
+    textEs: 'In Spanish',
+    textEsHint: 'Cleaners who use the app in Spanish read this instead.',
     instructions: 'Details',
+    withPhoto: "Show the cleaner the client's photo",
     promise:
       'It joins the checklist of the next shift there and needs a photo. The client is told now, and gets the time and the photo when it is done.',
     scheduled: 'Added to the shift of {{when}}',
@@ -29,7 +32,10 @@ export const { useTexts: useComplaintTexts } = defineTexts('complaints', {
     task: 'Tarea para el personal',
     site: 'Sitio',
     text: 'Qué hacer',
+    textEs: 'En español',
+    textEsHint: 'Quien usa la app en español lee esto en su lugar.',
     instructions: 'Detalles',
+    withPhoto: 'Mostrar al personal la foto del cliente',
     promise:
       'Se suma a la lista del próximo turno en ese sitio y pide una foto. Se avisa al cliente ahora, y recibirá la hora y la foto cuando esté hecho.',
     scheduled: 'Agregado al turno del {{when}}',

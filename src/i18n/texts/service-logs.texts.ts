@@ -21,11 +21,12 @@ export const { useTexts: useLogTexts } = defineTexts('service-logs', {
     toRelease: 'To release',
     empty: 'No service logs yet',
     emptyHint:
-      'Each visit with a checklist ends in one. Anyone who is clocked in can also log a service from Today.',
+      'Each visit ends in one. Anyone who is clocked in can also log a service from Today.',
     complete_one: '{{count}} task done',
     complete_other: 'All {{count}} tasks done',
     progress: '{{done}} of {{total}} done',
     service: 'Service performed',
+    visited: 'Crew on site',
     held: 'Not released',
     heldTitle: 'The client cannot see this yet',
     heldHint:
@@ -91,11 +92,12 @@ export const { useTexts: useLogTexts } = defineTexts('service-logs', {
     toRelease: 'Por publicar',
     empty: 'Aún no hay registros de servicio',
     emptyHint:
-      'Cada visita con lista de tareas termina en uno. Quien haya marcado entrada también puede registrar un servicio desde Hoy.',
+      'Cada visita termina en uno. Quien haya marcado entrada también puede registrar un servicio desde Hoy.',
     complete_one: '{{count}} tarea hecha',
     complete_other: 'Las {{count}} tareas hechas',
     progress: '{{done}} de {{total}} hechas',
     service: 'Servicio realizado',
+    visited: 'Personal en el sitio',
     held: 'Sin publicar',
     heldTitle: 'El cliente aún no puede ver esto',
     heldHint:

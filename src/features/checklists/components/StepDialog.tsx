@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChecklistArea } from '../../../../core/contract/checklists.contract';
 import { Refusal } from '../../../../core/contract/refusal';
+import { wordingOf } from '../../../../core/rules/checklists/wording';
 import { describeRefusal, useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
 import { Dialog } from '../../../shared/components/dialog';
@@ -10,7 +11,6 @@ import { QrScanner } from '../../../shared/components/scanner';
 import { Button, Callout } from '../../../shared/components/ui';
 import { corners } from '../../../theme';
 import type { ChecklistWork } from '../hooks/useChecklistWork';
-import { wordingOf } from '../shown-items';
 
 interface StepDialogProps {
   work: ChecklistWork;
@@ -49,7 +49,9 @@ function ScanStep({ work }: Pick<StepDialogProps, 'work'>): ReactElement {
           variant="secondary"
           icon="qrcode-remove"
           label={t('damaged')}
-          onPress={() => work.setStep({ need: 'labelPhoto', item })}
+          onPress={() =>
+            work.setStep({ ...work.step, need: 'labelPhoto', item })
+          }
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { wordingOf } from '../../../../core/rules/checklists/wording';
 import { reasonIn } from '../../../../core/rules/standard-reasons';
 import { describeRefusal, useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
@@ -16,7 +17,7 @@ import {
 } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { colors, corners, space, tones } from '../../../theme';
-import { wordingOf, type ShownItem } from '../shown-items';
+import type { ShownItem } from '../shown-items';
 
 interface TaskRowProps {
   item: ShownItem;
@@ -41,6 +42,7 @@ export const TaskRow = memo(function TaskRowView({
   const { tick, refused } = item;
   const isMine = tick?.userId === useMe().id;
   const isDone = item.doneAt !== null;
+  const photoUrl = tick?.photoUrl ?? item.requestPhotoUrl;
   // There is always this line, and a tick hides none, so that no row moves under a thumb.
   const detail = tick
     ? joinDetails(!isMine && tick.userName, format.time(tick.doneAt))
@@ -122,9 +124,9 @@ export const TaskRow = memo(function TaskRowView({
           )}
         </View>
       </Tappable>
-      {!!tick?.photoUrl && (
+      {!!photoUrl && (
         <View>
-          <PhotoStrip sources={[tick.photoUrl]} tileSize={48} />
+          <PhotoStrip sources={[photoUrl]} tileSize={48} />
         </View>
       )}
       {!disabled && (!tick || isMine) && (

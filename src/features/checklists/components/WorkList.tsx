@@ -132,7 +132,7 @@ export function WorkList({
             ? nameOf(next.areaId)
             : undefined
         }
-        canScan={list.areas.length > 0}
+        canScan={groups.some(({ areaId }) => areaId !== null)}
         onNext={actions.goNext}
         onScan={actions.scan}
       />

@@ -1,9 +1,14 @@
 import { useRef, useState } from 'react';
 import type { Checklist } from '../../../../core/contract/checklists.contract';
-import { areaOfCode } from '../../../../core/rules/checklists/scans';
+import { Refusal } from '../../../../core/contract/refusal';
+import { wordingOf } from '../../../../core/rules/checklists/wording';
+import {
+  areaOfCode,
+  scanCovers,
+} from '../../../../core/rules/checklists/scans';
 import { standardReasons } from '../../../../core/rules/standard-reasons';
 import { toIso } from '../../../../core/rules/durations';
-import { currentLanguage } from '../../../i18n';
+import { currentLanguage, describeRefusal } from '../../../i18n';
 import { checklistText as t } from '../../../i18n/texts/checklists.texts';
 import { vibrate } from '../../../services/haptics';
 import { useMe } from '../../../services/session';
@@ -22,7 +27,7 @@ import {
   queueUndo,
   type Proof,
 } from '../checklist-writes';
-import { wordingOf, type ShownItem } from '../shown-items';
+import type { ShownItem } from '../shown-items';
 
 const SKIP_REASONS = [
   'room_locked',
@@ -35,8 +40,8 @@ const DOUBLE_TAP_MS = 400;
 
 /** What an item still needs before it can be ticked. A scan may also come before any item. */
 export type Step =
-  | { need: 'scan'; item?: ShownItem }
-  | { need: 'labelPhoto'; item: ShownItem }
+  | { need: 'scan'; item?: ShownItem; photo?: LocalPhoto }
+  | { need: 'labelPhoto'; item: ShownItem; photo?: LocalPhoto }
   | { need: 'photo'; item: ShownItem; proof: Proof; labelPhoto?: LocalPhoto };
 
 export interface ChecklistWork {
@@ -65,6 +70,14 @@ export function useChecklistWork(
   ): Promise<void> {
     if (item.photoRequired && !photo) {
       return setStep({ need: 'photo', item, proof, labelPhoto });
+    }
+    // The scan can run out while the work is done and photographed.
+    if (
+      proof.scannedAt &&
+      !scanCovers(Date.parse(proof.scannedAt), Date.now())
+    ) {
+      toast(describeRefusal(new Refusal('scan_too_old')), { tone: 'amber' });
+      return setStep({ need: 'scan', item, photo });
     }
     setStep(null);
     const label = labelPhoto && (await keepPhoto(labelPhoto));
@@ -153,16 +166,21 @@ export function useChecklistWork(
 
   function takeCode(scannedCode: string): boolean {
     const area = areaOfCode(scannedCode, list.areas);
-    const item = step?.item;
+    const { item, photo } = step?.need === 'scan' ? step : {};
     if (!area || (item && item.areaId !== area.id)) {
       vibrate('error');
       return false;
     }
-    const scan = { scannedCode, scannedAt: toIso(Date.now()) };
     vibrate('success');
+    if (!list.items.some(({ areaId }) => areaId === area.id)) {
+      setStep(null);
+      toast(t('nothingDue', { area: area.name }), { tone: 'blue' });
+      return true;
+    }
+    const scan = { scannedCode, scannedAt: toIso(Date.now()) };
     keepCover(list, area.id, scan);
     if (item) {
-      finish(item, scan).catch(toastRefusal);
+      finish(item, scan, { photo }).catch(toastRefusal);
     } else {
       setStep(null);
       onAreaScanned(area.id);
@@ -173,7 +191,7 @@ export function useChecklistWork(
 
   async function takePhoto(photo: LocalPhoto): Promise<void> {
     if (step?.need === 'labelPhoto') {
-      await finish(step.item, {}, { labelPhoto: photo });
+      await finish(step.item, {}, { labelPhoto: photo, photo: step.photo });
     } else if (step?.need === 'photo') {
       await finish(step.item, step.proof, {
         photo,

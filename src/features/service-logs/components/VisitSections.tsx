@@ -4,15 +4,17 @@ import type {
   LoggedArea,
   LoggedVisit,
 } from '../../../../core/contract/service-logs.contract';
+import { wordingOf } from '../../../../core/rules/checklists/wording';
 import { reasonIn } from '../../../../core/rules/standard-reasons';
 import { useLanguage } from '../../../i18n';
 import { useLogTexts } from '../../../i18n/texts/service-logs.texts';
 import { useMe } from '../../../services/session';
-import { Column, Section } from '../../../shared/components/layout';
+import { Column, Row, Section } from '../../../shared/components/layout';
 import { PhotoStrip } from '../../../shared/components/photos';
 import {
   AppText,
   Card,
+  Icon,
   joinDetails,
   Timeline,
 } from '../../../shared/components/ui';
@@ -30,6 +32,23 @@ function byStart(a: LoggedArea, b: LoggedArea): number {
   const startOf = ({ startedAt }: LoggedArea): number =>
     startedAt ? Date.parse(startedAt) : Number.MAX_SAFE_INTEGER;
   return startOf(a) - startOf(b);
+}
+
+function AreaProof({ area }: { area: LoggedArea }): ReactElement {
+  const language = useLanguage();
+  return (
+    <Column gap="sm" style={styles.proof}>
+      {area.tasks?.map((task, at) => (
+        <Row key={at} gap="sm" align="flex-start">
+          <Icon name="check" size={18} ink="green" />
+          <AppText ink="secondary" style={styles.task}>
+            {wordingOf(task, language)}
+          </AppText>
+        </Row>
+      ))}
+      <PhotoStrip sources={area.photoUrls} tileSize={RECORD_PHOTO_SIZE} />
+    </Column>
+  );
 }
 
 export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
@@ -51,7 +70,7 @@ export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
         <Card>
           <Timeline
             steps={[...visit.areas].sort(byStart).map((area, at) => {
-              const { done, total, photoUrls } = area;
+              const { done, total } = area;
               return {
                 id: String(at),
                 icon: done === total ? 'check' : 'alert-outline',
@@ -59,14 +78,7 @@ export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
                 title: area.name ?? t('noArea'),
                 who: t('progress', { done, total }),
                 when: timesOf(area),
-                note: photoUrls.length > 0 && (
-                  <View style={styles.photos}>
-                    <PhotoStrip
-                      sources={photoUrls}
-                      tileSize={RECORD_PHOTO_SIZE}
-                    />
-                  </View>
-                ),
+                note: done > 0 && <AreaProof area={area} />,
               };
             })}
           />
@@ -76,9 +88,9 @@ export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
         <Section title={t('notDone')}>
           <Card>
             <Column>
-              {visit.unfinished.map(({ text, areaName, reason }, at) => (
+              {visit.unfinished.map(({ areaName, reason, ...task }, at) => (
                 <View key={at}>
-                  <AppText>{text}</AppText>
+                  <AppText>{wordingOf(task, language)}</AppText>
                   <AppText variant="detail" ink="muted">
                     {joinDetails(
                       areaName,
@@ -96,4 +108,7 @@ export function VisitSections({ visit }: VisitSectionsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ photos: { paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  proof: { paddingTop: space.xs },
+  task: { flex: 1 },
+});

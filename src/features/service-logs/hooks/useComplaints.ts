@@ -20,7 +20,9 @@ interface ComplaintValues {
   siteId: Picked | null;
   areaId: Picked | null;
   text: string;
+  textEs: string;
   instructions: string;
+  withPhoto: boolean;
 }
 
 export function useComplaintCase(id: string): UseQueryResult<ComplaintCase> {
@@ -40,7 +42,9 @@ export function useComplaintForm(
     siteId: site,
     areaId: null,
     text: fits ? message.text : '',
+    textEs: '',
     instructions: fits ? '' : message.text,
+    withPhoto: !!message.photoUrl,
   };
   return useRouteForm({
     schema: routes.createComplaint.body,

@@ -20,6 +20,14 @@ export function useLogLook(log: ServiceLog): LogLook {
     return { name, icon: 'spray-bottle', tone: 'blue', verdict: t('service') };
   }
   const { done, total } = log.visit;
+  if (total === 0) {
+    return {
+      name,
+      icon: 'map-marker-check-outline',
+      tone: 'green',
+      verdict: t('visited'),
+    };
+  }
   return done === total
     ? {
         name,

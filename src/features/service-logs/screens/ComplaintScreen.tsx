@@ -7,6 +7,7 @@ import { useScreenParams } from '../../../services/navigation';
 import {
   FormGroup,
   FormPage,
+  SwitchField,
   TextField,
 } from '../../../shared/components/form';
 import { Column, Page, Section } from '../../../shared/components/layout';
@@ -80,10 +81,20 @@ function TaskForm({
         <TextField
           optional
           form={form}
+          name="textEs"
+          label={t('textEs')}
+          hint={t('textEsHint')}
+        />
+        <TextField
+          optional
+          form={form}
           name="instructions"
           kind="multiline"
           label={t('instructions')}
         />
+        {!!message.photoUrl && (
+          <SwitchField form={form} name="withPhoto" label={t('withPhoto')} />
+        )}
       </FormGroup>
       <Callout icon="camera-outline" message={t('promise')} />
     </FormPage>

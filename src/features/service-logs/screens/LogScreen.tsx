@@ -82,7 +82,7 @@ function LogPage({ log, onRefresh }: LogPageProps): ReactElement {
         )}
       </Row>
       {role === 'client' && <LogNotes log={log} />}
-      {log.visit && <VisitSections visit={log.visit} />}
+      {!!log.visit?.total && <VisitSections visit={log.visit} />}
       {!log.visit && log.photoUrls.length > 0 && (
         <Section title={t('photos')}>
           <PhotoStrip sources={log.photoUrls} tileSize={RECORD_PHOTO_SIZE} />

@@ -22,6 +22,7 @@ import {
 const audiences: Record<AlertKind, Audience> = {
   messages: 'signedIn',
   messageEmails: 'signedIn',
+  recordEmails: 'client',
   shiftReminders: 'employee',
   scheduleChanges: 'employee',
   clockInPrompt: 'employee',

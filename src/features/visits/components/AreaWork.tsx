@@ -6,6 +6,7 @@ import {
   progressOf,
   type AreaGroup,
 } from '../../../../core/rules/checklists/progress';
+import { wordingOf } from '../../../../core/rules/checklists/wording';
 import { useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
 import { useVisitTexts } from '../../../i18n/texts/visits.texts';
@@ -21,7 +22,6 @@ import {
 } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { space } from '../../../theme';
-import { wordingOf } from '../../checklists';
 import { areaNameIn, markOf, tooFastWords } from '../visit-words';
 import { TickProof } from './TickProof';
 

@@ -69,7 +69,7 @@ export function VisitSummary({ visit }: VisitProps): ReactElement {
         />
       )}
       <Row wrap>
-        {visit.state === 'ended' && visit.progress.total > 0 && (
+        {visit.state === 'ended' && (
           <Button
             grow
             variant="secondary"

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Visit } from '../../../../core/contract/visits.contract';
+import { wordingOf } from '../../../../core/rules/checklists/wording';
 import { CLOCK_TOLERANCE_MS } from '../../../../core/rules/entries/punch-time';
 import { useLanguage } from '../../../i18n';
 import { useVisitTexts } from '../../../i18n/texts/visits.texts';
@@ -14,7 +15,6 @@ import {
   type TimelineStep,
 } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
-import { wordingOf } from '../../checklists';
 import { activityOf, type Happening } from '../activity';
 import { areaNameIn, markOf, tooFastWords } from '../visit-words';
 import { TickProof } from './TickProof';

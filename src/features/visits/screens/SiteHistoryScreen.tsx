@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { SiteHistory } from '../../../../core/contract/visits.contract';
+import { wordingOf } from '../../../../core/rules/checklists/wording';
 import { addDays, daysBetween } from '../../../../core/rules/dates';
 import { useLanguage } from '../../../i18n';
 import { useChecklistTexts } from '../../../i18n/texts/checklists.texts';
@@ -15,7 +16,6 @@ import {
 } from '../../../shared/components/ui';
 import { useFormat } from '../../../shared/hooks';
 import { useWorkday } from '../../../shared/hooks/useWorkday';
-import { wordingOf } from '../../checklists';
 import { useSite } from '../../sites';
 import { Completion } from '../components/Completion';
 import { useSiteHistory } from '../hooks/useVisits';
