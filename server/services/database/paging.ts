@@ -7,6 +7,9 @@ import type { Work } from '../work';
 import { prepared } from './prepared';
 import type { Db } from './tables';
 
+/** Ends a query whose rows PostgreSQL is to send as one JSON value. */
+export const MANY_ROWS = '/* many rows */';
+
 /**
  * Columns that order a list and together are unique, as `table.column`. Each
  * must be selected under its own name, and none may be null.
@@ -72,7 +75,7 @@ function bounded<DB, Table extends keyof DB, Row>(
   for (const column of columns) {
     page = page.orderBy(sql.ref(column), direction);
   }
-  return page;
+  return page.modifyEnd(sql.raw(MANY_ROWS));
 }
 
 function toPage<Row>(

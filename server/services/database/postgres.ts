@@ -1,6 +1,7 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { MANY_ROWS } from './paging';
 import { UNAWAITED } from './prepared';
 
 const MOST_NAMED_STATEMENTS = 1_000;
@@ -10,6 +11,14 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const NO_REPLY = { rows: [] };
+
+/**
+ * One `JSON.parse` costs far less than the driver's reading of the same rows cell by cell.
+ * With nothing between the two, an aggregate takes its rows in the subquery's order.
+ */
+function withRowsAsJson(text: string): string {
+  return `with found as (${text}) select json_agg(found) as rows from found`;
+}
 
 /**
  * Sends statements without waiting for earlier replies, those of one tick in one packet.
@@ -25,17 +34,22 @@ function pipelined(
     const { stream } = client.connection;
     stream.cork();
     process.nextTick(() => stream.uncork());
-    const name = values.length ? nameOf(text) : undefined;
-    const reply = client.query({ text, values, name });
+    const asJson = text.endsWith(MANY_ROWS);
+    const reply = client.query({
+      text: asJson ? withRowsAsJson(text) : text,
+      values,
+      name: values.length ? nameOf(text) : undefined,
+    });
     if (text === 'begin' || text.startsWith(UNAWAITED)) {
       reply.catch((error: unknown) => (failure ??= error));
       return NO_REPLY;
     }
-    return reply.finally(() => {
+    const result = await reply.finally(() => {
       if (failure && text !== 'rollback') {
         throw failure;
       }
     });
+    return asJson ? { rows: result.rows[0].rows ?? [] } : result;
   };
   return {
     query: query as unknown as PostgresPoolClient['query'],
