@@ -57,6 +57,12 @@ export function dateIn({ company }: CompanyScope, instant: number): string {
   return wallTimeOf(instant, company.timezone).date;
 }
 
+/** Begins as its series' id does, so a year of shifts shares a few index pages rather than touching hundreds. */
+function occurrenceId(seriesId: string): string {
+  const sharedLength = 8;
+  return seriesId.slice(0, sharedLength) + randomUUID().slice(sharedLength);
+}
+
 export function occurrencesOf(
   series: SeriesRow,
   first: string,
@@ -66,7 +72,7 @@ export function occurrencesOf(
   return datesOn(weekdaysOf(series), first, last).map(repeatDate =>
     withSpan(
       {
-        id: randomUUID(),
+        id: occurrenceId(seriesId),
         companyId,
         siteId,
         userId,
