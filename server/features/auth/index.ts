@@ -3,7 +3,7 @@ import { recheckSockets } from '../../services/events/audience';
 import type { ServerFeature } from '../../services/feature';
 import { when } from '../../services/happenings';
 import { authEndpoints } from './auth.routes';
-import { markSessionsDeactivated } from './sessions.queries';
+import { deleteSessionsOf, markSessionsDeactivated } from './sessions.queries';
 import { forgetLapsedTokens } from './sessions.service';
 import { deleteCodes, deleteExpiredCodes } from './sign-in.queries';
 
@@ -31,6 +31,10 @@ export const authFeature: ServerFeature = {
         await deleteCodes(scope, after.id);
       }
       recheckSockets(scope, { userIds: [after.id] });
+    }),
+    when('emailCorrected', async (scope, { userId }) => {
+      await deleteSessionsOf(scope, userId);
+      recheckSockets(scope, { userIds: [userId] });
     }),
   ],
   dueJobs: [

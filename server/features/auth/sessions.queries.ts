@@ -75,6 +75,13 @@ export async function deleteSession({ db }: Work, id: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', id).execute();
 }
 
+export async function deleteSessionsOf(
+  { db }: Work,
+  userId: string,
+): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
 export async function insertSocketToken(
   { db }: Work,
   row: Tables['socketTokens'],

@@ -64,6 +64,17 @@ test('an address belongs to one account on the server, whatever its case', async
   ).toBe('email_taken');
 });
 
+test("correcting someone's address signs out whoever used the old one, but not an admin who changes their own", async () => {
+  const statusOf = async person => (await person.attempt(routes.getMe)).status;
+  const freshEmail = () => ({ email: `${crypto.randomUUID()}@example.com` });
+  await edit(co.staff, { name: 'Sam', email: co.staff.email.toUpperCase() });
+  expect(await statusOf(co.staff)).toBe(200);
+  await edit(co.staff, freshEmail());
+  await edit(co.admin, freshEmail());
+  expect(await statusOf(co.staff)).toBe(401);
+  expect(await statusOf(co.admin)).toBe(200);
+});
+
 test('the last admin stays, even when two step down at once', async () => {
   for (const change of [
     { isAdmin: false },

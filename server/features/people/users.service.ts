@@ -31,6 +31,8 @@ declare module '../../services/happenings' {
   interface Happenings {
     userAdded: { user: UserRow };
     userChanged: { before: UserRow; after: UserRow };
+    /** By someone else, so whoever signed in with the old address may be the wrong person. */
+    emailCorrected: { userId: string };
   }
 }
 
@@ -157,6 +159,9 @@ export async function editUser(
   }
   if (after.email !== before.email && after.active) {
     await queueInvitation(caller, after);
+    if (id !== caller.userId) {
+      await announce(caller, 'emailCorrected', { userId: id });
+    }
   }
   await audit(caller, 'user edited', id);
   return getUser(caller, id);

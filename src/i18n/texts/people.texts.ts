@@ -27,6 +27,8 @@ export const { useTexts: usePeopleTexts } = defineTexts('people', {
     name: 'Name',
     email: 'Email',
     emailHint: 'They sign in with this address.',
+    emailChangeHint:
+      'They sign in with this address. Changing it signs them out and sends a new invitation.',
     phone: 'Phone',
     role: 'Role',
     about_staff:
@@ -98,6 +100,8 @@ export const { useTexts: usePeopleTexts } = defineTexts('people', {
     name: 'Nombre',
     email: 'Correo',
     emailHint: 'Inicia sesión con esta dirección.',
+    emailChangeHint:
+      'Inicia sesión con esta dirección. Si la cambias, se cierra su sesión y recibe otra invitación.',
     phone: 'Teléfono',
     role: 'Rol',
     about_staff:

@@ -4,6 +4,7 @@ import type { User } from '../../../../core/contract/people.contract';
 import { currentLanguage, useCommonTexts } from '../../../i18n';
 import { usePeopleTexts } from '../../../i18n/texts/people.texts';
 import { useScreenParams } from '../../../services/navigation';
+import { useMe } from '../../../services/session';
 import {
   ChoiceField,
   FormGroup,
@@ -30,6 +31,7 @@ function PersonForm({ values, userId }: PersonFormProps): ReactElement {
   const common = useCommonTexts();
   const form = usePersonForm(values, userId);
   const role = form.watch('role');
+  const isSomeoneElse = ![undefined, useMe().id].includes(userId);
   return (
     <FormPage
       form={form}
@@ -50,7 +52,7 @@ function PersonForm({ values, userId }: PersonFormProps): ReactElement {
           kind="email"
           autoComplete="off"
           label={t('email')}
-          hint={t('emailHint')}
+          hint={t(isSomeoneElse ? 'emailChangeHint' : 'emailHint')}
         />
         <TextField
           form={form}
