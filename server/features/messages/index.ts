@@ -16,7 +16,7 @@ import { findMessage } from './reading.service';
 import { PHOTO_HOLDER } from './send.service';
 
 export { toMessageRow } from './message-row';
-export { readMessage } from './reading.service';
+export { customerIdOfMessage, readMessage } from './reading.service';
 export { withdrawWorkUpdate } from './revise.service';
 export { postWorkUpdate } from './send.service';
 export { stemRowsOf } from './stems';

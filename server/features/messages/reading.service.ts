@@ -10,7 +10,7 @@ import type { Thread } from '../../../core/contract/threads.contract';
 import { DAY_MS } from '../../../core/rules/durations';
 import { mapPage, pageSizeOf } from '../../services/database/paging';
 import { emit } from '../../services/events/audience';
-import { found, type Caller } from '../../services/work';
+import { found, type Caller, type CompanyScope } from '../../services/work';
 import { toMessage } from './message-row';
 import {
   countUnread,
@@ -23,7 +23,7 @@ import {
 import { idsOf } from './seating.service';
 import { selectAudience, updateSeats } from './seats.queries';
 import { enterThread, getThread } from './thread-view.service';
-import { selectSeatedThread } from './threads.queries';
+import { selectSeatedThread, selectThread } from './threads.queries';
 
 const NOTICE_WAITS_MS = 90 * DAY_MS;
 
@@ -80,6 +80,19 @@ export async function readMessage(
   id: string,
 ): Promise<MessageInContext> {
   return found(await findMessage(caller, id));
+}
+
+/** Whose thread a message is in now. A contact who changes customer takes some threads along. */
+export async function customerIdOfMessage(
+  scope: CompanyScope,
+  messageId: string,
+): Promise<string | null> {
+  const { threadId: id } = found(await selectMessage(scope, messageId));
+  const [thread] = await selectThread(scope, {
+    id,
+    companyId: scope.companyId,
+  });
+  return found(thread).customerId;
 }
 
 export async function markRead(

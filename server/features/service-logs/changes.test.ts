@@ -180,6 +180,23 @@ test('work that is done is emailed, and does not answer what the client has aske
   ]);
 });
 
+test('a contact who has moved to another customer gets no photo of the work that they asked for', async () => {
+  const { id: shiftId } = await addShift('02-08');
+  const { id: itemId, updates } = await complain();
+  await admin.call(peopleRoutes.editUser, {
+    params: { id: client.id },
+    body: { customerId: (await company.addCustomer()).id },
+  });
+  await punchAt(server, staff, 'in', site, chicago('02-08 18:00'));
+  const { id, url: photoUrl } = await staff.uploadPhoto(await plainJpeg());
+  await staff.call(checklistsRoutes.createChecklistRun, {
+    body: { shiftId, itemId, photoUrl },
+  });
+  expect(await updates()).toEqual([['scheduled', chicagoIso('02-08 18:00')]]);
+  const photo = await client.attempt(photosRoutes.getPhoto, { params: { id } });
+  expect(photo.status).toBe(404);
+});
+
 test("a cleaner's tick and clock-out land after the client and the manager of a request have left", async () => {
   const { id: shiftId } = await addShift('02-08');
   const [done] = [await complain(), await complain()];

@@ -15,9 +15,14 @@ import { when } from '../../services/happenings';
 import { found, type Caller, type CompanyScope } from '../../services/work';
 import { lockSite, selectAreas } from '../areas';
 import { addOneOff, cancelOneOff } from '../checklists';
-import { postWorkUpdate, readMessage, withdrawWorkUpdate } from '../messages';
+import {
+  customerIdOfMessage,
+  postWorkUpdate,
+  readMessage,
+  withdrawWorkUpdate,
+} from '../messages';
 import { selectUsers } from '../people';
-import { requireOpenSite } from '../sites';
+import { requireOpenSite, selectSite } from '../sites';
 import {
   insertComplaint,
   selectComplaints,
@@ -64,7 +69,15 @@ async function tellThread(
     photoUrl: row.photoUrl,
   });
   await updateComplaint(scope, row.id, { updateId: update.id });
-  markChanged(scope, managers, 'service-logs');
+}
+
+/** Not once the contact who asked has taken the thread to another customer. */
+async function isThreadOfSite(
+  scope: CompanyScope,
+  { messageId, siteId }: ComplaintWithItem,
+): Promise<boolean> {
+  const { customerId } = found(await selectSite(scope, siteId));
+  return customerId === (await customerIdOfMessage(scope, messageId));
 }
 
 /** Tells the thread where the work stands, unless that is what it was last told. */
@@ -87,8 +100,15 @@ export async function report(
       await withdrawWorkUpdate(scope, row.updateId);
     }
     const standing = { status, at, photoUrl };
-    await updateComplaint(scope, id, standing);
-    await tellThread(scope, { ...row, ...standing }, senderId ?? row.managerId);
+    await updateComplaint(scope, id, { ...standing, updateId: null });
+    markChanged(scope, managers, 'service-logs');
+    if (status === 'cancelled' || (await isThreadOfSite(scope, row))) {
+      await tellThread(
+        scope,
+        { ...row, ...standing },
+        senderId ?? row.managerId,
+      );
+    }
   }
 }
 
@@ -143,6 +163,7 @@ export async function createComplaint(
   };
   await insertComplaint(caller, row);
   await tellThread(caller, row, caller.userId);
+  markChanged(caller, managers, 'service-logs');
   return getComplaint(caller, id);
 }
 
