@@ -167,6 +167,23 @@ export const messagesRoutes = {
     reply: replies<Message>(),
     status: 201,
   }),
+  sendToAddress: route({
+    method: 'POST',
+    path: '/messages',
+    summary:
+      "Send `to` one person, a site's crew or, for a client, the company. It starts that thread if need be.",
+    access: 'signedIn',
+    body: shape({
+      ...newMessage,
+      to: shape({
+        userId: reference(),
+        siteId: reference(),
+        company: flag(),
+      }).required(),
+    }),
+    reply: replies<Message>(),
+    status: 201,
+  }),
   markRead: route({
     method: 'POST',
     path: '/threads/:id/read',
@@ -209,8 +226,10 @@ export const messagesRoutes = {
   acknowledgeNotice: route({
     method: 'POST',
     path: '/messages/:id/acknowledge',
-    summary: 'Acknowledge a notice. Doing so again changes nothing.',
+    summary:
+      'Acknowledge a notice. Doing so again changes nothing, and nor does doing so with the `wordedAt` of an earlier wording.',
     access: 'signedIn',
+    body: shape({ wordedAt: instant() }),
     reply: replies<Message>(),
   }),
   listPendingNotices: route({

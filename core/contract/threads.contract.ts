@@ -35,11 +35,17 @@ export interface ThreadMember {
   joinedSeq: number;
 }
 
+/** Names a thread of which there can be only one, whether or not it has been started. */
+export type ThreadAddress =
+  { userId: string } | { siteId: string } | { company: true };
+
 /** A thread as one person sees it. */
 export interface Thread {
   id: string;
   companyId: string;
   kind: ThreadKind;
+  /** Null for a group, and for a thread that is between other people. */
+  address: ThreadAddress | null;
   /** A group's name or a crew's site. `titleOf` names any thread. */
   name: string | null;
   siteId: string | null;

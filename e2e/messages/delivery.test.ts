@@ -7,6 +7,7 @@ import {
   startThread,
   threadsOf,
 } from '../../server/client/chat';
+import { standInFor } from '../../src/services/messages/stand-ins';
 import { launchPhone, until } from '../support/simulated-phone';
 import { setUpRig } from '../sync/rig';
 import { openChat } from './chat-phone';
@@ -73,6 +74,30 @@ test('replies written offline survive a restart and a lost reply, and keep their
   await until(async () => (await threadsOf(staff))[0].readSeq === 1);
   await expectFresh(chat, staff, thread);
   expect(textsOn(chat)).toEqual(['Question', 'First', 'Second']);
+});
+
+test('a first message written offline joins the thread that the other person started meanwhile, once and in order', async () => {
+  const { manager, admin, staff } = rig.company;
+  const { id: otherId } = await startThread(admin, staff);
+  let chat = openChat(rig.phone, otherId);
+  const { me } = rig.phone.session.getState();
+  const standIn = standInFor({ ...manager, role: 'manager' }, me);
+  await rig.goOffline();
+  await chat.sendMessage(standIn.id, { text: 'First' });
+  await chat.sendMessage(standIn.id, { text: 'Second' });
+  const thread = await startThread(manager, staff);
+  await say(manager, thread, 'Question');
+  rig.phone = await rig.phone.relaunch();
+  chat = openChat(rig.phone, thread.id);
+
+  rig.wire.heal();
+  rig.wire.fail('replyLost', { only: 'POST /messages' });
+  await until(() => chat.threads.heldFor(standIn.id)?.id === thread.id);
+  await chat.sendMessage(thread.id, { text: 'Third' });
+  rig.wire.heal();
+  await rig.phone.drained();
+  await expectFresh(chat, staff, thread);
+  expect(textsOn(chat)).toEqual(['Question', 'First', 'Second', 'Third']);
 });
 
 test('older history and a window around a search hit join up with the rest', async () => {

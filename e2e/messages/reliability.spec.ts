@@ -7,11 +7,13 @@ import {
   threadsOf,
 } from '../../server/client/chat';
 import { expect, screenshot, test } from '../support';
+import { untilStored } from '../timeclock/clock-steps';
 import {
   attachPhoto,
   bubble,
   bubbles,
   button,
+  composer,
   messagesTab,
   setHidden,
   write,
@@ -65,6 +67,57 @@ test('text and a photo written offline outlast a restart, and arrive once and in
   expect(
     (await messagesIn(manager, thread)).map(({ photoUrl }) => !!photoUrl),
   ).toEqual([false, false, true, false]);
+});
+
+test('someone never written to is found and written to with no signal', async ({
+  company: { admin, manager, staff },
+  openAs,
+}) => {
+  const phone = await openAs(staff, { path: 'messages' });
+  const choose = async (search, name) => {
+    await button(phone, 'New message').click();
+    await phone.getByPlaceholder('Search by name').fill(search);
+    await button(phone, name).click();
+  };
+  await untilStored(phone, ['["users","address book"]']);
+  await phone.cutNetwork();
+  await choose('alex', /Alex Admin/);
+  await write(phone, 'Are you there?');
+  await button(phone, 'Back').click();
+  await choose('morg', /Morgan Manager/);
+  await expect(phone.getByText('You can write with no signal')).toBeVisible();
+  await attachPhoto(phone);
+  await write(phone, 'The key broke');
+  await composer(phone).fill('What shall');
+  await untilStored(phone, [`"to-person-${manager.id}"`, 'What shall']);
+
+  await phone.goto('/app/messages');
+  await button(phone, /Morgan Manager.*The key broke/).click();
+  await expect(bubbles(phone)).toHaveText([/The key broke.*Waiting/s]);
+  await admin.call(peopleRoutes.editUser, {
+    params: { id: manager.id },
+    body: { isAdmin: true },
+  });
+  await admin.call(peopleRoutes.editUser, {
+    params: { id: admin.id },
+    body: { active: false },
+  });
+  await composer(phone).focus();
+  await phone.restoreNetwork();
+  await expect(bubbles(phone)).toHaveText([/The key broke.*Sent/s]);
+  await expect(composer(phone)).toHaveValue('What shall');
+  await expect(composer(phone)).toBeFocused();
+  expect(await threadsOf(manager)).toMatchObject([
+    { lastMessage: { seq: 1, photoUrl: expect.any(String) } },
+  ]);
+
+  await button(phone, 'Back').click();
+  await expect(button(phone, /Morgan Manager/)).toHaveCount(1);
+  await button(phone, /Alex Admin.*Not sent/).click();
+  await expect(phone.getByText(/Nobody else is in this/)).toBeVisible();
+  await button(phone, 'Discard').click();
+  await button(phone, 'Back').click();
+  await expect(button(phone, /Alex Admin/)).toHaveCount(0);
 });
 
 test('a refused message stays with its reason, and goes on a retry', async ({

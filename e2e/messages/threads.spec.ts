@@ -73,6 +73,27 @@ test('a group is started, renamed, added to and left, and closes on someone who 
   await expect(page.getByText('No conversations yet')).toBeVisible();
 });
 
+test("a site's crew is reached from its page, and is listed once it holds something", async ({
+  company,
+  openAs,
+}) => {
+  await addShiftNow(company);
+  const desk = await openAs(company.manager, {
+    path: `sites/${company.site.id}`,
+    width: 1280,
+  });
+  await button(desk, 'Message the crew').click();
+  await expect(desk.getByText('Write the first one below.')).toBeVisible();
+  await expect(desk.getByText('No conversations yet')).toBeVisible();
+  const phone = await openAs(company.staff, { path: 'messages' });
+  await expect(phone.getByText('No conversations yet')).toBeVisible();
+
+  await composer(desk).fill('Use door B');
+  await expect(button(desk, /Acme Tower.*Draft: Use door B/)).toBeVisible();
+  await composer(desk).press('Enter');
+  await expect(button(phone, /Acme Tower.*Use door B.*1 unread/)).toBeVisible();
+});
+
 test('a client writes to the company, and waits in the list of every manager until answered', async ({
   company,
   openAs,

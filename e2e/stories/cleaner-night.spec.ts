@@ -111,7 +111,7 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
       '"fences"',
       'Paper towels',
       'las sillas',
-      '"crew"',
+      '["shifts","address book"]',
     ]);
     const network = await page.context().newCDPSession(page);
     await network.send('Network.emulateNetworkConditions', SLOW_NETWORK);
@@ -162,6 +162,8 @@ test('a cleaner works two sites in Spanish with large text, loses the signal, ru
 
     await openTab('Mensajes');
     await step(page, 'threads');
+    await press('Nuevo mensaje');
+    await openTab('Equipos por sitio');
     await press(/Acme Tower/);
     await press('Enviar «Se nos acabaron los insumos»');
     await expect(bubble(page, 'Se nos acabaron')).toContainText('En espera');

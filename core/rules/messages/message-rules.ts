@@ -32,6 +32,14 @@ export function mayEdit(
   return mayDelete(message, userId, now) && !message.phrase;
 }
 
+/** Tells one wording of a notice from the next, since an acknowledgement is of one. */
+export function wordedAtOf({
+  editedAt,
+  sentAt,
+}: Pick<Message, 'editedAt' | 'sentAt'>): string {
+  return editedAt ?? sentAt;
+}
+
 /** The other members who were there when a message was sent and have read it, or who acknowledged it. */
 export function readersOf(
   { seq, senderId, notice }: Pick<Message, 'seq' | 'senderId' | 'notice'>,

@@ -1,12 +1,30 @@
-import type { Role } from '../../contract/route';
+import type { BodyOf, Role } from '../../contract/route';
 import type {
   ThreadClosure,
   ThreadKind,
+  threadsRoutes,
 } from '../../contract/threads.contract';
 
 export interface Party {
   role: Role;
   customerId: string | null;
+}
+
+/** The request that starts the thread at an address, or finds it. */
+export function requestToStart({
+  userId,
+  siteId,
+  company,
+}: {
+  userId?: string;
+  siteId?: string;
+  company?: boolean;
+}): BodyOf<typeof threadsRoutes.startThread> {
+  return {
+    memberIds: userId ? [userId] : undefined,
+    siteId,
+    toCompany: company,
+  };
 }
 
 function lacksChaperone(people: readonly Pick<Party, 'role'>[]): boolean {

@@ -144,6 +144,7 @@ export const messagesDemo: DemoScript = async stage => {
         if (last?.notice) {
           await speaker.call(routes.acknowledgeNotice, {
             params: { id: last.id },
+            body: {},
           });
         }
         const body = typeof words === 'string' ? { text: words } : words;

@@ -151,9 +151,10 @@ async function reviewSeat(
     const customerId =
       customerIdOfParties(thread, await selectOccupants(scope, [threadId])) ??
       (thread.kind === 'company' ? thread.customerId : null);
+    const waitingSince = customerId ? thread.waitingSince : null;
     await settleSeats(
       scope,
-      await updateThread(scope, threadId, { customerId }),
+      await updateThread(scope, threadId, { customerId, waitingSince }),
     );
   } else if (thread.kind === 'crew') {
     await settleSeats(scope, thread);

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import {
   appFrames,
   messagesRoutes as routes,
 } from '../../../core/contract/messages.contract';
 import { isRefusalCode, refusals } from '../../../core/contract/refusals';
+import { requestToStart } from '../../../core/rules/messages';
 import {
   createOnceEagerly,
   serve,
@@ -78,6 +80,18 @@ export const messagesEndpoints = [
     listMessages(caller, params.id, query),
   ),
   sending,
+  serveCreate(
+    routes.sendToAddress,
+    async (caller, { id, body: { to, ...body } }) => {
+      const thread = await startThread(
+        caller,
+        randomUUID(),
+        requestToStart(to),
+      );
+      return sendMessage(caller, id, thread.id, body);
+    },
+    async (caller, id) => (await readMessage(caller, id)).message,
+  ),
   serve(routes.markRead, (caller, { params, body }) =>
     markRead(caller, params.id, body.seq),
   ),
@@ -90,8 +104,8 @@ export const messagesEndpoints = [
   serve(routes.deleteMessage, (caller, { params }) =>
     deleteMessage(caller, params.id),
   ),
-  serve(routes.acknowledgeNotice, (caller, { params }) =>
-    acknowledgeNotice(caller, params.id),
+  serve(routes.acknowledgeNotice, (caller, { params, body }) =>
+    acknowledgeNotice(caller, params.id, body.wordedAt),
   ),
   serve(routes.listPendingNotices, (caller, { query }) =>
     listPendingNotices(caller, query),

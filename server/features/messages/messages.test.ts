@@ -197,19 +197,28 @@ test("a site's notice waits until it is acknowledged, and again once it is rewor
   });
   const notice = { asksAcknowledgement: true, spanishText: 'Usa la puerta B' };
   await expect(say(co.staff, crew, 'Mine', { notice })).rejects.toThrow(/role/);
-  const { id } = await say(co.manager, crew, 'Use door B', { notice });
+  const { id, sentAt } = await say(co.manager, crew, 'Use door B', { notice });
   const pending = async () =>
     (await co.staff.call(routes.listPendingNotices)).items;
   expect(await pending()).toMatchObject([
     { siteId: co.site.id, message: { id } },
   ]);
-  await co.staff.call(routes.acknowledgeNotice, { params: { id } });
+  const acknowledge = body =>
+    co.staff.call(routes.acknowledgeNotice, { params: { id }, body });
+  await acknowledge();
   expect(await pending()).toEqual([]);
-  await co.manager.call(routes.editMessage, {
+  server.clock.advance(1_000);
+  const { editedAt } = await co.manager.call(routes.editMessage, {
     params: { id },
     body: { text: 'Use door C' },
   });
   expect(await pending()).toHaveLength(1);
+
+  // A phone with no signal still showed door B.
+  await acknowledge({ wordedAt: sentAt });
+  expect(await pending()).toHaveLength(1);
+  await acknowledge({ wordedAt: editedAt });
+  expect(await pending()).toEqual([]);
 });
 
 test("a work update answers a client's message with a photo that they can see", async () => {

@@ -11,6 +11,7 @@ import {
   mayEdit,
   plainMessage,
   quoteOf,
+  wordedAtOf,
 } from '../../../core/rules/messages';
 import { emit, markChanged } from '../../services/events/audience';
 import { found, type Caller, type CompanyScope } from '../../services/work';
@@ -164,12 +165,16 @@ export async function withdrawWorkUpdate(
 export async function acknowledgeNotice(
   caller: Caller,
   id: string,
+  wordedAt?: string,
 ): Promise<Message> {
   const { userId, now } = caller;
   const held = await lockMessage(caller, id);
   const { notice, deletedAt } = held.message;
-  // An acknowledgement made offline can arrive after the notice was withdrawn.
-  if (deletedAt || notice?.acknowledgements.some(a => a.userId === userId)) {
+  // An acknowledgement made offline can arrive after the notice was withdrawn or reworded.
+  const isOutdated =
+    deletedAt ||
+    (wordedAt && toIso(Date.parse(wordedAt)) !== wordedAtOf(held.message));
+  if (isOutdated || notice?.acknowledgements.some(a => a.userId === userId)) {
     return held.message;
   }
   if (!notice?.asksAcknowledgement) {

@@ -12,8 +12,8 @@ import { worksAt, type UserRow } from '../people';
 import { requireOpenSite } from '../sites';
 import type { ThreadRow } from './messages.tables';
 import { selectWithinReach } from './recipients.queries';
-import { settleSeats } from './seating.service';
-import { seatPeople } from './seats.queries';
+import { idsOf, settleSeats } from './seating.service';
+import { seatPeople, selectAudience } from './seats.queries';
 import { getThread, publishThread } from './thread-view.service';
 import { insertThread, lockThreadByKey, updateThread } from './threads.queries';
 
@@ -133,8 +133,11 @@ export async function startThread(
   const isNew = await insertThread(caller, fresh);
   const thread = isNew ? fresh : await reopen(caller, fresh);
   const isParty = toBit(plan.kind !== 'group');
-  await seatPeople(caller, thread, memberIds, { standing: 'member', isParty });
-  await settleSeats(caller, thread);
-  await publishThread(caller, thread);
+  const seated = idsOf(await selectAudience(caller, { threadId: thread.id }));
+  const arriving = memberIds.filter(userId => !seated.includes(userId));
+  await seatPeople(caller, thread, arriving, { standing: 'member', isParty });
+  if ((await settleSeats(caller, thread)) || arriving.length > 0) {
+    await publishThread(caller, thread);
+  }
   return getThread(caller, thread.id);
 }

@@ -1,5 +1,8 @@
 import type { Message } from '../../../core/contract/messages.contract';
-import type { Thread } from '../../../core/contract/threads.contract';
+import type {
+  Thread,
+  ThreadAddress,
+} from '../../../core/contract/threads.contract';
 import { toIso } from '../../../core/rules/durations';
 import { closureOf } from '../../../core/rules/messages';
 import { emit } from '../../services/events/audience';
@@ -48,6 +51,23 @@ async function sharedViewsOf(
   return [...views.values()];
 }
 
+function addressOf(
+  { kind, siteId }: ThreadRow,
+  occupants: Occupant[],
+  viewer: Occupant,
+): ThreadAddress | null {
+  if (siteId) {
+    return { siteId };
+  }
+  if (!viewer.isParty) {
+    return null;
+  }
+  const partner = occupants.find(seat => seat.isParty && seat !== viewer);
+  return kind === 'company'
+    ? { company: true }
+    : { userId: found(partner).userId };
+}
+
 function asSeenBy(
   { company }: CompanyScope,
   { row, occupants, lastMessage, customerName }: SharedView,
@@ -60,6 +80,7 @@ function asSeenBy(
     id: row.id,
     companyId: row.companyId,
     kind: row.kind,
+    address: addressOf(row, occupants, viewer),
     name: row.name,
     siteId: row.siteId,
     customerId: row.customerId,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { companyRoutes } from '../../../core/contract/company.contract';
 import { messagesRoutes as routes } from '../../../core/contract/messages.contract';
 import { peopleRoutes } from '../../../core/contract/people.contract';
@@ -33,6 +34,45 @@ test('two people have one direct thread, even when both start it at once', async
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 201]);
   expect(replies[0].body.id).toBe(replies[1].body.id);
   expect((await view(co.admin, replies[0].body)).status).toBe(404);
+});
+
+test('a message to an address starts its thread once, and a refused one starts none', async () => {
+  const send = (person, to, text, id = randomUUID()) =>
+    person.attempt(routes.sendToAddress, { body: { id, to, text } });
+  const toManager = { userId: co.manager.id };
+  expect((await send(co.staff, toManager, '')).body.code).toBe('empty_message');
+  expect(await threadsOf(co.staff)).toEqual([]);
+
+  const first = await send(co.staff, toManager, 'Locked out');
+  const resent = await send(co.staff, toManager, 'Locked out', first.body.id);
+  const answer = await send(co.manager, { userId: co.staff.id }, 'Coming');
+  expect([first.status, resent.status]).toEqual([201, 200]);
+  expect(answer.body).toMatchObject({ threadId: first.body.threadId, seq: 2 });
+
+  server.clock.advance(1_000);
+  await send(co.staff, { siteId: co.site.id }, 'In now');
+  server.clock.advance(1_000);
+  await send(co.client, { company: true }, 'Thank you');
+  const addressesOf = async person =>
+    (await threadsOf(person)).map(({ address }) => address);
+  expect(await addressesOf(co.client)).toEqual([{ company: true }]);
+  expect(await addressesOf(co.manager)).toEqual([
+    null,
+    { siteId: co.site.id },
+    { userId: co.staff.id },
+  ]);
+
+  const outsider = await co.addPerson('staff');
+  for (const [person, to, code] of [
+    [outsider, { userId: co.client.id }, 'not_found'],
+    [outsider, { siteId: co.site.id }, 'not_found'],
+    [outsider, { company: true }, 'forbidden'],
+    [co.client, { siteId: co.site.id }, 'forbidden'],
+    [co.staff, {}, 'nobody_chosen'],
+    [co.staff, { ...toManager, siteId: co.site.id }, 'one_audience_only'],
+  ]) {
+    expect((await send(person, to, 'Hi')).body.code).toBe(code);
+  }
 });
 
 test('people are offered, and can write to, only those whom the rules allow', async () => {
@@ -148,6 +188,14 @@ test('a contact who moves to another customer keeps only threads that they could
   expect(await threadsOf(co.client)).toMatchObject([
     { id: withManager.id, customerName: 'Other Customer' },
   ]);
+});
+
+test('a client who is hired no longer waits for a reply, and other managers lose the thread', async () => {
+  const thread = await startThread(co.client, co.manager);
+  await say(co.client, thread, 'Are you hiring?');
+  await change(co.client, { role: 'staff' });
+  expect((await co.manager.call(routes.countThreads)).waiting).toBe(0);
+  expect((await view(co.admin, thread)).status).toBe(404);
 });
 
 test('a direct thread closes while the other person is deactivated', async () => {

@@ -6,7 +6,11 @@ import type { BodyOf, Page, QueryOf } from '../../../core/contract/route';
 import { mapPage } from '../../services/database/paging';
 import { searchable } from '../../services/database/search';
 import { toBit } from '../../services/database/tables';
-import { managers, markChanged } from '../../services/events/audience';
+import {
+  everyone,
+  managers,
+  markChanged,
+} from '../../services/events/audience';
 import { announce } from '../../services/happenings';
 import { found, type Caller } from '../../services/work';
 import {
@@ -100,5 +104,9 @@ export async function editCustomer(
     await announce(caller, 'customerArchived', { customerId: id });
   }
   markChanged(caller, managers, 'customers', 'sites', 'users');
+  if (name !== before.name) {
+    markChanged(caller, everyone, 'threads');
+    markChanged(caller, { customerId: id }, 'me');
+  }
   return getCustomer(caller, id);
 }

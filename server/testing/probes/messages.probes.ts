@@ -50,10 +50,16 @@ export const messagesProbes: Probe[] = [
   inGroup(routes.markAnswered),
   inGroup(routes.listMessages, () => ({ query: {} })),
   inGroup(routes.sendMessage, () => ({ body: { text: 'On it' } })),
+  probe(routes.sendToAddress, ({ staff }) => ({
+    body: { to: { userId: staff.id }, text: 'Are you on your way?' },
+  })),
+  probe(routes.sendToAddress, ({ site }) => ({
+    body: { to: { siteId: site.id }, text: 'Use door B' },
+  })),
   inGroup(routes.markRead, () => ({ body: { seq: 1 } })),
   inGroup(routes.searchMessages, () => ({ query: { search: 'mop' } })),
   onOwnNotice(routes.editMessage, { text: 'Newer alarm code' }),
   onOwnNotice(routes.deleteMessage),
-  onOwnNotice(routes.acknowledgeNotice),
+  onOwnNotice(routes.acknowledgeNotice, {}),
   probe(routes.listPendingNotices, ({ staff }) => ({ as: staff })),
 ];

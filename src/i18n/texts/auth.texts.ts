@@ -50,7 +50,8 @@ export const { useTexts: useAuthTexts, translate: authText } = defineTexts(
       useEmail: 'Sign in with email instead',
       signOut: 'Sign out',
       signOutTitle: 'Sign out?',
-      signOutMessage: 'You will need a new code to sign in again.',
+      signOutMessage:
+        'Drafts on this device are erased, and you will need a new code to sign in again.',
       signOutWaiting_one:
         '{{count}} item has not been sent. It stays on this device, and is sent only when you sign in here again.',
       signOutWaiting_other:
@@ -104,7 +105,8 @@ export const { useTexts: useAuthTexts, translate: authText } = defineTexts(
       useEmail: 'Entrar con mi correo',
       signOut: 'Cerrar sesión',
       signOutTitle: '¿Cerrar sesión?',
-      signOutMessage: 'Necesitarás un código nuevo para volver a entrar.',
+      signOutMessage:
+        'Se borran los borradores de este dispositivo, y necesitarás un código nuevo para volver a entrar.',
       signOutWaiting_one:
         '{{count}} elemento no se ha enviado. Se queda en este dispositivo y solo se envía cuando vuelvas a entrar aquí.',
       signOutWaiting_other:

@@ -5,6 +5,9 @@ export const { useTexts: useConversationTexts } = defineTexts('conversation', {
     history: 'Conversation',
     emptyTitle: 'No messages yet',
     emptyHint: 'Write the first one below.',
+    offlineTitle: 'You can write with no signal',
+    offlineHint:
+      'It is sent when the signal is back, and earlier messages show then.',
     newMessages: 'New messages',
     toLatest: 'Go to the latest message',
     loadingOlder: 'Loading earlier messages',
@@ -69,6 +72,9 @@ export const { useTexts: useConversationTexts } = defineTexts('conversation', {
     history: 'Conversación',
     emptyTitle: 'Aún no hay mensajes',
     emptyHint: 'Escribe el primero abajo.',
+    offlineTitle: 'Puedes escribir sin señal',
+    offlineHint:
+      'Se envía cuando vuelva la señal, y entonces verás los mensajes anteriores.',
     newMessages: 'Mensajes nuevos',
     toLatest: 'Ir al último mensaje',
     loadingOlder: 'Cargando mensajes anteriores',

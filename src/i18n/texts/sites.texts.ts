@@ -44,6 +44,7 @@ export const { useTexts: useSiteTexts } = defineTexts('sites', {
       'Its future shifts are deleted and its labels stop working. Its history is kept.',
     archivedNote: 'This site is archived. Its history is kept.',
     restore: 'Restore site',
+    messageCrew: 'Message the crew',
     restored: 'Site restored',
   },
   es: {
@@ -88,6 +89,7 @@ export const { useTexts: useSiteTexts } = defineTexts('sites', {
       'Se eliminan sus turnos futuros y sus etiquetas dejan de servir. Su historial se conserva.',
     archivedNote: 'Este sitio está archivado. Su historial se conserva.',
     restore: 'Restaurar sitio',
+    messageCrew: 'Escribir al equipo',
     restored: 'Sitio restaurado',
   },
 });

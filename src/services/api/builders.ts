@@ -4,8 +4,6 @@ import type {
   QueryKey,
   QueryMeta,
 } from '@tanstack/react-query';
-import type { Paging } from '../../../core/contract/fields';
-import { limits } from '../../../core/contract/limits';
 import type { Page, ReplyOf, Route } from '../../../core/contract/route';
 import type { Topic } from '../../../core/contract/socket';
 import { notKeptOffline } from '../cache/persistence';
@@ -134,18 +132,4 @@ export function write<R extends Route>(
       throw error;
     }
   };
-}
-
-/** Every item of a list that is needed whole, such as for use with no network. */
-export async function readEveryPage<Item>(
-  readPage: (paging: Paging) => Promise<Page<Item>>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: Cursor;
-  do {
-    const page = await readPage({ limit: String(limits.largestPage), cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
 }

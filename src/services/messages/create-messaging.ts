@@ -6,6 +6,7 @@ import {
 import { limits } from '../../../core/contract/limits';
 import type { BodyOf, Page } from '../../../core/contract/route';
 import type { DataLayer } from '../data-layer/create-data-layer';
+import { createAddressBook, type AddressBook } from './address-book';
 import { createConversations, type Conversations } from './conversations';
 import { createLiveCache } from './live-cache';
 import { createReadPositions, type ReadPositions } from './read-positions';
@@ -21,12 +22,13 @@ type Edit = BodyOf<typeof routes.editMessage>;
 
 export interface Messaging extends Sending, Typing {
   threads: Threads;
+  addressBook: AddressBook;
   conversations: Conversations;
   pendingNotices: Fetched<Page<PendingNotice>>;
   markRead: ReadPositions['markRead'];
   editMessage(id: string, edit: Edit): Promise<void>;
   deleteMessage(id: string): Promise<void>;
-  /** Sends what was read offline, and stocks the latest threads for a cold start. */
+  /** Sends what was read offline, and stocks the latest threads and the address book for a cold start. */
   catchUp(): Promise<void>;
 }
 
@@ -37,6 +39,7 @@ export function createMessaging(layer: DataLayer): Messaging {
   const live = createLiveCache(queryClient);
   const threads = createThreads(layer, live);
   const conversations = createConversations(layer, live);
+  const addressBook = createAddressBook(layer);
   const positions = createReadPositions(layer, threads);
   const viewerId = (): string => session.getState().me?.id ?? '';
   cache.keepOffline(NOTICES);
@@ -70,6 +73,7 @@ export function createMessaging(layer: DataLayer): Messaging {
         await queryClient.prefetchQuery(conversations.options({ threadId }));
       }
     }
+    await addressBook.stockPeople();
   }
 
   realtime.subscribe('message.new', ({ message }) => receive(message));
@@ -81,6 +85,8 @@ export function createMessaging(layer: DataLayer): Messaging {
   realtime.subscribe('thread.removed', ({ threadId }) => {
     threads.forget(threadId);
     conversations.forget(threadId);
+    // Search results may be showing its messages.
+    layer.invalidateTopics(['threads']);
   });
   realtime.subscribe('read', ({ threadId, userId, seq }) => {
     threads.apply(threadId, newsOfReading(userId, seq, viewerId()));
@@ -91,9 +97,10 @@ export function createMessaging(layer: DataLayer): Messaging {
   realtime.onCatchUp(catchUp);
 
   return {
-    ...createSending(layer, receive, settleNotice),
+    ...createSending(layer, threads, receive, settleNotice),
     ...createTyping(realtime),
     threads,
+    addressBook,
     conversations,
     catchUp,
     markRead: positions.markRead,

@@ -2,7 +2,8 @@ export {
   acknowledgeNotice,
   deleteMessage,
   editMessage,
-  listedThreads,
+  heldStandIns,
+  keepStandIn,
   markRead,
   noteTyping,
   sendMessage,
@@ -11,13 +12,22 @@ export {
 export type { NewMessage } from './sending';
 export type { ShownMessage } from './shown-messages';
 export {
+  isStandIn,
+  lastingIdOf,
+  standInFor,
+  type Correspondent,
+} from './stand-ins';
+export {
   useConversation,
+  useHasUnsent,
   useLastUnsent,
   usePendingNotices,
   useTyping,
   type Conversation,
 } from './use-conversation';
 export {
+  useAddressBook,
+  useCrewsAtHand,
   useThread,
   useThreadCounts,
   useThreads,

@@ -12,7 +12,7 @@ export const {
   sendMessage,
 } = messaging;
 
-export const listedThreads = messaging.threads.listed;
+export const { keepStandIn, standIns: heldStandIns } = messaging.threads;
 
 /** For when this module loads after the socket has opened. */
 export function startMessaging(): void {

@@ -5,13 +5,20 @@ import {
 } from '../../../core/contract/messages.contract';
 import type { BodyOf } from '../../../core/contract/route';
 import { toIso } from '../../../core/rules/durations';
-import { contentOf, excerptOf, quoteOf } from '../../../core/rules/messages';
+import {
+  contentOf,
+  excerptOf,
+  quoteOf,
+  wordedAtOf,
+} from '../../../core/rules/messages';
 import { ApiError, isRefusal } from '../api/api-error';
 import { newRecordId } from '../api/record-id';
 import type { DataLayer } from '../data-layer/create-data-layer';
 import type { OutboxItem } from '../outbox/outbox-item';
 import { createQueuedWrite } from '../outbox/queued-write';
 import type { KeptPhoto, LocalPhoto } from '../storage/photo-store';
+import { addressOfStandIn, isStandIn, lastingIdOf } from './stand-ins';
+import type { Threads } from './threads';
 
 type MessageBody = BodyOf<typeof routes.sendMessage>;
 
@@ -27,20 +34,23 @@ export type QueuedMessage = OutboxItem<
   { title: string; threadId: string; replyTo: Quote | null }
 >;
 export type QueuedAcknowledgement = OutboxItem<
-  undefined,
+  BodyOf<typeof routes.acknowledgeNotice> | undefined,
   { title: string; messageId: string }
 >;
 
 export interface Sending {
-  /** Resolves with the message's id once it is on disk. */
+  /** To a thread or a stand-in. Resolves with the message's id once it is on disk. */
   sendMessage(threadId: string, message: NewMessage): Promise<string>;
   acknowledgeNotice(notice: Message): Promise<void>;
   queuedMessages(): readonly QueuedMessage[];
   queuedAcknowledgements(): readonly QueuedAcknowledgement[];
 }
 
+const laneOf = (threadId: string): string => `thread ${threadId}`;
+
 export function createSending(
   { outbox, realtime, photos, session }: DataLayer,
+  threads: Threads,
   onSent: (message: Message) => void,
   onAcknowledged: (notice: Message) => void,
 ): Sending {
@@ -48,7 +58,7 @@ export function createSending(
     { id, body, display: { threadId } }: QueuedMessage,
     overHttp: () => Promise<Message>,
   ): Promise<Message> {
-    if (!realtime.isOpen()) {
+    if (!realtime.isOpen() || isStandIn({ id: threadId })) {
       return overHttp();
     }
     const answer = await realtime
@@ -70,17 +80,21 @@ export function createSending(
     return overHttp();
   }
 
-  const messages = createQueuedWrite<
-    typeof routes.sendMessage,
-    QueuedMessage['display']
-  >(outbox, {
+  const asMessage = {
     kind: 'message',
-    route: routes.sendMessage,
     topics: [],
     stampsAttempts: true,
     deliver,
     onSent,
-  });
+  };
+  const messages = createQueuedWrite<
+    typeof routes.sendMessage,
+    QueuedMessage['display']
+  >(outbox, { ...asMessage, route: routes.sendMessage });
+  const addressed = createQueuedWrite<
+    typeof routes.sendToAddress,
+    QueuedMessage['display']
+  >(outbox, { ...asMessage, route: routes.sendToAddress });
   const acknowledgements = createQueuedWrite<
     typeof routes.acknowledgeNotice,
     QueuedAcknowledgement['display']
@@ -105,23 +119,28 @@ export function createSending(
         replyToId: replyTo?.id,
       };
       const language = session.getState().me?.language ?? 'en';
-      const { id } = await messages.enqueue(
-        { params: { id: threadId }, body },
-        {
-          lane: `thread ${threadId}`,
-          photos: kept ? [kept] : [],
-          display: {
-            threadId,
-            title: excerptOf(contentOf(body, language).text),
-            replyTo: replyTo ? quoteOf(replyTo) : null,
-          },
+      const to = addressOfStandIn(threadId);
+      const thread = threads.held(threadId);
+      const placement = {
+        lane: laneOf(threadId),
+        // What was written in the thread's stand-in goes first.
+        afterLanes: !to && thread?.address ? [laneOf(lastingIdOf(thread))] : [],
+        photos: kept ? [kept] : [],
+        display: {
+          threadId,
+          title: excerptOf(contentOf(body, language).text),
+          replyTo: replyTo ? quoteOf(replyTo) : null,
         },
-      );
+      };
+      const { id } = await (to
+        ? addressed.enqueue({ body: { ...body, to } }, placement)
+        : messages.enqueue({ params: { id: threadId }, body }, placement));
       return id;
     },
-    async acknowledgeNotice({ id, text }) {
+    async acknowledgeNotice(notice) {
+      const { id, text } = notice;
       await acknowledgements.enqueue(
-        { params: { id } },
+        { params: { id }, body: { wordedAt: wordedAtOf(notice) } },
         { lane: 'notices', display: { title: excerptOf(text), messageId: id } },
       );
     },

@@ -1,9 +1,10 @@
 import type { Message } from '../../../core/contract/messages.contract';
 import type { Me } from '../../../core/contract/people.contract';
 import { toIso } from '../../../core/rules/durations';
-import { contentOf } from '../../../core/rules/messages';
+import { contentOf, wordedAtOf } from '../../../core/rules/messages';
 import type { Failure } from '../api/api-error';
 import type { QueuedAcknowledgement, QueuedMessage } from './sending';
+import { lastingIdOf, type Addressed } from './stand-ins';
 
 /** One that is waiting or failed has `seq` 0. */
 export interface ShownMessage extends Message {
@@ -65,10 +66,25 @@ function asStored(
 }
 
 export function queuedAcknowledgementOf(
-  { id }: Message,
+  notice: Message,
   queued: readonly QueuedAcknowledgement[],
 ): QueuedAcknowledgement | undefined {
-  return queued.find(item => item.display.messageId === id && !item.refusal);
+  const wordedAt = wordedAtOf(notice);
+  return queued.find(
+    ({ display, body, refusal }) =>
+      display.messageId === notice.id &&
+      (body?.wordedAt ?? wordedAt) === wordedAt &&
+      !refusal,
+  );
+}
+
+/** Those written in a thread, or in its stand-in. */
+export function queuedIn(
+  thread: Addressed,
+  queued: readonly QueuedMessage[],
+): QueuedMessage[] {
+  const ids = [thread.id, lastingIdOf(thread)];
+  return queued.filter(({ display }) => ids.includes(display.threadId));
 }
 
 /** What the server has, then what still waits. A lost reply leaves a message in both. */

@@ -6,8 +6,11 @@ import {
   type ThreadCounts,
   type ThreadFilter,
 } from '../../../core/contract/threads.contract';
+import { requestToStart } from '../../../core/rules/messages';
+import { isRefusal } from '../api/api-error';
 import type { DataLayer } from '../data-layer/create-data-layer';
 import type { LiveCache } from './live-cache';
+import { addressOfStandIn, isStandIn, lastingIdOf } from './stand-ins';
 import type { ThreadNews } from './thread-news';
 
 const LIST = ['threads', 'list'];
@@ -33,8 +36,13 @@ export interface Threads {
   counts: Fetched<ThreadCounts>;
   /** Whichever copy the device holds. */
   held(id: string): Thread | undefined;
-  /** Those of the lists that the device holds. */
-  listed(): Thread[];
+  keepStandIn(standIn: Thread): void;
+  /** Asks the server for the id of the thread that a stand-in is for, starting it if need be. */
+  startFor(standInId: string): Fetched<string>;
+  /** That thread, if the device holds it. */
+  heldFor(standInId: string): Thread | undefined;
+  /** Those whose threads the device does not hold. */
+  standIns(): Thread[];
   /** Applies news to every copy of a thread, and fetches those that it cannot settle. */
   apply(id: string, news: ThreadNews, isWhole?: boolean): void;
   recount(unreadChange?: number): void;
@@ -86,8 +94,43 @@ export function createThreads(
     }
   }
 
+  const opened = (): Thread[] =>
+    live
+      .find(ONE)
+      .filter(({ state }) => !isRefusal(state.error))
+      .flatMap(({ state }) => (state.data as Thread | undefined) ?? []);
+
+  const real = (): Thread[] =>
+    [...live.find(LIST).flatMap(threadsIn), ...opened()].filter(
+      thread => !isStandIn(thread),
+    );
+
+  const heldFor = (standInId: string): Thread | undefined =>
+    real().find(thread => lastingIdOf(thread) === standInId);
+
   return {
     recount,
+    heldFor,
+    keepStandIn: standIn =>
+      void queryClient.setQueryData([...ONE, standIn.id], standIn),
+    standIns() {
+      const replaced = new Set(real().map(lastingIdOf));
+      return opened().filter(one => isStandIn(one) && !replaced.has(one.id));
+    },
+    startFor: standInId => ({
+      queryKey: ['thread for', standInId],
+      async queryFn() {
+        const body = requestToStart(addressOfStandIn(standInId) ?? {});
+        const thread = await client.call(routes.startThread, { body });
+        if (!heldFor(standInId)) {
+          // Stale, since news that came ahead of this reply had no copy to change.
+          queryClient.setQueryData([...ONE, thread.id], thread, {
+            updatedAt: 0,
+          });
+        }
+        return thread.id;
+      },
+    }),
     list: filter => ({
       queryKey: [...LIST, filter ?? 'all'],
       queryFn: ({ pageParam: cursor }) =>
@@ -106,7 +149,6 @@ export function createThreads(
     held: id =>
       queryClient.getQueryData<Thread>([...ONE, id]) ??
       live.find(LIST).flatMap(query => threadIn(query, id) ?? [])[0],
-    listed: () => live.find(LIST).flatMap(threadsIn),
     apply(id, news, isWhole = true) {
       for (const query of live.find([...ONE, id])) {
         const before = query.state.data as Thread | undefined;

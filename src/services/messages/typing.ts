@@ -5,6 +5,7 @@ import {
 } from '../data-layer/primitives/observable';
 import type { Timer } from '../data-layer/primitives/timing';
 import type { FrameOf, Realtime } from '../realtime/frame-hub';
+import { isStandIn } from './stand-ins';
 
 const ANNOUNCE_EVERY_MS = 3 * SECOND_MS;
 const SHOWN_FOR_MS = 5 * SECOND_MS;
@@ -49,7 +50,8 @@ export function createTyping(realtime: Realtime): Typing {
     noteTyping(threadId) {
       const at = Date.now();
       const isRecent = Math.abs(at - last.at) < ANNOUNCE_EVERY_MS;
-      if (threadId !== last.threadId || !isRecent) {
+      const isDue = threadId !== last.threadId || !isRecent;
+      if (isDue && !isStandIn({ id: threadId })) {
         last = { threadId, at };
         realtime.send({ type: 'typing', threadId });
       }

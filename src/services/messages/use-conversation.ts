@@ -5,11 +5,14 @@ import { isRefusal } from '../api/api-error';
 import { dataLayer } from '../data-layer/data-layer';
 import { useMe } from '../session';
 import { messaging } from './messaging';
+import type { QueuedMessage } from './sending';
 import {
   queuedAcknowledgementOf,
+  queuedIn,
   shownMessages,
   type ShownMessage,
 } from './shown-messages';
+import { isStandIn, type Addressed } from './stand-ins';
 import { endOf, firstSeqOf } from './transcript';
 
 const { conversations, typists } = messaging;
@@ -32,14 +35,21 @@ export interface Conversation {
   loadNewer(): Promise<void>;
 }
 
+function useQueuedMessages(): readonly QueuedMessage[] {
+  return useSyncExternalStore(onOutboxChange, messaging.queuedMessages);
+}
+
 export function useConversation(
-  threadId: string,
+  { id: threadId, address }: Addressed,
   aroundSeq?: number,
 ): Conversation {
   const me = useMe();
   const place = { threadId, aroundSeq };
-  const query = useQuery(conversations.options(place));
-  const queued = useSyncExternalStore(onOutboxChange, messaging.queuedMessages);
+  const query = useQuery({
+    ...conversations.options(place),
+    enabled: !isStandIn({ id: threadId }),
+  });
+  const queued = useQueuedMessages();
   const acknowledgements = useSyncExternalStore(
     onOutboxChange,
     messaging.queuedAcknowledgements,
@@ -54,11 +64,9 @@ export function useConversation(
   const hasNewer = Boolean(aroundSeq && held && endOf(held) < held.lastSeq);
   const stored = held?.messages;
   const messages = useMemo(() => {
-    const waiting = queued.filter(
-      ({ display }) => !hasNewer && display.threadId === threadId,
-    );
+    const waiting = hasNewer ? [] : queuedIn({ id: threadId, address }, queued);
     return shownMessages(stored ?? [], waiting, acknowledgements, me);
-  }, [stored, queued, acknowledgements, hasNewer, threadId, me]);
+  }, [stored, queued, acknowledgements, hasNewer, threadId, address, me]);
 
   // Scrolling asks many times before the next render.
   const isExtending = useRef(false);
@@ -84,12 +92,15 @@ export function useConversation(
 }
 
 /** A message of this thread that is still on the device: one that failed, or else the last. */
-export function useLastUnsent(threadId: string): ShownMessage | undefined {
-  const me = useMe();
-  const queued = useSyncExternalStore(onOutboxChange, messaging.queuedMessages);
-  const own = queued.filter(({ display }) => display.threadId === threadId);
-  const unsent = shownMessages([], own, [], me);
+export function useLastUnsent(thread: Addressed): ShownMessage | undefined {
+  const own = queuedIn(thread, useQueuedMessages());
+  const unsent = shownMessages([], own, [], useMe());
   return unsent.find(({ failure }) => failure) ?? unsent.at(-1);
+}
+
+export function useHasUnsent(): (thread: Addressed) => boolean {
+  const queued = useQueuedMessages();
+  return thread => queuedIn(thread, queued).length > 0;
 }
 
 /** The names of those typing in a thread. */

@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
-import { startMessaging, usePendingNotices } from '../../../services/messages';
-import { useCrewThreadsAtHand } from '../hooks/useCrewThreadsAtHand';
+import {
+  startMessaging,
+  useCrewsAtHand,
+  usePendingNotices,
+} from '../../../services/messages';
 
 export function MessagesBackground(): null {
   useEffect(startMessaging, []);
   // Keeps them on the device, for a clock-in with no signal.
   usePendingNotices();
-  useCrewThreadsAtHand();
+  useCrewsAtHand();
   return null;
 }

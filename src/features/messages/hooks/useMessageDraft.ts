@@ -1,6 +1,11 @@
 import type { Message } from '../../../../core/contract/messages.contract';
+import type { Thread } from '../../../../core/contract/threads.contract';
 import type { QuickPhrase } from '../../../../core/rules/messages';
-import { sendMessage, type NewMessage } from '../../../services/messages';
+import {
+  lastingIdOf,
+  sendMessage,
+  type NewMessage,
+} from '../../../services/messages';
 import { drafts, useDraft, type KeptPhoto } from '../../../services/storage';
 
 export interface MessageDraft {
@@ -19,21 +24,22 @@ const BLANK: MessageDraft = {
   notice: null,
 };
 
-const keyOf = (threadId: string): string => `message ${threadId}`;
+/** A draft's id is its thread's `lastingIdOf`. */
+const keyOf = (draftId: string): string => `message ${draftId}`;
 
-export function draftOf(threadId: string): MessageDraft {
-  return drafts.get<MessageDraft>(keyOf(threadId)) ?? BLANK;
+export function draftOf(draftId: string): MessageDraft {
+  return drafts.get<MessageDraft>(keyOf(draftId)) ?? BLANK;
 }
 
-export function useMessageDraft(threadId: string): MessageDraft {
-  return useDraft(keyOf(threadId), BLANK).draft;
+export function useMessageDraft(draftId: string): MessageDraft {
+  return useDraft(keyOf(draftId), BLANK).draft;
 }
 
 export function changeDraft(
-  threadId: string,
+  draftId: string,
   changes: Partial<MessageDraft>,
 ): void {
-  drafts.set(keyOf(threadId), { ...draftOf(threadId), ...changes });
+  drafts.set(keyOf(draftId), { ...draftOf(draftId), ...changes });
 }
 
 export function hasContent({ text, photos }: MessageDraft): boolean {
@@ -59,19 +65,20 @@ function messagesOf(draft: MessageDraft, phrase?: QuickPhrase): NewMessage[] {
 
 /** Empties the composer at once. What the disk then refuses is put back. */
 export async function sendDraft(
-  threadId: string,
+  thread: Thread,
   phrase?: QuickPhrase,
 ): Promise<void> {
-  let unsent = draftOf(threadId);
-  drafts.remove(keyOf(threadId));
+  const draftId = lastingIdOf(thread);
+  let unsent = draftOf(draftId);
+  drafts.remove(keyOf(draftId));
   try {
     for (const message of messagesOf(unsent, phrase)) {
-      await sendMessage(threadId, message);
+      await sendMessage(thread.id, message);
       unsent = { ...BLANK, photos: unsent.photos.slice(1) };
     }
   } catch (error) {
-    const typedSince = draftOf(threadId).text;
-    changeDraft(threadId, { ...unsent, text: unsent.text + typedSince });
+    const typedSince = draftOf(draftId).text;
+    changeDraft(draftId, { ...unsent, text: unsent.text + typedSince });
     throw error;
   }
 }

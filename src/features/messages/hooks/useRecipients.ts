@@ -3,13 +3,26 @@ import type {
   Crew,
   Recipient,
 } from '../../../../core/contract/threads.contract';
+import { foldText, searchWords } from '../../../../core/rules/search-text';
 import { useCommonTexts } from '../../../i18n';
 import { messagesApi } from '../../../services/api/endpoints/messages.api';
+import { useAddressBook } from '../../../services/messages';
 import { rowsOf, type ListQuery } from '../../../shared/components/list';
 import type { Picked } from '../../../shared/components/pickers';
 import { joinDetails } from '../../../shared/components/ui';
 
 export type PickedPerson = Picked & Pick<Recipient, 'customerId'>;
+
+/** The address book's answer, which serves until the server gives its own. */
+function lookUp<Entry extends { name: string }>(
+  entries: Entry[] | undefined,
+  search: string,
+): Entry[] | undefined {
+  const words = searchWords(search);
+  return entries?.filter(({ name }) =>
+    words.every(word => foldText(name).includes(word)),
+  );
+}
 
 /** Those whom the viewer may write to, narrowed by `isOffered`. */
 export function useRecipients(
@@ -17,11 +30,15 @@ export function useRecipients(
   isOffered: (person: Recipient) => boolean = () => true,
 ): ListQuery<Recipient> {
   const query = useInfiniteQuery(messagesApi.recipients({ query: { search } }));
-  return { ...query, data: query.data && rowsOf(query.data).filter(isOffered) };
+  const { people } = useAddressBook();
+  const rows = query.data ? rowsOf(query.data) : lookUp(people, search);
+  return { ...query, data: rows?.filter(isOffered) };
 }
 
 export function useCrews(search: string): ListQuery<Crew> {
-  return useInfiniteQuery(messagesApi.crews({ query: { search } }));
+  const query = useInfiniteQuery(messagesApi.crews({ query: { search } }));
+  const { crews } = useAddressBook();
+  return { ...query, data: query.data ?? lookUp(crews, search) };
 }
 
 export function usePersonOption(): (person: Recipient) => PickedPerson {

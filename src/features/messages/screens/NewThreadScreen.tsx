@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useThreadTexts } from '../../../i18n/texts/threads.texts';
+import type { Correspondent } from '../../../services/messages';
 import { replaceScreen } from '../../../services/navigation';
 import { useMe } from '../../../services/session';
 import { RecordList } from '../../../shared/components/list';
@@ -9,13 +10,13 @@ import {
   RowGroup,
   SegmentedTabs,
 } from '../../../shared/components/ui';
-import { useAction, useDebounced } from '../../../shared/hooks';
+import { useDebounced } from '../../../shared/hooks';
 import {
   useCrews,
   usePersonOption,
   useRecipients,
 } from '../hooks/useRecipients';
-import { openThread, type ThreadRequest } from '../open-thread';
+import { openThreadWith } from '../open-thread';
 
 interface ChoicesProps {
   top?: ReactElement;
@@ -24,10 +25,13 @@ interface ChoicesProps {
     onChange: (value: string) => void;
     placeholder: string;
   };
-  onStart: (request: ThreadRequest) => void;
 }
 
-function People({ onStart, ...toolbar }: ChoicesProps): ReactElement {
+function writeTo(correspondent: Correspondent): void {
+  openThreadWith(correspondent, replaceScreen);
+}
+
+function People(toolbar: ChoicesProps): ReactElement {
   const t = useThreadTexts();
   const isClient = useMe().role === 'client';
   const optionOf = usePersonOption();
@@ -44,7 +48,7 @@ function People({ onStart, ...toolbar }: ChoicesProps): ReactElement {
                 icon="domain"
                 label={t('toCompany')}
                 detail={t('toCompanyHint')}
-                onPress={() => onStart({ toCompany: true })}
+                onPress={() => writeTo('company')}
               />
             )}
             <MenuRow
@@ -60,7 +64,7 @@ function People({ onStart, ...toolbar }: ChoicesProps): ReactElement {
         title: t('nobody'),
         hint: t('nobodyHint'),
       }}
-      onOpen={({ id }) => onStart({ memberIds: [id] })}
+      onOpen={writeTo}
       card={person => ({
         leading: <Avatar name={person.name} />,
         title: person.name,
@@ -70,7 +74,7 @@ function People({ onStart, ...toolbar }: ChoicesProps): ReactElement {
   );
 }
 
-function Crews({ onStart, ...toolbar }: ChoicesProps): ReactElement {
+function Crews(toolbar: ChoicesProps): ReactElement {
   const t = useThreadTexts();
   return (
     <RecordList
@@ -82,7 +86,7 @@ function Crews({ onStart, ...toolbar }: ChoicesProps): ReactElement {
         title: t('noCrews'),
         hint: t('noCrewsHint'),
       }}
-      onOpen={({ siteId }) => onStart({ siteId })}
+      onOpen={writeTo}
       card={({ name }) => ({
         icon: 'map-marker-outline',
         tone: 'green',
@@ -98,9 +102,6 @@ export function NewThreadScreen(): ReactElement {
   const isClient = useMe().role === 'client';
   const [tab, setTab] = useState<'people' | 'crews'>('people');
   const [value, onChange] = useState('');
-  const [start] = useAction((request: ThreadRequest) =>
-    openThread(request, replaceScreen),
-  );
   const tabs = (['people', 'crews'] as const).map(each => ({
     value: each,
     label: t(each),
@@ -114,7 +115,6 @@ export function NewThreadScreen(): ReactElement {
         )
       }
       search={{ value, onChange, placeholder: t('searchPeople') }}
-      onStart={start}
     />
   );
 }

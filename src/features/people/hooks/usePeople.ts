@@ -1,11 +1,18 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import type {
   Customer,
   peopleRoutes,
   User,
 } from '../../../../core/contract/people.contract';
-import type { QueryOf } from '../../../../core/contract/route';
+import type { Page, QueryOf } from '../../../../core/contract/route';
+import { isRefusal } from '../../../services/api/api-error';
+import { itemsOf } from '../../../services/api/builders';
 import { peopleApi } from '../../../services/api/endpoints/people.api';
+import { queryClient } from '../../../services/cache';
 import type { ListQuery, QueryLike } from '../../../shared/components/list';
 
 export function usePeople(
@@ -16,6 +23,22 @@ export function usePeople(
 
 export function usePerson(id: string): QueryLike<User> {
   return useQuery(peopleApi.user({ params: { id } }));
+}
+
+/** Falls back on the directory's copy, so that someone can be phoned with no data signal. */
+export function usePersonAtHand(id: string): QueryLike<User> {
+  const query = usePerson(id);
+  const listed = (): User | undefined =>
+    queryClient
+      .getQueriesData<InfiniteData<Page<User>>>({
+        queryKey: peopleApi.users.key,
+      })
+      .flatMap(([, data]) => itemsOf(data))
+      .find(person => person.id === id);
+  return {
+    ...query,
+    data: isRefusal(query.error) ? undefined : (query.data ?? listed()),
+  };
 }
 
 export function useCustomers(

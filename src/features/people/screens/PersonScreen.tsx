@@ -21,13 +21,12 @@ import {
   RowGroup,
   StatusTag,
 } from '../../../shared/components/ui';
-import { useAction } from '../../../shared/hooks';
 import { space } from '../../../theme';
 import { openThreadWith } from '../../messages';
 import { PersonManagement } from '../components/PersonManagement';
 import { RelatedSites } from '../components/RelatedRows';
 import { composeMail, dial } from '../contact-links';
-import { usePerson } from '../hooks/usePeople';
+import { usePersonAtHand } from '../hooks/usePeople';
 import { phoneText } from '../phone-text';
 
 function PersonPage({ person }: { person: User }): ReactElement {
@@ -36,7 +35,6 @@ function PersonPage({ person }: { person: User }): ReactElement {
   const titles = useScheduleTitles();
   const clockTitles = useClockTitles();
   const me = useMe();
-  const [write] = useAction(() => openThreadWith(person.id));
   const { id, name, phone, email, active, customerId, customerName } = person;
   const isManager = me.role === 'manager';
   return (
@@ -86,7 +84,7 @@ function PersonPage({ person }: { person: User }): ReactElement {
             <Button
               icon="message-outline"
               label={t('message')}
-              onPress={write}
+              onPress={() => openThreadWith(person)}
               style={styles.contact}
             />
           )}
@@ -123,7 +121,7 @@ function PersonPage({ person }: { person: User }): ReactElement {
 export function PersonScreen(): ReactElement {
   const { userId } = useScreenParams<'Person'>();
   return (
-    <Loaded query={usePerson(userId)}>
+    <Loaded query={usePersonAtHand(userId)}>
       {person => <PersonPage person={person} />}
     </Loaded>
   );

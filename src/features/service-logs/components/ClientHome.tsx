@@ -5,7 +5,6 @@ import { useLogTexts } from '../../../i18n/texts/service-logs.texts';
 import { useCompany } from '../../../services/session';
 import { Hero } from '../../../shared/components/layout';
 import { Button } from '../../../shared/components/ui';
-import { useAction } from '../../../shared/hooks';
 import { openCompanyThread } from '../../messages';
 import { useServiceSummary } from '../hooks/useLogs';
 import { LogList } from './LogList';
@@ -16,7 +15,6 @@ function ClientHero(): ReactElement {
   const t = useLogTexts();
   const { name } = useCompany();
   const summary = useServiceSummary();
-  const [write, isOpening] = useAction(openCompanyThread);
   return (
     <Hero
       icon="check-decagram-outline"
@@ -27,8 +25,7 @@ function ClientHero(): ReactElement {
           variant="onHero"
           icon="message-text-outline"
           label={t('write')}
-          busy={isOpening}
-          onPress={write}
+          onPress={openCompanyThread}
         />
       }
       counts={[

@@ -7,7 +7,6 @@ import { Page, Row, Section } from '../../../shared/components/layout';
 import { Loaded } from '../../../shared/components/list';
 import { PhotoStrip } from '../../../shared/components/photos';
 import { Button, Callout } from '../../../shared/components/ui';
-import { useAction } from '../../../shared/hooks';
 import { openCompanyThread } from '../../messages';
 import { LogNotes } from '../components/LogNotes';
 import { RecordHead } from '../components/RecordHead';
@@ -24,7 +23,6 @@ function LogPage({ log, onRefresh }: LogPageProps): ReactElement {
   const t = useLogTexts();
   const { role } = useMe();
   const [savePdf, isSaving] = useSavePdf(log);
-  const [write, isOpening] = useAction(openCompanyThread);
   const release = useRelease(log.id);
   const isHeld = log.status === 'held';
   return (
@@ -67,8 +65,7 @@ function LogPage({ log, onRefresh }: LogPageProps): ReactElement {
             variant="secondary"
             icon="message-text-outline"
             label={t('write')}
-            busy={isOpening}
-            onPress={write}
+            onPress={openCompanyThread}
           />
         )}
         {role === 'manager' && log.visit && (

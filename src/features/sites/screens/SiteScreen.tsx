@@ -20,6 +20,7 @@ import {
   Fact,
 } from '../../../shared/components/ui';
 import { SiteChecklists } from '../../checklists';
+import { openThreadWith } from '../../messages';
 import { useSiteArchive } from '../hooks/useSiteArchive';
 import { positionText } from '../hooks/useSiteForm';
 import { useSite } from '../hooks/useSites';
@@ -32,6 +33,8 @@ function SitePage({ site }: { site: Site }): ReactElement {
   const toggleArchived = useSiteArchive(site);
   const { id: siteId, archived, sop } = site;
   const isManaged = isManager && !archived;
+  // The SOP goes to the same people: managers, and those who work here.
+  const isCrewMember = sop !== undefined && !archived;
   return (
     <Page>
       {archived && (
@@ -75,6 +78,14 @@ function SitePage({ site }: { site: Site }): ReactElement {
             onPress={() => openScreen('NewShift', { siteId })}
           />
         </Row>
+      )}
+      {isCrewMember && (
+        <Button
+          variant="secondary"
+          icon="message-outline"
+          label={t('messageCrew')}
+          onPress={() => openThreadWith({ siteId, name: site.name })}
+        />
       )}
       {isManager && (
         <Button

@@ -3,8 +3,9 @@ import {
   suppliesRoutes,
   type NamedItem,
 } from '../../../../core/contract/supplies.contract';
-import { pagedRead, read, readEveryPage, write } from '../builders';
+import { pagedRead, read, write } from '../builders';
 import { callApi } from '../calls';
+import { readEveryPage } from '../every-page';
 
 export const inventoryApi = {
   orders: pagedRead('inventory', routes.listSupplyOrders),

@@ -2,8 +2,9 @@ import { queryOptions } from '@tanstack/react-query';
 import { suppliesRoutes as routes } from '../../../../core/contract/supplies.contract';
 import { keepOffline, queryClient } from '../../cache';
 import { defineQueuedWrite } from '../../outbox';
-import { pagedRead, read, readEveryPage, write } from '../builders';
+import { pagedRead, read, write } from '../builders';
 import { callApi } from '../calls';
+import { readEveryPage } from '../every-page';
 
 export const suppliesApi = {
   items: pagedRead('inventory', routes.listSupplyItems),

@@ -14,8 +14,8 @@ import type { FencedSite } from '../../../../core/rules/clock/place';
 import { snapshotOf } from '../../../../core/rules/clock/snapshot';
 import { keepOffline, queryClient } from '../../cache';
 import { defineQueuedWrite } from '../../outbox';
-import { readEveryPage } from '../builders';
 import { callApi } from '../calls';
+import { readEveryPage } from '../every-page';
 
 /** Punches and claims share it, so that the server learns of them in order. */
 export const PUNCH_LANE = 'punches';

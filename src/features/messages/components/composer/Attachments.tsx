@@ -17,19 +17,19 @@ import { changeDraft, type MessageDraft } from '../../hooks/useMessageDraft';
 import { QuoteBox } from '../conversation/QuoteBox';
 
 interface AttachmentsProps {
-  threadId: string;
+  draftId: string;
   draft: MessageDraft;
 }
 
 /** What will go with the text. */
 export function Attachments({
-  threadId,
+  draftId,
   draft: { urgent, replyTo, photos },
 }: AttachmentsProps): ReactElement {
   const t = useConversationTexts();
   const [remove] = useAction((at: number) => {
     const removed = photos[at];
-    changeDraft(threadId, { photos: photos.filter(one => one !== removed) });
+    changeDraft(draftId, { photos: photos.filter(one => one !== removed) });
     return removed && dropPhoto(removed);
   });
   return (
@@ -47,7 +47,7 @@ export function Attachments({
           <IconButton
             icon="close"
             label={t('cancelReply')}
-            onPress={() => changeDraft(threadId, { replyTo: null })}
+            onPress={() => changeDraft(draftId, { replyTo: null })}
           />
         </Row>
       )}
@@ -64,17 +64,17 @@ export function Attachments({
 }
 
 interface NoticeOptionsProps {
-  threadId: string;
+  draftId: string;
   notice: NonNullable<MessageDraft['notice']>;
 }
 
 export function NoticeOptions({
-  threadId,
+  draftId,
   notice,
 }: NoticeOptionsProps): ReactElement {
   const t = useConversationTexts();
   const change = (changes: Partial<typeof notice>): void =>
-    changeDraft(threadId, { notice: { ...notice, ...changes } });
+    changeDraft(draftId, { notice: { ...notice, ...changes } });
   return (
     <Column gap="xs" style={styles.inset}>
       <TextBox

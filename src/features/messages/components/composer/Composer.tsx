@@ -5,7 +5,7 @@ import type { Thread } from '../../../../../core/contract/threads.contract';
 import type { QuickPhrase } from '../../../../../core/rules/messages';
 import { describeRefusal } from '../../../../i18n';
 import { useConversationTexts } from '../../../../i18n/texts/conversation.texts';
-import { noteTyping } from '../../../../services/messages';
+import { lastingIdOf, noteTyping } from '../../../../services/messages';
 import { keepPhoto, type LocalPhoto } from '../../../../services/storage';
 import { GrowingInput } from '../../../../shared/components/chat';
 import { Row } from '../../../../shared/components/layout';
@@ -42,19 +42,16 @@ interface ComposerProps {
   onSend: () => void;
 }
 
-function Writing({
-  thread: { id },
-  input,
-  onSend,
-}: ComposerProps): ReactElement {
+function Writing({ thread, input, onSend }: ComposerProps): ReactElement {
   const t = useConversationTexts();
   const format = useFormat();
   const isWide = useIsWide();
-  const draft = useMessageDraft(id);
+  const draftId = lastingIdOf(thread);
+  const draft = useMessageDraft(draftId);
   const [attach] = useAction(async (picked: LocalPhoto[]) => {
     for (const photo of picked) {
       const kept = await keepPhoto(photo);
-      changeDraft(id, { photos: [...draftOf(id).photos, kept] });
+      changeDraft(draftId, { photos: [...draftOf(draftId).photos, kept] });
     }
   });
   const chooser = usePhotoChooser(attach, PHOTOS_AT_ONCE);
@@ -73,13 +70,13 @@ function Writing({
       : chooser.problem;
 
   function send(phrase?: QuickPhrase): void {
-    sendDraft(id, phrase).catch(toastRefusal);
+    sendDraft(thread, phrase).catch(toastRefusal);
     onSend();
   }
 
   function sendWritten(): void {
     // The stored draft, which a first tap has emptied before a second is drawn.
-    const written = draftOf(id);
+    const written = draftOf(draftId);
     if (hasContent(written) && extra <= 0) {
       send();
     }
@@ -101,12 +98,12 @@ function Writing({
   return (
     <>
       <QuickStrip
-        threadId={id}
+        draftId={draftId}
         isUrgent={draft.urgent}
         isNotice={!!draft.notice}
         onPhrase={hasContent(draft) || draft.notice ? undefined : sendPhrase}
       />
-      <Attachments threadId={id} draft={draft} />
+      <Attachments draftId={draftId} draft={draft} />
       {!!problem && <Callout tone="red" message={problem} />}
       <Row gap="xs" align="flex-end">
         <IconButton
@@ -130,8 +127,8 @@ function Writing({
           autoFocus={isWide}
           onEnter={isWide ? sendWritten : undefined}
           onChangeText={text => {
-            changeDraft(id, { text });
-            noteTyping(id);
+            changeDraft(draftId, { text });
+            noteTyping(thread.id);
           }}
         />
         <IconButton
@@ -143,7 +140,9 @@ function Writing({
           style={styles.send}
         />
       </Row>
-      {draft.notice && <NoticeOptions threadId={id} notice={draft.notice} />}
+      {draft.notice && (
+        <NoticeOptions draftId={draftId} notice={draft.notice} />
+      )}
     </>
   );
 }

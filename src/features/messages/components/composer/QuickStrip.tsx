@@ -14,7 +14,7 @@ import { colors, corners, space, tones } from '../../../../theme';
 import { changeDraft } from '../../hooks/useMessageDraft';
 
 interface QuickStripProps {
-  threadId: string;
+  draftId: string;
   isUrgent: boolean;
   isNotice: boolean;
   /** Left out while something else is being written. */
@@ -23,7 +23,7 @@ interface QuickStripProps {
 
 /** The marks that a message can carry, then the phrases that go with one tap. */
 function Strip({
-  threadId,
+  draftId,
   isUrgent,
   isNotice,
   onPhrase,
@@ -44,7 +44,7 @@ function Strip({
         icon="alert-outline"
         label={t('urgent')}
         active={isUrgent}
-        onPress={() => changeDraft(threadId, { urgent: !isUrgent })}
+        onPress={() => changeDraft(draftId, { urgent: !isUrgent })}
       />
       {role === 'manager' && (
         <Pill
@@ -53,7 +53,7 @@ function Strip({
           label={t('notice')}
           active={isNotice}
           onPress={() =>
-            changeDraft(threadId, {
+            changeDraft(draftId, {
               notice: isNotice
                 ? null
                 : { spanishText: '', asksAcknowledgement: true },

@@ -3,8 +3,11 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { limits } from '../../../../../core/contract/limits';
 import type { Thread } from '../../../../../core/contract/threads.contract';
-import type { ShownMessage } from '../../../../services/messages';
-import { showInPane } from '../../../../services/navigation';
+import { lastingIdOf, type ShownMessage } from '../../../../services/messages';
+import {
+  showInPane,
+  useSetScreenParams,
+} from '../../../../services/navigation';
 import { network } from '../../../../services/network';
 import { KeyboardSafeView } from '../../../../shared/components/layout';
 import { changeDraft } from '../../hooks/useMessageDraft';
@@ -26,18 +29,32 @@ function openingPlace({ unreadCount, readSeq }: Thread, at?: string): Place {
 
 interface OpenThreadProps {
   thread: Thread;
+  /** The id in the screen's address, which may be a stand-in's. */
+  askedId: string;
   at?: string;
 }
 
-function OpenThread({ thread, at }: OpenThreadProps): ReactElement {
+function OpenThread({ thread, askedId, at }: OpenThreadProps): ReactElement {
   const input = useRef<TextInput>(null);
   const [place, setPlace] = useState(() => openingPlace(thread, at));
   const goTo = (next: Omit<Place, 'turn'>): void =>
     setPlace(({ turn }) => ({ ...next, turn: turn + 1 }));
   const isAtEnd = useRef(true);
+  const isFocused = useIsFocused();
+  // No banner announces a message in the thread that is open.
+  useEffect(
+    () => (isFocused ? showInPane(`messages/${thread.id}`) : undefined),
+    [isFocused, thread.id],
+  );
+  const setParams = useSetScreenParams<'Thread'>();
+  useEffect(() => {
+    if (askedId !== thread.id) {
+      setParams({ threadId: thread.id });
+    }
+  }, [askedId, thread.id, setParams]);
 
   function reply(replyTo: ShownMessage): void {
-    changeDraft(thread.id, { replyTo });
+    changeDraft(lastingIdOf(thread), { replyTo });
     input.current?.focus();
   }
 
@@ -46,6 +63,7 @@ function OpenThread({ thread, at }: OpenThreadProps): ReactElement {
       <ThreadHeading thread={thread} />
       <KeyboardSafeView>
         <History
+          key={thread.id}
           {...{ thread, place, goTo }}
           onAtEndChange={value => (isAtEnd.current = value)}
           onReply={thread.closure ? undefined : reply}
@@ -64,16 +82,17 @@ export function ConversationPane({
   threadId,
   at,
 }: AppScreens['Thread']): ReactElement {
-  const isFocused = useIsFocused();
-  // No banner announces a message in the thread that is open.
-  useEffect(
-    () => (isFocused ? showInPane(`messages/${threadId}`) : undefined),
-    [isFocused, threadId],
-  );
   return (
     <View style={styles.pane}>
-      <WithThread key={`${threadId} ${at}`} threadId={threadId}>
-        {thread => <OpenThread thread={thread} at={at} />}
+      <WithThread threadId={threadId}>
+        {thread => (
+          // The keyboard stays open while a stand-in gives way to its thread.
+          <OpenThread
+            key={`${lastingIdOf(thread)} ${at}`}
+            {...{ thread, at }}
+            askedId={threadId}
+          />
+        )}
       </WithThread>
     </View>
   );

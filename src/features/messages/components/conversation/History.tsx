@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Thread } from '../../../../../core/contract/threads.contract';
 import { useConversationTexts } from '../../../../i18n/texts/conversation.texts';
 import {
+  isStandIn,
   useConversation,
   type ShownMessage,
 } from '../../../../services/messages';
+import { useIsOffline } from '../../../../services/network';
 import { Scrollback } from '../../../../shared/components/chat';
 import { NotLoaded } from '../../../../shared/components/list';
 import { BlankState } from '../../../../shared/components/ui';
@@ -44,7 +46,7 @@ export function History({
   onReply,
 }: HistoryProps): ReactElement {
   const t = useConversationTexts();
-  const conversation = useConversation(thread.id, place.aroundSeq);
+  const conversation = useConversation(thread, place.aroundSeq);
   const { messages, hasOlder, hasNewer, loadFailure } = conversation;
   const [isAtFoot, setAtFoot] = useState(true);
   const isAtEnd = isAtFoot && !hasNewer;
@@ -79,19 +81,28 @@ export function History({
   const sought =
     place.soughtSeq && messages.find(({ seq }) => seq === place.soughtSeq);
   const startAtId = sought ? sought.id : place.turn === 0 ? lineId : undefined;
-  const isUnloaded = conversation.isLoading || !!conversation.error;
+  const isOffline = useIsOffline();
+  const isUnloaded = isStandIn(thread)
+    ? !thread.closure
+    : conversation.isLoading || !!conversation.error;
 
   return (
     <View style={styles.history}>
       {messages.length === 0 || (place.aroundSeq && conversation.isLoading) ? (
         <View style={styles.blank}>
-          {isUnloaded ? (
+          {isUnloaded && !isOffline ? (
             <NotLoaded rows={3} query={{ ...conversation, data: undefined }} />
+          ) : isOffline ? (
+            <BlankState
+              icon="cloud-off-outline"
+              title={t('offlineTitle')}
+              hint={t('offlineHint')}
+            />
           ) : (
             <BlankState
               icon="message-text-outline"
               title={t('emptyTitle')}
-              hint={t('emptyHint')}
+              hint={thread.closure ? undefined : t('emptyHint')}
             />
           )}
         </View>

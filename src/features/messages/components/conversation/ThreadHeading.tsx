@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Thread } from '../../../../../core/contract/threads.contract';
 import { useThreadTexts } from '../../../../i18n/texts/threads.texts';
+import { isStandIn } from '../../../../services/messages';
 import {
   openScreen,
   TitleBarActions,
@@ -24,7 +25,7 @@ export function ThreadHeading({ thread }: ThreadHeadingProps): ReactElement {
   const isWide = useIsWide();
   const title = useThreadTitles()(thread);
   useScreenTitle(isWide ? undefined : title);
-  const details = (
+  const details = !isStandIn(thread) && (
     <IconButton
       icon="information-outline"
       label={t('details')}
@@ -41,7 +42,7 @@ export function ThreadHeading({ thread }: ThreadHeadingProps): ReactElement {
         <AppText variant="heading" level={2} numberOfLines={1}>
           {title}
         </AppText>
-        {thread.kind !== 'direct' && (
+        {thread.kind !== 'direct' && !isStandIn(thread) && (
           <AppText variant="detail" ink="secondary" numberOfLines={1}>
             {thread.members.map(({ name }) => name).join(', ')}
           </AppText>

@@ -5,7 +5,11 @@ import type { Thread } from '../../../../../core/contract/threads.contract';
 import { excerptOf, previewOf } from '../../../../../core/rules/messages';
 import { useConversationTexts } from '../../../../i18n/texts/conversation.texts';
 import { useThreadTexts } from '../../../../i18n/texts/threads.texts';
-import { useLastUnsent, useTyping } from '../../../../services/messages';
+import {
+  lastingIdOf,
+  useLastUnsent,
+  useTyping,
+} from '../../../../services/messages';
 import { useMe } from '../../../../services/session';
 import { Column, Row } from '../../../../shared/components/layout';
 import {
@@ -32,10 +36,11 @@ function Said({ thread, message, lines = 1 }: SaidProps): ReactElement {
   const t = useThreadTexts();
   const me = useMe();
   const preview = previewOf(message, useReader());
+  const isNamedByTitle = useThreadTitles()(thread) === message.senderName;
   const speaker =
     message.senderId === me.id
       ? t('you')
-      : thread.kind !== 'direct' && message.senderName;
+      : !isNamedByTitle && message.senderName;
   return (
     <AppText
       variant="detail"
@@ -53,8 +58,8 @@ function LatestLine({ thread }: { thread: Thread }): ReactElement {
   const t = useThreadTexts();
   const words = useConversationTexts();
   const typists = useTyping(thread.id);
-  const unsent = useLastUnsent(thread.id);
-  const draft = useMessageDraft(thread.id).text.trim();
+  const unsent = useLastUnsent(thread);
+  const draft = useMessageDraft(lastingIdOf(thread)).text.trim();
   const line = {
     variant: 'detail',
     numberOfLines: 1,

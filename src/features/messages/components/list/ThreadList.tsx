@@ -17,12 +17,8 @@ import {
   rowsOf,
 } from '../../../../shared/components/list';
 import { Button, type BlankStateProps } from '../../../../shared/components/ui';
-import {
-  useAction,
-  useDebounced,
-  useIsWide,
-  useNow,
-} from '../../../../shared/hooks';
+import { useDebounced, useIsWide, useNow } from '../../../../shared/hooks';
+import { useListedThreads } from '../../hooks/useListedThreads';
 import { useMessageSearch } from '../../hooks/useMessageSearch';
 import { useThreadTitles } from '../../hooks/useReader';
 import { openCompanyThread } from '../../open-thread';
@@ -51,7 +47,6 @@ export function ThreadList({
   const now = useNow();
   const titleFor = useThreadTitles();
   const counts = useThreadCounts();
-  const [writeToCompany, isStarting] = useAction(openCompanyThread);
   const [filter, setFilter] = useState<ThreadFilter | 'all'>('all');
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
@@ -59,6 +54,7 @@ export function ThreadList({
   const threads = useThreads(
     isSearching || filter === 'all' ? undefined : filter,
   );
+  const listed = useListedThreads(rowsOf(threads.data), filter === 'all');
   const hits = useMessageSearch(search);
 
   const starts = searchWords(search);
@@ -69,7 +65,7 @@ export function ThreadList({
     return starts.every(start => words.some(word => word.startsWith(start)));
   };
   const entries: Entry[] = [
-    ...rowsOf(threads.data)
+    ...listed
       .filter(thread => !isSearching || isNamed(thread))
       .map(thread => ({ thread })),
     ...rowsOf(hits.data),
@@ -121,8 +117,7 @@ export function ThreadList({
           <Button
             icon="domain"
             label={t('toCompany')}
-            busy={isStarting}
-            onPress={writeToCompany}
+            onPress={openCompanyThread}
           />
         )
       }
