@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { WalkedArea } from '../../../../core/contract/bids.contract';
+import { foldText } from '../../../../core/rules/search-text';
 import { useBidTexts } from '../../../i18n/texts/bids.texts';
 import { Column } from '../../../shared/components/layout';
 import { Fact, joinDetails } from '../../../shared/components/ui';
@@ -12,7 +13,7 @@ export function AreaLines({ areas }: { areas: WalkedArea[] }): ReactElement {
   const labelOf = ({ name, type }: WalkedArea): string => {
     const known = areaTypes.find(each => each === type);
     const kind = known ? t(`type_${known}`) : type;
-    return joinDetails(name, kind !== name && kind);
+    return joinDetails(name, !foldText(name).includes(foldText(kind)) && kind);
   };
   return (
     <Column>

@@ -55,7 +55,7 @@ function TemplateForm({ siteId, template }: TemplateFormProps): ReactElement {
             form={form}
             areas={rowsOf(areas.data)}
             header={
-              <FormGroup title={t('details')}>
+              <FormGroup title={template?.siteName ?? t('details')}>
                 <TextField form={form} name="name" label={t('name')} />
                 <SwitchField
                   form={form}
