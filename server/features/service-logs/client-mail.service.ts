@@ -22,15 +22,13 @@ const words: InEachLanguage<MailWords> = {
     one: siteName => `Your service record for ${siteName}`,
     several: count => `${count} new service records`,
     progress: ({ itemsDone, itemsDue }) => `${itemsDone} of ${itemsDue} done`,
-    closing:
-      'See the times and photos here. You can switch this email off in Settings.',
+    closing: 'You can switch this email off in Settings. See what was done:',
   },
   es: {
     one: siteName => `Tu registro de servicio de ${siteName}`,
     several: count => `${count} registros de servicio nuevos`,
     progress: ({ itemsDone, itemsDue }) => `${itemsDone} de ${itemsDue} hechas`,
-    closing:
-      'Aquí puedes ver las horas y las fotos. Puedes desactivar este correo en Ajustes.',
+    closing: 'Puedes desactivar este correo en Ajustes. Mira lo que se hizo:',
   },
 };
 

@@ -26,7 +26,7 @@ export const { useTexts: useLogTexts } = defineTexts('service-logs', {
     complete_other: 'All {{count}} tasks done',
     progress: '{{done}} of {{total}} done',
     service: 'Service performed',
-    visited: 'Crew on site',
+    visited: 'Visit made',
     held: 'Not released',
     heldTitle: 'The client cannot see this yet',
     heldHint:
@@ -97,7 +97,7 @@ export const { useTexts: useLogTexts } = defineTexts('service-logs', {
     complete_other: 'Las {{count}} tareas hechas',
     progress: '{{done}} de {{total}} hechas',
     service: 'Servicio realizado',
-    visited: 'Personal en el sitio',
+    visited: 'Visita realizada',
     held: 'Sin publicar',
     heldTitle: 'El cliente aún no puede ver esto',
     heldHint:
