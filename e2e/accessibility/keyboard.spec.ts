@@ -49,6 +49,35 @@ test('tabs, menus, tables and pickers work by keyboard, and Back returns the foc
   await expect(row).toBeFocused();
 });
 
+test('arrows, Home and End move among tabs and options, and choose nothing', async ({
+  openAs,
+}) => {
+  const page = await openAs('manager', { width: 1280 });
+  const expectMove = async (key, target) => {
+    await page.keyboard.press(key);
+    await expect(target).toBeFocused();
+  };
+  await tabTo(tab(page, 'Today'));
+  await expectMove('ArrowLeft', tab(page, 'More'));
+  await expectMove('ArrowRight', tab(page, 'Today'));
+  await expectMove('End', tab(page, 'More'));
+  await expectMove('ArrowLeft', tab(page, 'Inventory'));
+  await expect(page).toHaveURL(/today/);
+  await page.keyboard.press('Enter');
+
+  await tabTo(tab(page, 'Requests'));
+  await expectMove('ArrowRight', tab(page, 'Orders'));
+  await screenshot(page, 'focus-tab');
+  await expectMove('Home', tab(page, 'Requests'));
+
+  const options = page.getByRole('radiogroup').getByRole('radio');
+  await tabTo(options.first());
+  await expectMove('ArrowRight', options.nth(1));
+  await expect(options.nth(1)).not.toBeChecked();
+  await page.keyboard.press('Space');
+  await expect(options.nth(1)).toBeChecked();
+});
+
 test('a form, message actions and the photo viewer work by keyboard', async ({
   demo,
   openAs,

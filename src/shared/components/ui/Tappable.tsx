@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, sizes } from '../../../theme';
+import { choiceKeys } from './choice-keys';
 
 export interface TappableProps extends Omit<
   PressableProps,
@@ -20,8 +21,6 @@ export interface TappableProps extends Omit<
   children?: ReactNode | ((isLit: boolean) => ReactNode);
 }
 
-const WORKED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
-
 /** The base of all that can be pressed: a 48-point target that shows hover and press. */
 export function Tappable({
   role = 'button',
@@ -34,16 +33,6 @@ export function Tappable({
 }: TappableProps): ReactElement {
   const [isHovered, setHovered] = useState(false);
 
-  // In a browser, Pressable answers the space bar for buttons only.
-  const keyboard = WORKED_BY_SPACE.includes(role) && {
-    onKeyDown: (event: { key?: string; preventDefault: () => void }): void => {
-      if (event.key === ' ' && !disabled) {
-        event.preventDefault();
-        onPress?.();
-      }
-    },
-  };
-
   return (
     <Pressable
       role={role}
@@ -51,7 +40,7 @@ export function Tappable({
       onPress={() => onPress?.()}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      {...keyboard}
+      {...(!disabled && choiceKeys(role, onPress))}
       {...rest}
       style={({ pressed }) => [
         styles.target,
