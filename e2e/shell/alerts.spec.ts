@@ -1,7 +1,7 @@
 import { alertPeople, selectUserByEmail } from '../../server/features/people';
 import { enterCompany } from '../../server/services/company-scope';
 import { beginWork } from '../../server/services/work';
-import { expect, screenshot, test } from '../support';
+import { button, expect, screenshot, shown, test } from '../support';
 
 const words = { title: 'Your shift moved', body: 'Now at 7:00 PM' };
 
@@ -42,6 +42,34 @@ test('an alert shows as a banner, which opens its screen', async ({
   await banner.click();
   await expect(page).toHaveURL('/app/settings');
 });
+
+for (const width of [390, 1280]) {
+  test(`at ${width} a banner leaves Back clear, also under the offline notice`, async ({
+    server,
+    company,
+    openAs,
+  }) => {
+    const page = await openAs(company.staff, { width, path: 'settings' });
+    const banner = page.getByRole('status').getByRole('button').last();
+    const gapFromBack = async () => {
+      const { x, y } = await banner.boundingBox();
+      const back = await button(page, 'Back').boundingBox();
+      return Math.max(x - back.x - back.width, y - back.y - back.height);
+    };
+    await repeatedly(
+      () => alertStaff(server, company),
+      () => expect(banner).toBeVisible({ timeout: 500 }),
+    );
+    expect(await gapFromBack()).toBeGreaterThan(0);
+
+    await page.cutNetwork();
+    await shown(page, /offline/i).waitFor();
+    await page.getByRole('radio', { name: 'Español' }).click();
+    await expect(banner).toContainText('connection');
+    expect(await gapFromBack()).toBeGreaterThan(0);
+    await screenshot(page, 'alert-offline');
+  });
+}
 
 test('in the background it is a system notification, which opens its screen', async ({
   server,

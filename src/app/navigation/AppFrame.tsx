@@ -1,10 +1,11 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { SyncBanner, useSyncNotice } from '../../features/outbox';
+import { keepToastsBelow } from '../../shared/components/ui';
 import { useIsWide } from '../../shared/hooks';
 import { colors } from '../../theme';
 import { TopBar } from './TopBar';
@@ -23,10 +24,18 @@ export function AppFrame({ children }: AppFrameProps): ReactElement {
     () => ({ ...insets, top: insets.top - taken }),
     [insets, taken],
   );
+  useEffect(() => () => keepToastsBelow(0), []);
   return (
-    <View style={[styles.frame, { paddingTop: taken }]}>
-      {isWide && <TopBar />}
-      {notice && <SyncBanner notice={notice} />}
+    <View style={styles.frame}>
+      <View
+        style={{ paddingTop: taken }}
+        onLayout={({ nativeEvent }) =>
+          keepToastsBelow(nativeEvent.layout.height)
+        }
+      >
+        {isWide && <TopBar />}
+        {notice && <SyncBanner notice={notice} />}
+      </View>
       <SafeAreaInsetsContext value={insetsLeft}>
         {children}
       </SafeAreaInsetsContext>

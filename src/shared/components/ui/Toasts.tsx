@@ -1,4 +1,9 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   type MessageComponentProps,
@@ -90,6 +95,20 @@ export function dismissToast(): void {
   latest = undefined;
 }
 
+let screenTop = 0;
+const movers = new Set<() => void>();
+
+function watchScreenTop(move: () => void): () => void {
+  movers.add(move);
+  return () => movers.delete(move);
+}
+
+/** Told where screens begin, under the top bar and any banner. */
+export function keepToastsBelow(top: number): void {
+  screenTop = top;
+  movers.forEach(move => move());
+}
+
 function ToastCard(props: MessageComponentProps): ReactElement {
   const {
     message,
@@ -122,11 +141,16 @@ function ToastCard(props: MessageComponentProps): ReactElement {
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   const isWide = useIsWide();
+  const barsEnd = useSyncExternalStore(watchScreenTop, () => screenTop);
   const flash = useRef<FlashMessage>(null);
   useEffect(() => (flash.current ? addHost(flash.current) : undefined), []);
   return (
     <View
-      style={[styles.host, { marginTop: top }, isWide && styles.underTopBar]}
+      style={[
+        styles.host,
+        { marginTop: Math.max(top, barsEnd) },
+        !isWide && styles.underTitleBar,
+      ]}
     >
       <View style={styles.column}>
         <FlashMessage
@@ -152,8 +176,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  // At a desk the tabs are at the top, and must stay within reach.
-  underTopBar: { top: sizes.touch + space.xl },
+  // On a phone it is as wide as the bar, and would cover Back.
+  underTitleBar: { top: sizes.touch + space.lg },
   column: { flex: 1, width: '100%', maxWidth: 440, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',

@@ -18,4 +18,10 @@ export { SegmentedTabs } from './SegmentedTabs';
 export { StatusTag, type StatusTagProps } from './StatusTag';
 export { Tappable } from './Tappable';
 export { Timeline, type TimelineStep } from './Timeline';
-export { dismissToast, toast, ToastHost, toastRefusal } from './Toasts';
+export {
+  dismissToast,
+  keepToastsBelow,
+  toast,
+  ToastHost,
+  toastRefusal,
+} from './Toasts';
