@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ChecklistArea } from '../../../../core/contract/checklists.contract';
 import { Refusal } from '../../../../core/contract/refusal';
 import { wordingOf } from '../../../../core/rules/checklists/wording';
@@ -9,7 +9,6 @@ import { Dialog } from '../../../shared/components/dialog';
 import { usePhotoChooser } from '../../../shared/components/photos';
 import { QrScanner } from '../../../shared/components/scanner';
 import { Button, Callout } from '../../../shared/components/ui';
-import { corners } from '../../../theme';
 import type { ChecklistWork } from '../hooks/useChecklistWork';
 
 interface StepDialogProps {
@@ -41,9 +40,7 @@ function ScanStep({ work }: Pick<StepDialogProps, 'work'>): ReactElement {
           />
         </View>
       )}
-      <View style={styles.camera}>
-        <QrScanner onCode={take} />
-      </View>
+      <QrScanner onCode={take} />
       {item && (
         <Button
           variant="secondary"
@@ -130,7 +127,3 @@ export function StepDialog({
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  camera: { height: 320, overflow: 'hidden', borderRadius: corners.feature },
-});

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCommonTexts } from '../../../i18n';
 import { useDeviceTexts } from '../../../i18n/texts/device.texts';
 import {
@@ -8,7 +8,6 @@ import {
   type CameraProblem,
 } from '../../../services/camera';
 import { colors, corners, space } from '../../../theme';
-import { centred } from '../layout';
 import { PermissionHelp } from '../permissions';
 import { AppText, BlankState, IconButton } from '../ui';
 
@@ -44,19 +43,15 @@ export function QrScanner({ onCode, paused }: QrScannerProps): ReactElement {
       setCamera(undefined);
       setProblem(undefined);
     };
-    return (
-      <ScrollView contentContainerStyle={[centred('form'), styles.problem]}>
-        {problem === 'denied' ? (
-          <PermissionHelp permission="camera" onRetry={retry} />
-        ) : (
-          <BlankState
-            icon="camera-off-outline"
-            title={t(`${problem}_title`)}
-            hint={t(`${problem}_hint`)}
-            action={{ label: common('retry'), onPress: retry }}
-          />
-        )}
-      </ScrollView>
+    return problem === 'denied' ? (
+      <PermissionHelp permission="camera" onRetry={retry} />
+    ) : (
+      <BlankState
+        icon="camera-off-outline"
+        title={t(`${problem}_title`)}
+        hint={t(`${problem}_hint`)}
+        action={{ label: common('retry'), onPress: retry }}
+      />
     );
   }
 
@@ -101,15 +96,14 @@ const LINE = 4;
 
 const styles = StyleSheet.create({
   scanner: {
-    flex: 1,
-    minHeight: 280,
+    height: 320,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
     overflow: 'hidden',
+    borderRadius: corners.feature,
     backgroundColor: colors.black,
   },
-  problem: { padding: space.gutter },
   frame: {
     height: '55%',
     maxHeight: 240,
