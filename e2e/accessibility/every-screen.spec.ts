@@ -1,8 +1,8 @@
 import { isInAudience } from '../../src/services/navigation/registry';
-import { expect, screenshot } from '../support';
+import { expect } from '../support';
 import { addressesFor } from './addresses';
 import { test } from './demo-test';
-import { flawsOf } from './flaws';
+import { inspect } from './flaws';
 import { registeredScreens } from './registered-screens';
 
 const SCREENS_PER_TEST = 25;
@@ -14,11 +14,6 @@ const tours = [
   { role: 'staff', width: 390, language: 'es' },
   { role: 'client', width: 1280, language: 'en' },
 ];
-
-async function inspect(page, name) {
-  await screenshot(page, name);
-  expect.soft(await flawsOf(page), name).toEqual([]);
-}
 
 for (const { role, ...device } of tours) {
   const screens = registeredScreens.filter(({ access }) =>

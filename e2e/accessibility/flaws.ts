@@ -1,3 +1,4 @@
+import { expect, screenshot } from '../support';
 import { seriousViolations } from '../support/inspect';
 
 /** Runs in the page, so it can use nothing from outside itself. */
@@ -69,4 +70,10 @@ export async function flawsOf(page) {
     ...(await page.evaluate(findFlaws)),
     ...(await seriousViolations(page)),
   ];
+}
+
+/** A flaw fails the test only at its end, so that one tour lists them all. */
+export async function inspect(page, name) {
+  await screenshot(page, name.replace(/\W+/g, '-'));
+  expect.soft(await flawsOf(page), name).toEqual([]);
 }

@@ -5,7 +5,9 @@ const isDrawn = async (): Promise<boolean> => {
   await document.fonts.ready;
   await new Promise(requestAnimationFrame);
   await new Promise(requestAnimationFrame);
-  const spinners = document.querySelectorAll(
+  // A button may stay busy for as long as its question is open.
+  const top = document.querySelector('[role=dialog]') ?? document;
+  const spinners = top.querySelectorAll(
     '[role=progressbar]:not([aria-valuenow])',
   );
   return (
