@@ -43,12 +43,16 @@ export interface Company extends CompanySettings {
   billingUrl: string | null;
 }
 
+const weekStartsOn = number().integer().min(1).max(7);
+
 export const newCompany = shape({
   name: filledText().required(),
   timezone: filledText(64).required(),
   adminName: filledText().required(),
   adminEmail: emailAddress().required(),
   language: choice(languages),
+  overtimeRule: choice(overtimeRules),
+  weekStartsOn,
 });
 
 export const companyRoutes = {
@@ -78,7 +82,7 @@ export const companyRoutes = {
     body: shape({
       name: filledText(),
       timezone: filledText(64),
-      weekStartsOn: number().integer().min(1).max(7),
+      weekStartsOn,
       dayStartsAt: timeOfDay(),
       overtimeRule: choice(overtimeRules),
       graceMinutes: number().integer().min(0).max(120),

@@ -140,7 +140,7 @@ test('the language chosen at sign-in becomes the account’s', async ({
     .toMatchObject({ language: 'es' });
 });
 
-test('the first-run link creates the company, in the device’s time zone', async ({
+test('the first-run link creates the company, in the device’s time zone and with the overtime rule that must be chosen', async ({
   server,
   newDevice,
 }) => {
@@ -159,8 +159,12 @@ test('the first-run link creates the company, in the device’s time zone', asyn
 
   await field(page, 'Your email').fill('zoe@example.com');
   await button(page, 'Create company').click();
+  await expect(page.getByText('Check the marked')).toBeVisible();
+  await page.getByRole('radio', { name: 'California' }).click();
+  await button(page, 'Create company').click();
   await expect(page).toHaveURL('/app/today');
   await expect(page).toHaveTitle('Today · Summit Cleaning');
   await page.goto('/app/settings/company');
   await expect(page.getByText('America/Denver')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'California' })).toBeChecked();
 });

@@ -77,6 +77,7 @@ test('an owner at a desk sets up a company and prints its labels', async ({
   await test.step('creates the company', async () => {
     await page.goto(await issueSetupLink(beginWork(server.platform)));
     await field(page, 'Company name').fill('Summit Cleaning');
+    await page.getByRole('radio', { name: 'Over 40 h a week' }).click();
     await field(page, 'Your name').fill('Zoë Muñoz');
     await field(page, 'Your email').fill('zoe@example.com');
     await screenshot(page, 'owner-01-company');

@@ -1,7 +1,8 @@
-import { Argument, type Command } from 'commander';
+import { Argument, Option, type Command } from 'commander';
 import { requireInput } from '../../core/contract/check-input';
 import {
   newCompany,
+  overtimeRules,
   subscriptionStatuses,
   type SubscriptionStatus,
 } from '../../core/contract/company.contract';
@@ -93,6 +94,11 @@ export function addAccountCommands(program: Command): void {
     .requiredOption('--timezone <zone>', 'such as America/Chicago')
     .requiredOption('--admin-name <name>')
     .requiredOption('--admin-email <email>')
+    .addOption(
+      new Option('--overtime-rule <rule>', 'weekly40 unless given').choices(
+        overtimeRules,
+      ),
+    )
     .action(create);
   company.command('list').description('list the companies').action(list);
 

@@ -49,6 +49,8 @@ export async function createCompany(
     adminName,
     adminEmail,
     language,
+    overtimeRule = 'weekly40',
+    weekStartsOn = 1,
   }: InferType<typeof newCompany>,
 ): Promise<{ companyId: string; adminId: string }> {
   const companyId = randomUUID();
@@ -58,9 +60,9 @@ export async function createCompany(
     name,
     timezone: canonicalTimezone(timezone),
     subscriptionStatus: 'active',
-    weekStartsOn: 1,
+    weekStartsOn,
     dayStartsAt: '00:00',
-    overtimeRule: 'weekly40',
+    overtimeRule,
     graceMinutes: 10,
     staffClientThreads: 1,
     createdAt: work.now,

@@ -42,6 +42,7 @@ export const { useTexts: useCompanyTexts } = defineTexts('company', {
     overtime_none: 'None',
     overtime_weekly40: 'Over 40 h a week',
     overtime_california: 'California',
+    overtimeHint: 'Choose the rule that applies where your cleaners work.',
     overtimeHint_none: 'All hours are regular.',
     overtimeHint_weekly40:
       'Hours past 40 in a week, at all sites together, are overtime.',
@@ -97,6 +98,7 @@ export const { useTexts: useCompanyTexts } = defineTexts('company', {
     overtime_none: 'Ninguna',
     overtime_weekly40: 'Más de 40 h por semana',
     overtime_california: 'California',
+    overtimeHint: 'Elige la regla que se aplica donde trabaja tu personal.',
     overtimeHint_none: 'Todas las horas son regulares.',
     overtimeHint_weekly40:
       'Las horas que pasen de 40 en una semana, sumando todos los sitios, son extra.',

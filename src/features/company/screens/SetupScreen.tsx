@@ -9,6 +9,7 @@ import {
   LanguageChoice,
   type LinkScreenProps,
 } from '../../auth';
+import { OvertimeFields } from '../components/OvertimeFields';
 import { zoneOptions } from '../time-zones';
 import { useSetupForm } from '../hooks/useSetupForm';
 
@@ -41,6 +42,7 @@ export function SetupScreen({ link, onDone }: LinkScreenProps): ReactElement {
         hint={t('timezoneHint')}
         options={zones}
       />
+      <OvertimeFields form={form} />
       <TextField
         form={form}
         name="adminName"
