@@ -130,6 +130,14 @@ export const stockRoutes = {
     body: shape({ lines: orderLines }),
     reply: replies<SupplyOrder>(),
   }),
+  undoSupplyReceipt: route({
+    method: 'POST',
+    path: '/supply-orders/:id/undo-receipt',
+    summary:
+      'Take what was received back out of stock, unless any of it was counted since. The order is open again.',
+    access: 'manager',
+    reply: replies<SupplyOrder>(),
+  }),
   listStock: route({
     method: 'GET',
     path: '/stock',

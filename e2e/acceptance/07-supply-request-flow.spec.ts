@@ -23,7 +23,7 @@ test('7. Supply request flow', async ({ company, openAs }) => {
   await requestSupplies(cleaner, 'Paper towels', '5');
   await expect(shown(cleaner, 'Pending')).toBeVisible();
 
-  await expect(shown(manager, '5 case')).toBeVisible();
+  await expect(shown(manager, '5 cases')).toBeVisible();
   await expectAccessible(manager);
   await screenshot(manager, 'supply-requests');
   await button(manager, 'Approve Paper towels').click();
@@ -46,7 +46,7 @@ test('7. Supply request flow', async ({ company, openAs }) => {
 
   await button(manager, 'Back').click();
   await tab(manager, 'Stock').click();
-  await expect(shown(manager, '7 case')).toBeVisible();
+  await expect(shown(manager, '7 cases')).toBeVisible();
   await expect(shown(cleaner, 'Delivered')).toBeVisible();
   const requests = await company.staff.call(
     inventoryRoutes.listSupplyRequests,

@@ -24,12 +24,12 @@ test('8. Reconciliation', async ({ company, openAs }) => {
   await expectAccessible(page);
   await button(page, 'Save count').click();
 
-  await expect(shown(page, 'Expected 20 · Counted 17 case')).toBeVisible();
+  await expect(shown(page, 'Expected 20 · Counted 17 cases')).toBeVisible();
   await expect(shown(page, 'Variance −3')).toBeVisible();
   await screenshot(page, 'count');
   await button(page, 'Back').click();
   await expect(shown(page, '1 variance')).toBeVisible();
   await tab(page, 'Stock').click();
-  await expect(shown(page, '17 case')).toBeVisible();
+  await expect(shown(page, '17 cases')).toBeVisible();
   expect([await towels.level(), await soap.level()]).toEqual([17, 4]);
 });

@@ -26,11 +26,11 @@ test('a cleaner requests from a cold start with no signal, corrects it and sees 
   await page.restoreNetwork();
   await expect(shown(page, /Acme Tower · Hand soap is archived/)).toBeVisible();
 
-  await button(page, /^Paper towels 2.5 case .* Pending/).click();
+  await button(page, /^Paper towels 2.5 cases .* Pending/).click();
   await button(page, 'Edit request').click();
   await input(page, 'Quantity').fill('3');
   await button(page, 'Save').click();
-  await expect(shown(page, '3 case')).toBeVisible();
+  await expect(shown(page, '3 cases')).toBeVisible();
 
   const manager = await openAs(company.manager, { path: 'inventory' });
   await button(manager, 'Reject Paper towels').click();
@@ -80,4 +80,27 @@ test('a manager adds an item, is asked again when stock moves under a count, and
   await page.getByRole('dialog').getByText('Undo count').last().click();
   await expect(shown(page, 'Undone')).toBeVisible();
   expect(await towels.level()).toBe(25);
+});
+
+test('a manager undoes a wrong receipt and receives what really came', async ({
+  company,
+  openAs,
+}) => {
+  const towels = await addSupply(company);
+  const { id } = await towels.deliver(50);
+  const page = await openAs(company.manager, {
+    path: `inventory/orders/${id}`,
+  });
+  await button(page, 'Undo receipt').click();
+  await screenshot(page, 'undo-receipt');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Undo receipt' })
+    .click();
+  await button(page, 'Receive order').click();
+  await input(page, 'Paper towels').fill('1');
+  await button(page, 'Add to stock').click();
+  await expect(shown(page, 'Ordered: 50 cases')).toBeVisible();
+  await expect(shown(page, /^1 case$/)).toBeVisible();
+  expect(await towels.level()).toBe(1);
 });

@@ -94,7 +94,7 @@ test('a manager runs an evening from a phone, then closes payroll at a desk', as
     await screenshot(phone, 'manager-12-received');
     await pressIn(phone, 'Back');
     await tab(phone, 'Stock').click();
-    await expect(shown(phone, '4 case')).toBeVisible();
+    await expect(shown(phone, '4 cases')).toBeVisible();
     await screenshot(phone, 'manager-13-stock');
   });
 

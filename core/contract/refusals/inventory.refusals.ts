@@ -32,8 +32,13 @@ export const inventoryRefusals = {
   },
   order_received: {
     status: 422,
-    en: 'This order was already received. To correct the stock, count it.',
-    es: 'Este pedido ya se recibió. Para corregir las existencias, haz un conteo.',
+    en: 'This order was already received. To correct it, undo the receipt.',
+    es: 'Este pedido ya se recibió. Para corregirlo, deshaz la recepción.',
+  },
+  receipt_counted: {
+    status: 422,
+    en: '{{itemName}} was counted at {{siteName}} after this order came. Undo that count first, or correct the stock with a new one.',
+    es: '{{itemName}} se contó en {{siteName}} después de recibir este pedido. Deshaz primero ese conteo o corrige las existencias con uno nuevo.',
   },
   order_cancelled: {
     status: 422,

@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { stockRoutes } from '../../../core/contract/inventory.contract';
 import type { Page, QueryOf } from '../../../core/contract/route';
 import type { NamedItem } from '../../../core/contract/supplies.contract';
+import type { Shelf } from '../../../core/rules/stock';
 import { readPage } from '../../services/database/paging';
 import type { Tables } from '../../services/database/tables';
 import type { CompanyScope } from '../../services/work';
@@ -78,6 +79,23 @@ export function selectCountLines(
     .where('countId', 'in', ['', ...counts.map(({ id }) => id)])
     .orderBy('supplyItems.sortName')
     .orderBy('supplyItems.id')
+    .execute();
+}
+
+export function selectShelvesCountedSince(
+  { db, companyId }: CompanyScope,
+  siteIds: readonly string[],
+  since: number,
+): Promise<Shelf[]> {
+  return db
+    .selectFrom('reconciliations')
+    .innerJoin('countLines', 'countLines.countId', 'reconciliations.id')
+    .select(['siteId', 'itemId'])
+    .distinct()
+    .where('companyId', '=', companyId)
+    .where('siteId', 'in', siteIds)
+    .where('undone', '=', 0)
+    .where('countedAt', '>=', since)
     .execute();
 }
 

@@ -8,6 +8,7 @@ import {
   editOrder,
   placeOrder,
   receiveOrder,
+  undoReceipt,
 } from './orders.service';
 import {
   answerRequest,
@@ -88,6 +89,9 @@ export const inventoryEndpoints = [
   ),
   serve(routes.receiveSupplyOrder, (caller, { params, body }) =>
     receiveOrder(caller, params.id, body.lines),
+  ),
+  serve(routes.undoSupplyReceipt, (caller, { params }) =>
+    undoReceipt(caller, params.id),
   ),
 
   serve(routes.listStock, (caller, { query }) => listStock(caller, query)),

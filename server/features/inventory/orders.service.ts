@@ -8,6 +8,7 @@ import type { BodyOf } from '../../../core/contract/route';
 import { shelfKey, sumByShelf, toThousandths } from '../../../core/rules/stock';
 import { lockCompany } from '../../services/company-scope';
 import { found, type Caller } from '../../services/work';
+import { selectShelvesCountedSince } from './counts.queries';
 import { requireDistinctLines } from './distinct-lines';
 import type { OrderRow } from './inventory.tables';
 import { getOrder } from './order-reads.service';
@@ -172,5 +173,49 @@ export async function receiveOrder(
       ...line,
       receivedThousandths: amountOf(line),
     })),
+  });
+}
+
+/** A later count has already set the stock right, and taking the delivery out again would spoil it. */
+async function requireUncounted(
+  caller: Caller,
+  lines: readonly NamedOrderLine[],
+  since: number,
+): Promise<void> {
+  const siteIds = lines.map(({ siteId }) => siteId);
+  const counted = new Set(
+    (await selectShelvesCountedSince(caller, siteIds, since)).map(shelfKey),
+  );
+  const line = lines.find(
+    each => each.receivedThousandths !== 0 && counted.has(shelfKey(each)),
+  );
+  if (line) {
+    const { itemName, siteName } = line;
+    throw new Refusal('receipt_counted', { itemName, siteName });
+  }
+}
+
+export async function undoReceipt(
+  caller: Caller,
+  id: string,
+): Promise<SupplyOrder> {
+  await lockCompany(caller);
+  const order = found(await selectOrder(caller, id));
+  if (order.receivedAt === null) {
+    return getOrder(caller, id);
+  }
+  const lines = await selectOrderLines(caller, [order]);
+  await requireUncounted(caller, lines, order.receivedAt);
+  await moveStock(
+    caller,
+    lines.map(line => ({
+      ...line,
+      thousandths: -(line.receivedThousandths ?? 0),
+    })),
+  );
+  const status = order.placedAt === null ? 'draft' : 'placed';
+  return saveOrder(caller, {
+    order: { ...order, status, receivedAt: null },
+    lines: lines.map(line => ({ ...line, receivedThousandths: null })),
   });
 }

@@ -1,4 +1,5 @@
 import { fromThousandths } from '../../../core/rules/stock';
+import { unitFor } from '../../../core/rules/supply-units';
 import { managers, markChanged } from '../../services/events/audience';
 import type { Caller } from '../../services/work';
 import { alertPeople, selectUsers } from '../people';
@@ -43,7 +44,8 @@ export async function tellAnswer(
   const others = authors.filter(({ id }) => id !== caller.userId);
   const { en, es } = titles[answer];
   for (const request of requests) {
-    const amount = `${fromThousandths(request.thousandths)} ${request.unit}`;
+    const qty = fromThousandths(request.thousandths);
+    const amount = `${qty} ${unitFor(qty, request.unit)}`;
     const body = [request.itemName, amount, request.siteName, reason]
       .filter(Boolean)
       .join(' · ');

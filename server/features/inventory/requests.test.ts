@@ -113,7 +113,7 @@ test('each new answer reaches the cleaner once, in their language', async () => 
 
   expect((await socket.next('alert')).alert).toMatchObject({
     title: 'Se rechazó tu solicitud de insumos',
-    body: 'Paper towels · 5 case · Acme Tower · Hay en el sótano',
+    body: 'Paper towels · 5 cases · Acme Tower · Hay en el sótano',
     path: 'inventory',
   });
   expect((await socket.next('alert')).alert.title).toMatch(/aprobó/);

@@ -131,6 +131,43 @@ test('an order is received with the quantities that came, at the costs it was pl
   ]);
 });
 
+test('a wrong receipt is undone, once, and the order received again', async () => {
+  const order = await towels.order(5);
+  await act(routes.placeSupplyOrder, order);
+  await towels.count({ counted: 2 });
+  server.clock.advance(1_000);
+  const receive = qty =>
+    act(routes.receiveSupplyOrder, order, {
+      lines: [{ siteId: company.site.id, itemId: towels.item.id, qty }],
+    });
+  await receive(50);
+
+  const undo = () => act(routes.undoSupplyReceipt, order);
+  await Promise.all([undo(), undo()]);
+  expect((await act(routes.getSupplyOrder, order)).body).toMatchObject({
+    status: 'placed',
+    receivedAt: null,
+    total: '122.50',
+  });
+  expect(await towels.level()).toBe(2);
+  await receive(5);
+  expect(await towels.level()).toBe(7);
+});
+
+test('a receipt stands while a later count of its item does', async () => {
+  const order = await towels.deliver(50);
+  const count = await towels.count({ counted: 5 });
+  expect((await act(routes.undoSupplyReceipt, order)).body.code).toBe(
+    'receipt_counted',
+  );
+  expect(await towels.level()).toBe(5);
+  await act(routes.undoReconciliation, count);
+  expect((await act(routes.undoSupplyReceipt, order)).body.status).toBe(
+    'draft',
+  );
+  expect(await towels.level()).toBe(0);
+});
+
 test('a count opened at 20 is asked again against 25 when 5 arrive meanwhile', async () => {
   const itemId = towels.item.id;
   await towels.deliver(20);

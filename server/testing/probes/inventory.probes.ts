@@ -55,6 +55,7 @@ export const inventoryProbes: Probe[] = [
   onOrder(routes.placeSupplyOrder),
   onOrder(routes.cancelSupplyOrder),
   onOrder(routes.receiveSupplyOrder),
+  on(supply => supply.deliver(5))(routes.undoSupplyReceipt),
   probe(routes.createReconciliation, async company => {
     const { item } = await addSupply(company);
     const lines = [{ itemId: item.id, counted: 5 }];

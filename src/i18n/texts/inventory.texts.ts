@@ -60,6 +60,9 @@ export const { useTexts: useInventoryTexts } = defineTexts('inventory', {
     keepOrder: 'Keep it',
     receiveHint: 'Enter what came. An order can be received once.',
     addToStock: 'Add to stock',
+    undoReceipt: 'Undo receipt',
+    undoReceiptHint:
+      'What it added is taken back out of stock. The order can then be received again, or cancelled.',
     inStock: 'In stock',
     noSites: 'Add a site first',
     noSitesHint: 'Stock is kept for each site.',
@@ -163,6 +166,9 @@ export const { useTexts: useInventoryTexts } = defineTexts('inventory', {
     keepOrder: 'Conservarlo',
     receiveHint: 'Escribe lo que llegó. Un pedido se recibe una sola vez.',
     addToStock: 'Sumar a las existencias',
+    undoReceipt: 'Deshacer recepción',
+    undoReceiptHint:
+      'Lo que sumó se resta de las existencias. Después podrás recibir el pedido otra vez o cancelarlo.',
     inStock: 'Existencias',
     noSites: 'Primero agrega un sitio',
     noSitesHint: 'Las existencias se llevan por sitio.',

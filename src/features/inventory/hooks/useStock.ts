@@ -35,6 +35,7 @@ interface OrderActions {
   place: () => void;
   isPlacing: boolean;
   cancel: () => void;
+  undoReceipt: () => void;
 }
 
 export function useOrderActions(id: string): OrderActions {
@@ -49,7 +50,15 @@ export function useOrderActions(id: string): OrderActions {
       cancelLabel: t('keepOrder'),
       action: () => inventoryApi.cancelOrder(call),
     });
-  return { place, isPlacing, cancel };
+  const undoReceipt = (): Promise<boolean> =>
+    confirm({
+      icon: 'undo',
+      title: t('undoReceipt'),
+      message: t('undoReceiptHint'),
+      confirmLabel: t('undoReceipt'),
+      action: () => inventoryApi.undoReceipt(call),
+    });
+  return { place, isPlacing, cancel, undoReceipt };
 }
 
 export function useUndoCount(id: string): () => void {

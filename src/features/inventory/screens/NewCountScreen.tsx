@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { QUANTITY_PLACES, varianceOf } from '../../../../core/rules/stock';
+import { pluralOf } from '../../../../core/rules/supply-units';
 import { numberOrNull } from '../../../../core/rules/typed-input';
 import { useInventoryTitles } from '../../../i18n/texts/inventory-titles.texts';
 import { useInventoryTexts } from '../../../i18n/texts/inventory.texts';
@@ -47,7 +48,7 @@ function CountField({ form, line, at }: CountFieldProps): ReactElement {
         name={name}
         kind="decimal"
         label={line.itemName}
-        unit={line.unit}
+        unit={pluralOf(line.unit)}
         onSubmitEditing={undefined}
       />
       <Row wrap aria-live="polite">

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { SupplyOrder } from '../../../../core/contract/inventory.contract';
+import { pluralOf } from '../../../../core/rules/supply-units';
 import { useInventoryTexts } from '../../../i18n/texts/inventory.texts';
 import { useScreenParams } from '../../../services/navigation';
 import {
@@ -38,7 +39,7 @@ function OrderForm({ order, change }: OrderFormProps): ReactElement {
               name={`lines.${at}.qty`}
               kind="decimal"
               label={itemName}
-              unit={unit}
+              unit={pluralOf(unit)}
               hint={t('orderedAmount', { amount: amount(qty, unit) })}
               onSubmitEditing={undefined}
             />

@@ -33,7 +33,7 @@ function OrderPage({ order }: { order: SupplyOrder }): ReactElement {
   const f = useFormat();
   const amount = useAmountWords();
   const { id: orderId, status, placedAt, receivedAt } = order;
-  const { place, isPlacing, cancel } = useOrderActions(orderId);
+  const { place, isPlacing, cancel, undoReceipt } = useOrderActions(orderId);
   const isDraft = status === 'draft';
   useScreenTitle(t('orderNumber', { number: order.number }));
 
@@ -112,6 +112,11 @@ function OrderPage({ order }: { order: SupplyOrder }): ReactElement {
             label={t('cancelOrder')}
             onPress={cancel}
           />
+        </RowGroup>
+      )}
+      {status === 'received' && (
+        <RowGroup>
+          <MenuRow icon="undo" label={t('undoReceipt')} onPress={undoReceipt} />
         </RowGroup>
       )}
     </Page>

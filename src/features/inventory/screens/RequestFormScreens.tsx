@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SupplyRequest } from '../../../../core/contract/supplies.contract';
+import { pluralOf } from '../../../../core/rules/supply-units';
 import { useInventoryTexts } from '../../../i18n/texts/inventory.texts';
 import { useScreenParams } from '../../../services/navigation';
 import {
@@ -58,7 +59,7 @@ function RequestPage({ form, submitLabel }: RequestPageProps): ReactElement {
               name="qty"
               kind="decimal"
               label={t('quantity')}
-              unit={form.watch('itemId')?.detail}
+              unit={pluralOf(form.watch('itemId')?.detail ?? '')}
             />
           </FormGroup>
         </FormPage>

@@ -15,6 +15,7 @@ export const inventoryApi = {
   placeOrder: write(routes.placeSupplyOrder, ['inventory']),
   cancelOrder: write(routes.cancelSupplyOrder, ['inventory']),
   receiveOrder: write(routes.receiveSupplyOrder, ['inventory']),
+  undoReceipt: write(routes.undoSupplyReceipt, ['inventory']),
   stock: pagedRead('inventory', routes.listStock),
   counts: pagedRead('inventory', routes.listReconciliations),
   count: read('inventory', routes.getReconciliation),
