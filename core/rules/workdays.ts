@@ -34,8 +34,17 @@ function exactOffset(instant: number, zone: string): number {
 const offsetAtStartOfDay = remembering((day: number, zone) =>
   exactOffset(day * DAY_MS, zone),
 );
+
+function readingsOf(local: string, zone: string): number[] {
+  return DateTime.fromISO(local, { zone })
+    .getPossibleOffsets()
+    .map(reading => reading.toMillis())
+    .sort((a, b) => a - b);
+}
+
+// Left to itself, Luxon reads a repeated time by the season in which it is asked.
 const instantOfLocal = remembering((local: string, zone) =>
-  DateTime.fromISO(local, { zone }).toMillis(),
+  Math.min(...readingsOf(local, zone)),
 );
 
 /** How far a zone's clocks are ahead of UTC, in milliseconds. */
@@ -53,9 +62,14 @@ export function localStampOf(instant: number, zone: string): string {
   return `${local.slice(0, 10)} ${local.slice(11, 19)}`;
 }
 
-/** The instant of a local date and `HH:mm`. A time that the clocks skip moves forward. */
+/** The instant of a local date and `HH:mm`. A time that the clocks skip moves forward, and one that they repeat is the first. */
 export function instantAt(date: string, time: string, zone: string): number {
   return instantOfLocal(`${date}T${time}`, zone);
+}
+
+/** Like `instantAt`, with both instants of a time that the clocks repeat. */
+export function instantsAt(date: string, time: string, zone: string): number[] {
+  return readingsOf(`${date}T${time}`, zone);
 }
 
 /** The local date and `HH:mm` of an instant. */
