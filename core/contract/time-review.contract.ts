@@ -63,6 +63,15 @@ export const timeReviewRoutes = {
     query: shape(paging),
     reply: replies<Page<TimeEntry>>(),
   }),
+  listAbsences: route({
+    method: 'GET',
+    path: '/time-review/absences',
+    summary:
+      'Shifts under way whose cleaner is late or missing, the earliest first.',
+    access: 'manager',
+    query: shape(paging),
+    reply: replies<Page<ExpectedShift>>(),
+  }),
   listReviewQueue: route({
     method: 'GET',
     path: '/time-review/queue',
@@ -126,7 +135,7 @@ export const timeReviewRoutes = {
     method: 'POST',
     path: '/time-entries/:id/corrections',
     summary:
-      'Change an end, the site or the unpaid breaks (the whole list). The entry goes back for approval unless `approve` is set.',
+      'Change an end, the site or the unpaid breaks (the whole list). The entry goes back for approval unless `approve` is set. With `asAdjustment`, time that this adds inside a locked period is paid in the next open one.',
     access: 'manager',
     body: shape({
       start: instant(),
@@ -134,6 +143,7 @@ export const timeReviewRoutes = {
       siteId: reference(),
       breaks,
       reason: reasonText.required(),
+      asAdjustment: flag(),
       approve: flag(),
       version,
     }),

@@ -94,6 +94,13 @@ test('Today shows who is on site, late and missing, and leads to cover', async (
   await expectAccessible(page);
   await screenshot(page, 'today');
 
+  await page.getByRole('button', { name: /^(1 Late|Late.{1,2}1)$/ }).click();
+  await expect(page).toHaveURL('/app/time/absences');
+  await expect(button(page, 'Cover for Rosa Díaz')).toBeVisible();
+  await expect(shown(page, /min late/)).toBeVisible();
+  await screenshot(page, 'absences');
+  await page.goBack();
+
   await punchAt(server, linh, 'in', site, chicago('02-01 19:16'));
   await expect(shown(page, 'Since 7:16 PM · Late in')).toBeVisible();
   await expect(shown(page, /min late/)).toBeHidden();

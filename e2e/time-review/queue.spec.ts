@@ -215,3 +215,108 @@ test('a double tap decides one card, and a claim is declined with an answer', as
   expect((await entryOf(manager, first)).status).toBe('approved');
   expect((await entryOf(manager, second)).status).toBe('needs_review');
 });
+
+test('time with nothing to propose is voided from its card, or ended by typing the time alone', async ({
+  server,
+  company,
+  openNow,
+}) => {
+  const { staff, site, manager } = company;
+  const stray = await punchAt(
+    server,
+    staff,
+    'in',
+    site,
+    chicago('02-01 10:00'),
+  );
+  const night = await punchAt(
+    server,
+    staff,
+    'in',
+    site,
+    chicago('02-02 22:00'),
+  );
+  server.clock.set(chicago('02-04 09:00'));
+  const page = await openNow(manager, 390, 'time/review');
+  const cases = caseOf(page, 'Sam Cleaner, Over 16 hours');
+  await expect(cases).toHaveCount(2);
+  await screenshot(page, 'no-proposal');
+
+  await pressIn(cases.first(), 'Void');
+  await page.getByRole('radio', { name: 'Punched by mistake' }).click();
+  await pressIn(page.getByRole('dialog'), 'Void');
+  await expect(cases).toHaveCount(1);
+
+  await pressIn(cases, 'Set the times');
+  await page.getByLabel('End: time').fill('23:00');
+  await page.getByLabel('End: time').fill('02:30');
+  await page.getByLabel('Reason').fill('The guard saw them leave');
+  await screenshot(page, 'set-the-times');
+  await pressIn(page, 'Save and approve');
+  await expect(shown(page, 'Nothing needs review')).toBeVisible();
+  expect((await entryOf(manager, stray.entryId)).status).toBe('void');
+  expect((await entryOf(manager, night.entryId)).end).toBe(iso('02-03 02:30'));
+});
+
+test('time that a dispute or a correction adds to a locked period is paid in the next', async ({
+  server,
+  company,
+  openNow,
+}) => {
+  const { staff, site, manager } = company;
+  const id = await workAt(server, staff, site, '02-01 18:00', '02-01 22:00');
+  server.clock.set(chicago('02-09 09:00'));
+  await manager.call(timeReviewRoutes.approveTimeEntry, {
+    params: { id },
+    body: {},
+  });
+  await manager.call(timeReviewRoutes.lockPayPeriod, {
+    body: { from: '2027-02-01', to: '2027-02-07' },
+  });
+  await claim(staff, {
+    kind: 'dispute',
+    entryId: id,
+    end: iso('02-01 23:00'),
+    reason: 'I stayed for the carpets',
+  });
+
+  const page = await openNow(manager, 390, 'time/review');
+  await pressIn(page, 'Accept claim');
+  await expect(shown(page, 'paid as an adjustment')).toBeVisible();
+
+  await page.goto(`/app/time/entries/${id}/correct`);
+  await page.getByLabel('Start: time').fill('17:30');
+  await page.getByLabel('Reason').fill('Fetched the keys first');
+  await pressIn(page, 'Save and approve');
+  await pressIn(page.getByRole('dialog'), 'Add as adjustment');
+  await expect(shown(page, 'paid as an adjustment')).toBeVisible();
+
+  const phone = await openNow(staff, 390, 'hours');
+  await expect(shown(phone, '1:30').first()).toBeVisible();
+  await screenshot(phone, 'hours-adjusted');
+  expect(await entryOf(manager, id)).toMatchObject({
+    seconds: 4 * 3600,
+    claims: [{ status: 'accepted' }],
+  });
+});
+
+test('old missed shifts are still in the queue, and are confirmed together', async ({
+  server,
+  company,
+  openNow,
+}) => {
+  for (const day of ['02-01', '02-02']) {
+    await company.addShift(chicago(`${day} 18:00`), chicago(`${day} 22:00`));
+  }
+  server.clock.set(chicago('04-01 09:00'));
+  const page = await openNow(
+    company.manager,
+    1280,
+    'time/review?kind=missed_shift',
+  );
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await screenshot(page, 'no-shows');
+  await pressIn(page, 'Confirm 2 no-shows');
+  await pressIn(page.getByRole('dialog'), 'Confirm');
+  await expect(shown(page, 'Nothing needs review')).toBeVisible();
+});

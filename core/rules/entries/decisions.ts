@@ -5,6 +5,7 @@ import type { Lock } from '../hours/pay-calendar';
 import { clip, extentOf, secondsIn, type Entry } from './entry';
 import { liesInFuture } from './punch-time';
 import { locksMissed } from './settle';
+import type { Ends } from './typed-ends';
 
 /** Entries that count, or are running, over some of the same time as `entry`. */
 export function entriesInTheWay(
@@ -71,6 +72,25 @@ export function requireLocksUntouched(
   }
 }
 
+/** What new ends would add to an entry inside a lock that cannot count it any more. */
+export function timeAddedInLocks(
+  entry: Entry,
+  typed: Ends,
+  locks: readonly Lock[],
+): Record<keyof Ends, Span | undefined> {
+  const { start, end } = extentOf(entry);
+  const missed = locksMissed(entry, locks);
+  const ifLocked = (added: Span): Span | undefined =>
+    added.start < added.end &&
+    locks.some(lock => !missed.includes(lock) && overlaps(lock, added))
+      ? added
+      : undefined;
+  return {
+    start: ifLocked({ start: typed.start ?? start, end: start }),
+    end: ifLocked({ start: end, end: typed.end ?? end }),
+  };
+}
+
 export function approved(
   entry: Entry,
   locks: readonly Lock[],
@@ -104,19 +124,22 @@ interface AskedFor {
   endAt: number | null;
 }
 
-/** How a claim fared, now that its entry is approved or void. */
+/** How a claim fared, now that its entry is approved or void. `added` is time entered beside it. */
 export function outcomeOfClaim(
   { kind, startAt, endAt }: AskedFor,
   entry: Entry,
   correctedSince: boolean,
+  added: readonly Span[],
 ): ClaimStatus {
   if (entry.decision === 'void') {
     return kind === 'dispute' ? 'adjusted' : 'declined';
   }
-  if (kind === 'dispute' && !correctedSince) {
+  if (kind === 'dispute' && !correctedSince && added.length === 0) {
     return 'declined';
   }
-  const { start, end } = extentOf(entry);
+  const paid = [extentOf(entry), ...added];
+  const start = Math.min(...paid.map(span => span.start));
+  const end = Math.max(...paid.map(span => span.end));
   return (startAt ?? start) === start && (endAt ?? end) === end
     ? 'accepted'
     : 'adjusted';

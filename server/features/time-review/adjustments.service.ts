@@ -41,6 +41,11 @@ function reachOf({ before, after }: Change): Span {
   };
 }
 
+/** Answering a dispute on approved time, or declining its travel, moves no hours. */
+function mayMoveHours({ before, after }: Change): boolean {
+  return before?.decision !== 'approved' || after.decision !== 'approved';
+}
+
 /** Books the difference between a period's hours as they now are and all that was paid for it. */
 async function rebalance(
   scope: CompanyScope,
@@ -89,8 +94,9 @@ async function rebalance(
 export async function bookAdjustments(
   scope: CompanyScope,
   userId: string,
-  changes: readonly Change[],
+  steps: readonly Change[],
 ): Promise<void> {
+  const changes = steps.filter(mayMoveHours);
   if (changes.length === 0) {
     return;
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../core/contract/refusal';
 import type { BodyOf } from '../../../core/contract/route';
 import type {
@@ -12,6 +13,7 @@ import { MINUTE_MS, type Span } from '../../../core/rules/durations';
 import {
   requireFittingBreaks,
   requireLocksUntouched,
+  timeAddedInLocks,
 } from '../../../core/rules/entries/decisions';
 import {
   newEntry,
@@ -22,6 +24,7 @@ import {
   checkTypedEnds,
   NO_ENDS,
   parseEnds,
+  type Ends,
 } from '../../../core/rules/entries/typed-ends';
 import { found, type Caller } from '../../services/work';
 import { selectSite } from '../sites';
@@ -138,13 +141,43 @@ export async function addTimeEntry(
 
 type Correction = BodyOf<Routes['correctTimeEntry']>;
 
+/** A lock's own entries never change, so the time that new ends add to one becomes entries beside it. Gives the ends left to move. */
+async function addBesideLocked(
+  caller: Caller,
+  desk: ReviewDesk,
+  entry: Entry,
+  moved: Ends,
+  { reason, approve }: Correction,
+): Promise<Ends> {
+  const { siteId, shift, travel } = entry;
+  const added = timeAddedInLocks(entry, moved, desk.timeline.locks);
+  for (const span of [added.start, added.end]) {
+    if (span) {
+      const id = randomUUID();
+      await enterByHand(
+        caller,
+        desk,
+        { ...span, id, siteId, reason, asAdjustment: true },
+        travel === 'paid_here' ? { travel } : { shift },
+      );
+      if (approve) {
+        await desk.approve(id);
+      }
+    }
+  }
+  return {
+    start: added.start ? null : moved.start,
+    end: added.end ? null : moved.end,
+  };
+}
+
 async function correct(
   caller: Caller,
   desk: ReviewDesk,
   entry: Entry,
   correction: Correction,
 ): Promise<void> {
-  const { reason, siteId = entry.siteId } = correction;
+  const { reason, asAdjustment, siteId = entry.siteId } = correction;
   const userId = desk.person.id;
   if (entry.decision === 'void') {
     throw new Refusal('entry_void');
@@ -152,11 +185,17 @@ async function correct(
   found(await selectSite(caller, siteId), 'siteId');
   const kept = { start: entry.in?.at ?? null, end: entry.out?.at ?? null };
   const typed = parseEnds(correction);
-  const moved = {
+  const wanted = {
     start: typed.start === kept.start ? null : typed.start,
     end: typed.end === kept.end ? null : typed.end,
   };
-  checkTypedEnds(moved, kept, caller.now + TYPING_LEEWAY_MS);
+  checkTypedEnds(wanted, kept, caller.now + TYPING_LEEWAY_MS);
+  // No lock has counted an entry that was never approved, so it may grow into one whole.
+  const mayEnterLocks = asAdjustment && entry.lateFor === null;
+  const moved =
+    asAdjustment && !mayEnterLocks
+      ? await addBesideLocked(caller, desk, entry, wanted, correction)
+      : wanted;
 
   const punchAt = (type: PunchType, at: number | null): PunchRow | undefined =>
     at === null
@@ -181,7 +220,10 @@ async function correct(
     isSameSite &&
     JSON.stringify(breaks) === JSON.stringify(entry.breaks)
   ) {
-    throw new Refusal('entry_unchanged');
+    if (wanted.start === null && wanted.end === null) {
+      throw new Refusal('entry_unchanged');
+    }
+    return;
   }
 
   const ends = {
@@ -207,7 +249,9 @@ async function correct(
     decision: null,
   };
   requireFittingBreaks(corrected);
-  requireLocksUntouched(entry, corrected, desk.timeline.locks);
+  if (!mayEnterLocks) {
+    requireLocksUntouched(entry, corrected, desk.timeline.locks);
+  }
   await desk.requireClearWay(corrected);
   desk.record(
     'corrected',

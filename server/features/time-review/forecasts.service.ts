@@ -31,6 +31,7 @@ import {
   selectActiveEmployees,
   selectBusySitePage,
   selectSheetEntries,
+  selectShiftsAt,
   selectShiftsOf,
   selectSiteEntries,
   type DateRange,
@@ -58,7 +59,7 @@ export async function listSiteHours(
     'siteId',
   );
   const shiftsAt = groupBy(
-    await selectShiftsOf(caller, 'siteId', ids, calendar),
+    await selectShiftsAt(caller, ids, calendar),
     'siteId',
   );
   const items = sites.map(({ id, name }) => ({
@@ -163,7 +164,7 @@ export async function listOvertimeWarnings(
       'userId',
     );
     const shiftsOf = groupBy(
-      await selectShiftsOf(caller, 'userId', ids, {
+      await selectShiftsOf(caller, ids, {
         start: caller.now,
         end: week.end,
       }),

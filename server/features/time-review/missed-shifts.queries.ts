@@ -5,13 +5,12 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import { DAY_MS, type Span } from '../../../core/rules/durations';
+import type { Span } from '../../../core/rules/durations';
 import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
 import type { Tables } from '../../services/database/tables';
 import type { Caller, CompanyScope } from '../../services/work';
+import type { ShiftsChanged } from '../schedule';
 import type { ReviewFilter } from './review.queries';
-
-const STAYS_IN_QUEUE_MS = 31 * DAY_MS;
 
 export type ShiftQuery<Row = object> = SelectQueryBuilder<
   Tables,
@@ -64,7 +63,7 @@ export function unattendedShifts(
 }
 
 function missedStarts(now: number): Span {
-  return { start: now - STAYS_IN_QUEUE_MS, end: now - MISSED_AFTER_MS };
+  return { start: 0, end: now - MISSED_AFTER_MS };
 }
 
 export function missedShifts(
@@ -123,6 +122,23 @@ export async function clearShift(
     .set({ clearedAt: now })
     .where('id', '=', shiftId)
     .execute();
+}
+
+/** A no-show that is moved to a later time can be missed again. */
+export async function watchMovedShifts(
+  { db }: CompanyScope,
+  { userIds, span }: ShiftsChanged,
+): Promise<void> {
+  if (userIds.length > 0) {
+    await db
+      .updateTable('shifts')
+      .set({ clearedAt: null })
+      .where('userId', 'in', userIds)
+      .where('startAt', '>=', span.start)
+      .where('startAt', '<', span.end)
+      .whereRef('clearedAt', '<', 'startAt')
+      .execute();
+  }
 }
 
 /** Keeps the search for missed shifts short. Its answer is the same without this. */

@@ -151,6 +151,54 @@ describe('a pay period', () => {
     ]);
   });
 
+  test('pays an accepted dispute as an adjustment, and leaves its own entry as it was', async () => {
+    await workDays(1, [12, 12, 11]);
+    const { id } = await work('02-04 18:00', 4);
+    await lock(WEEK_1);
+    const before = await download(routes.exportTimesheetsCsv, WEEK_1);
+    const ends = { start: iso('02-04 17:30'), end: iso('02-04 23:30') };
+    await staff.call(timeclockRoutes.createTimeClaim, {
+      body: { kind: 'dispute', entryId: id, reason: 'I stayed on', ...ends },
+    });
+    const correct = async body =>
+      (await decide(routes.correctTimeEntry, id, { approve: true, ...body }))
+        .body;
+
+    expect((await correct(ends)).code).toBe('period_locked');
+    const shortened = { ...ends, end: iso('02-04 21:00'), asAdjustment: true };
+    expect((await correct(shortened)).code).toBe('period_locked');
+    expect(await hoursIn(WEEK_2)).toEqual([0, 0, 0]);
+
+    expect(await correct({ ...ends, asAdjustment: true })).toMatchObject({
+      start: iso('02-04 18:00'),
+      end: iso('02-04 22:00'),
+      status: 'approved',
+      claims: [{ status: 'accepted', answer: reason }],
+    });
+    expect((await correct({ ...ends, asAdjustment: true })).code).toBe(
+      'entry_overlap',
+    );
+    expect(await hoursIn(WEEK_2)).toEqual([1, 1, 0]);
+    expect(await download(routes.exportTimesheetsCsv, WEEK_1)).toBe(before);
+  });
+
+  test('pays the start of a night whose clock-in was missing at the lock as an adjustment', async () => {
+    const { entryId } = await staff.call(timeclockRoutes.createPunch, {
+      body: punchBody('out', site, chicago('02-08 06:00'), { queued: true }),
+    });
+    await lock(WEEK_1);
+    await decide(routes.correctTimeEntry, entryId, {
+      start: iso('02-07 22:00'),
+      approve: true,
+      asAdjustment: true,
+    });
+    expect((await sheet(WEEK_2)).adjustments.map(inHours)).toEqual([[2, 0, 0]]);
+    expect([await hoursIn(WEEK_1), await hoursIn(WEEK_2)]).toEqual([
+      [0, 0, 0],
+      [8, 0, 0],
+    ]);
+  });
+
   test('pays overtime that late time causes in a later lock of the same week', async () => {
     await workDays(2, [10, 10, 10, 10]);
     await lock(days('02-01', '02-03'));

@@ -1,5 +1,4 @@
 import type { Paging } from '../../../core/contract/fields';
-import { limits } from '../../../core/contract/limits';
 import { Refusal } from '../../../core/contract/refusal';
 import type { Page, QueryOf } from '../../../core/contract/route';
 import type {
@@ -65,6 +64,16 @@ function toExpectedShift({
   };
 }
 
+async function readShifts(
+  shifts: ShiftQuery,
+  paging: Paging,
+): Promise<Page<ExpectedShift>> {
+  const page = await readPage(named(shifts), paging, {
+    by: { startAt: 'integer', id: 'text' },
+  });
+  return mapPage(page, toExpectedShift);
+}
+
 async function entryItems(
   caller: Caller,
   filter: QueueFilter,
@@ -94,20 +103,15 @@ async function shiftItems(
   cursor?: string,
 ): Promise<Page<ReviewItem>> {
   const paging = { cursor, limit: String(Math.max(room, 1)) };
-  const { items, nextCursor } = await readPage(
-    named(missedShifts(caller, filter)),
+  const { items, nextCursor } = await readShifts(
+    missedShifts(caller, filter),
     paging,
-    { by: { startAt: 'integer', id: 'text' } },
   );
   if (room === 0) {
     return { items: [], nextCursor: items.length > 0 ? AMONG_SHIFTS : null };
   }
   return {
-    items: items.map(row => ({
-      id: row.id,
-      kind: 'missed_shift',
-      shift: toExpectedShift(row),
-    })),
+    items: items.map(shift => ({ id: shift.id, kind: 'missed_shift', shift })),
     nextCursor: nextCursor && AMONG_SHIFTS + nextCursor,
   };
 }
@@ -176,27 +180,40 @@ export async function listOnSite(
   );
 }
 
-export async function getManagerToday(caller: Caller): Promise<ManagerToday> {
-  const { now } = caller;
-  const review = await getReviewCounts(caller, {});
+/** Shifts under way with no clock-in. Their cleaner is late after the grace period, and missing later. */
+function absences(
+  caller: Caller,
+): Record<'all' | 'late' | 'missing', ShiftQuery> {
+  const { now, company } = caller;
   const underWay = (start: number, end: number): ShiftQuery =>
     unattendedShifts(caller, { start, end }).where('endAt', '>', now);
-  const late = underWay(
-    now - MISSED_AFTER_MS,
-    now - caller.company.graceMinutes * MINUTE_MS,
-  );
-  const missing = underWay(now - LONGEST_SHIFT_MS, now - MISSED_AFTER_MS);
-  const firstOf = async (shifts: ShiftQuery): Promise<ExpectedShift[]> =>
-    (
-      await named(shifts).orderBy('startAt').limit(limits.pageSize).execute()
-    ).map(toExpectedShift);
+  const earliest = now - LONGEST_SHIFT_MS;
+  const missedBefore = now - MISSED_AFTER_MS;
+  const lateBefore = now - company.graceMinutes * MINUTE_MS;
+  return {
+    all: underWay(earliest, Math.max(missedBefore, lateBefore)),
+    late: underWay(missedBefore, lateBefore),
+    missing: underWay(earliest, missedBefore),
+  };
+}
+
+export function listAbsences(
+  caller: Caller,
+  paging: Paging,
+): Promise<Page<ExpectedShift>> {
+  return readShifts(absences(caller).all, paging);
+}
+
+export async function getManagerToday(caller: Caller): Promise<ManagerToday> {
+  const review = await getReviewCounts(caller, {});
+  const { late, missing } = absences(caller);
   return {
     onSiteCount: await countOnSite(caller),
     lateCount: await countShifts(late),
     missingCount: await countShifts(missing),
     reviewCount: review.total,
     onSite: (await listOnSite(caller, {})).items,
-    late: await firstOf(late),
-    missing: await firstOf(missing),
+    late: (await readShifts(late, {})).items,
+    missing: (await readShifts(missing, {})).items,
   };
 }

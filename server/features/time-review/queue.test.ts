@@ -223,3 +223,42 @@ test('everyone on site can be paged through, flagged or not', async () => {
     { items: [{ userId: staff.id, flags: [] }], nextCursor: null },
   ]);
 });
+
+test('everyone who is late or missing can be paged through, the missing first', async () => {
+  const shifts = [];
+  for (const start of ['18:00', '18:45', '18:55']) {
+    const { id: userId } = await company.addPerson('staff');
+    shifts.push(
+      await company.addShift(
+        chicago(`02-01 ${start}`),
+        chicago('02-01 22:00'),
+        { userId },
+      ),
+    );
+  }
+  server.clock.set(chicago('02-01 19:00'));
+  const page = (cursor?: string) =>
+    manager.call(routes.listAbsences, { query: { limit: '1', cursor } });
+  const first = await page();
+  expect([first, await page(first.nextCursor)]).toMatchObject([
+    { items: [{ id: shifts[0].id }] },
+    { items: [{ id: shifts[1].id }], nextCursor: null },
+  ]);
+});
+
+test('a missed shift stays in the queue until it is decided, and returns if it is moved and missed again', async () => {
+  const { id } = await shiftOn('02-01');
+  const params = { id };
+  server.clock.set(chicago('04-01 09:00'));
+  await server.runDueWork();
+  expect((await queue()).items).toMatchObject([{ id }]);
+
+  await manager.call(routes.dismissMissedShift, { params, body: {} });
+  await manager.call(scheduleRoutes.editShift, {
+    params,
+    body: { start: iso('04-01 18:00'), end: iso('04-01 22:00') },
+  });
+  expect((await queue()).items).toEqual([]);
+  server.clock.set(chicago('04-01 19:00'));
+  expect((await queue()).items).toMatchObject([{ id }]);
+});

@@ -220,13 +220,15 @@ export class ReviewDesk {
     const corrections = (await selectEventsOf(caller, [entry.id])).filter(
       ({ action }) => action === 'corrected',
     );
+    const additions = this.steps.filter(({ action }) => action === 'added');
+    const added = additions.map(({ after }) => extentOf(after));
     for (const claim of claims.filter(({ status }) => status === 'pending')) {
       const correction = corrections.findLast(
         ({ at }) => at >= claim.createdAt,
       );
-      const answer = reason ?? correction?.reason ?? null;
+      const answer = reason ?? (additions[0] ?? correction)?.reason ?? null;
       await answerClaim(caller, claim.id, {
-        status: outcomeOfClaim(claim, entry, Boolean(correction)),
+        status: outcomeOfClaim(claim, entry, Boolean(correction), added),
         answer,
       });
       await tellAboutTime(caller, this.person, claim.id, 'answered', answer);

@@ -179,11 +179,30 @@ function shiftsInside(
 
 export function selectShiftsOf(
   scope: CompanyScope,
-  column: 'userId' | 'siteId',
-  ids: readonly string[],
+  userIds: readonly string[],
   span: Span,
 ): Promise<PlannedShift[]> {
-  return shiftsInside(scope, span).where(column, 'in', ids).execute();
+  return shiftsInside(scope, span).where('userId', 'in', userIds).execute();
+}
+
+/** Without covers, which stand in for hours that are already scheduled. */
+export function selectShiftsAt(
+  scope: CompanyScope,
+  siteIds: readonly string[],
+  span: Span,
+): Promise<PlannedShift[]> {
+  return shiftsInside(scope, span)
+    .where('siteId', 'in', siteIds)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('shiftCovers')
+            .select('coverShiftId')
+            .whereRef('coverShiftId', '=', 'shifts.id'),
+        ),
+      ),
+    )
+    .execute();
 }
 
 /** By name, the sites that have an entry or a shift inside `span`. */

@@ -13,6 +13,7 @@ import {
   dismissMissedShift,
   getManagerToday,
   getReviewCounts,
+  listAbsences,
   listOnSite,
   listReviewQueue,
 } from './queue.service';
@@ -22,6 +23,9 @@ import { decideTravel, listTravelOffers } from './travel.service';
 export const timeReviewEndpoints = [
   serve(routes.getManagerToday, getManagerToday),
   serve(routes.listOnSite, (caller, { query }) => listOnSite(caller, query)),
+  serve(routes.listAbsences, (caller, { query }) =>
+    listAbsences(caller, query),
+  ),
   serve(routes.listReviewQueue, (caller, { query }) =>
     listReviewQueue(caller, query),
   ),

@@ -1,3 +1,4 @@
+import { scheduleRoutes } from '../../../core/contract/schedule.contract';
 import { timeReviewRoutes as routes } from '../../../core/contract/time-review.contract';
 import { chicago, chicagoIso as iso, punchAt } from '../../testing/test-time';
 import {
@@ -87,6 +88,21 @@ describe('hours', () => {
         scheduledSeconds: 4 * 3600,
       },
     ]);
+  });
+
+  test('a shift that was covered is scheduled once', async () => {
+    const { id } = await company.addShift(
+      chicago('02-02 18:00'),
+      chicago('02-02 22:00'),
+    );
+    server.clock.set(chicago('02-02 18:40'));
+    await admin.call(scheduleRoutes.coverShift, {
+      params: { id },
+      body: { userId: company.manager.id },
+    });
+    expect(
+      (await admin.call(routes.listSiteHours, { query: WEEK_1 })).items,
+    ).toMatchObject([{ scheduledSeconds: 4 * 3600 }]);
   });
 
   test('remaining shifts that cross into overtime raise a warning', async () => {

@@ -1,4 +1,5 @@
 import { timeReviewRoutes as routes } from '../../../core/contract/time-review.contract';
+import { HOUR_MS } from '../../../core/rules/durations';
 import { probe, PROBE_TIME, type Probe } from '../probe';
 import type { TestCompany } from '../test-company';
 import type { TestServer } from '../test-server';
@@ -41,6 +42,10 @@ function onEntry(body?: object): Probe['prepare'] {
 export const timeReviewProbes: Probe[] = [
   probe(routes.getManagerToday, readingWith()),
   probe(routes.listOnSite, readingWith()),
+  probe(routes.listAbsences, async ({ addShift }) => {
+    await addShift(PROBE_TIME - HOUR_MS, PROBE_TIME + HOUR_MS);
+    return {};
+  }),
   probe(routes.listReviewQueue, readingWith({})),
   probe(routes.getReviewCounts, readingWith({})),
   probe(routes.dismissMissedShift, async ({ addShift }) => ({

@@ -69,3 +69,21 @@ export function offersPlainApproval(entry: ReviewedEntry): boolean {
     (!fix || fix.kind === 'correct')
   );
 }
+
+/** After a correction: a lock held it, so the new time was entered beside it. */
+export function keptItsEnds(
+  entry: TimeEntry,
+  { start, end }: Partial<Interval>,
+): boolean {
+  return (!!start && start !== entry.start) || (!!end && end !== entry.end);
+}
+
+export function addsTime(
+  entry: TimeEntry,
+  { start, end }: Partial<Interval>,
+): boolean {
+  return (
+    (!!start && (!entry.start || start < entry.start)) ||
+    (!!end && (!entry.end || end > entry.end))
+  );
+}

@@ -3,6 +3,8 @@ import { MINUTE_MS, toIso } from '../../../core/rules/durations';
 import {
   breaksOf,
   changesIn,
+  dateAfter,
+  dateBefore,
   paidSecondsOf,
   typedEntryOf,
 } from './entry-values';
@@ -46,6 +48,33 @@ test('paid time is elapsed time on the night that the clocks go forward', () => 
     { start: '01:45', end: '03:15' },
   ]);
   expect(paidSecondsOf(night, zone)).toBe(6.5 * 3600);
+});
+
+test.each([
+  ['00:45', '01:15'],
+  ['01:15', '01:45'],
+  ['01:45', '01:15'],
+  ['01:30', '02:00'],
+])(
+  'on the night that the clocks go back, a break from %s to %s takes half an hour',
+  (start, end) => {
+    const night = typed(
+      '2027-11-07T03:00:00.000Z',
+      '2027-11-07T12:00:00.000Z',
+      [{ start, end }],
+    );
+    expect(paidSecondsOf(night, zone)).toBe(8.5 * 3600);
+  },
+);
+
+test('a time typed without its date falls within a day of the other end', () => {
+  const evening = '2027-02-02T00:00:00.000Z';
+  expect([
+    dateAfter(evening, '22:00', zone),
+    dateAfter(evening, '02:00', zone),
+    dateBefore(evening, '14:00', zone),
+    dateBefore(evening, '22:00', zone),
+  ]).toEqual(['2027-02-01', '2027-02-02', '2027-02-01', '2027-01-31']);
 });
 
 test('half a break is refused, not dropped', () => {

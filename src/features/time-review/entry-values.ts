@@ -5,7 +5,7 @@ import type {
 } from '../../../core/contract/timeclock.contract';
 import { addDays } from '../../../core/rules/dates';
 import { MINUTE_MS, toIso } from '../../../core/rules/durations';
-import { instantAt, wallTimeOf } from '../../../core/rules/workdays';
+import { instantsAt, wallTimeOf } from '../../../core/rules/workdays';
 import type { Picked } from '../../shared/components/pickers';
 import { paidSeconds } from './entry-facts';
 
@@ -42,16 +42,36 @@ export function typedEntryOf(entry: TimeEntry, zone: string): TypedEntry {
   };
 }
 
-/** The first time that the wall clock shows `time`, from the minute of `start` on. */
-function firstFrom(start: string, time: string, zone: string): string {
+/** When the wall clock next shows `time`, from the minute of `start` on: twice, if the clocks go back then. */
+function nextShown(start: string, time: string, zone: string): number[] {
   const from = Date.parse(start);
   const { date } = wallTimeOf(from, zone);
-  const sameDay = instantAt(date, time, zone);
-  return toIso(
-    sameDay > from - MINUTE_MS
-      ? Math.max(sameDay, from)
-      : instantAt(addDays(date, 1), time, zone),
-  );
+  const sameDay = instantsAt(date, time, zone)
+    .filter(instant => instant > from - MINUTE_MS)
+    .map(instant => Math.max(instant, from));
+  return sameDay.length > 0
+    ? sameDay
+    : instantsAt(addDays(date, 1), time, zone);
+}
+
+/** In the hour that the clocks repeat, a break is read the shortest way, so that nobody loses that hour's pay. */
+function placeBreak(from: string, pause: TypedBreak, zone: string): Interval {
+  const starts = nextShown(from, pause.start, zone);
+  const ends = nextShown(from, pause.end, zone);
+  const first = Math.min(...starts);
+  const end = ends.find(each => each > first) ?? Math.min(...ends);
+  const start = Math.max(first, ...starts.filter(each => each < end));
+  return { start: toIso(start), end: toIso(end) };
+}
+
+/** The date on which the wall clock next shows `time`. */
+export function dateAfter(start: string, time: string, zone: string): string {
+  return wallTimeOf(Math.min(...nextShown(start, time, zone)), zone).date;
+}
+
+/** The date on which the wall clock last showed `time`. */
+export function dateBefore(end: string, time: string, zone: string): string {
+  return addDays(dateAfter(end, time, zone), -1);
 }
 
 function isFilled({ start, end }: TypedBreak): boolean {
@@ -59,10 +79,7 @@ function isFilled({ start, end }: TypedBreak): boolean {
 }
 
 function placeBreaks({ start, breaks }: TypedEntry, zone: string): Interval[] {
-  return breaks.filter(isFilled).map(pause => ({
-    start: firstFrom(start, pause.start, zone),
-    end: firstFrom(start, pause.end, zone),
-  }));
+  return breaks.filter(isFilled).map(pause => placeBreak(start, pause, zone));
 }
 
 export function breaksOf(typed: TypedEntry, zone: string): Interval[] {

@@ -9,6 +9,7 @@ declare global {
       | undefined;
     ReviewQueue: (WhoAndWhere & { kind?: string }) | undefined;
     OnSite: undefined;
+    Absences: undefined;
     TimeEntry: { entryId: string };
     NewTimeEntry: (WhoAndWhere & { start?: string; end?: string }) | undefined;
     CorrectTimeEntry: { entryId: string };
@@ -52,6 +53,15 @@ export const timeReviewFeature: FeatureDescription = {
       tab: 'Today',
       title: () => clockTitle('onSite'),
       load: async () => (await import('./screens/OnSiteScreen')).OnSiteScreen,
+    },
+    {
+      name: 'Absences',
+      path: 'time/absences',
+      access: 'manager',
+      tab: 'Today',
+      title: () => clockTitle('lateOrMissing'),
+      load: async () =>
+        (await import('./screens/AbsencesScreen')).AbsencesScreen,
     },
     {
       name: 'TimeEntry',

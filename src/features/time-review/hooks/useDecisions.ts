@@ -17,6 +17,7 @@ import { openScreen } from '../../../services/navigation';
 import { useMe } from '../../../services/session';
 import { askReason } from '../../../shared/components/dialog';
 import { joinDetails, toast } from '../../../shared/components/ui';
+import { keptItsEnds } from '../entry-facts';
 import { useEntryWords } from './useEntryWords';
 
 interface Decisions {
@@ -73,14 +74,21 @@ export function useDecisions(entry: TimeEntry): Decisions {
             start: fix.start,
             end: fix.end,
             approve: true,
+            asAdjustment: true,
             reason: reason ?? usual(fix.basis),
           },
         });
     }
   }
 
-  const apply: Decisions['apply'] = async (fix, reason) =>
-    announce(await send(fix, reason));
+  const apply: Decisions['apply'] = async (fix, reason) => {
+    const decided = await send(fix, reason);
+    if (fix.kind === 'correct' && keptItsEnds(decided, fix)) {
+      toast(t('addedAsAdjustment'), { detail: name });
+    } else {
+      announce(decided);
+    }
+  };
 
   return {
     apply,

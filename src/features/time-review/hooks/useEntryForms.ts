@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import type { BodyOf } from '../../../../core/contract/route';
 import {
   timeReviewRoutes,
   type TimeEntryDetail,
 } from '../../../../core/contract/time-review.contract';
+import type { Interval } from '../../../../core/contract/timeclock.contract';
 import { useEntryTexts } from '../../../i18n/texts/time-entry.texts';
 import { isApiError, newRecordId } from '../../../services/api';
 import { timeReviewApi } from '../../../services/api/endpoints/time-review.api';
@@ -12,6 +12,7 @@ import { confirm } from '../../../shared/components/dialog';
 import { useRouteForm, type RouteForm } from '../../../shared/components/form';
 import { joinDetails, toast } from '../../../shared/components/ui';
 import { useCalendar } from '../../../shared/hooks';
+import { addsTime, keptItsEnds } from '../entry-facts';
 import {
   breaksOf,
   changesIn,
@@ -28,31 +29,31 @@ export function willApprove({ approve, start, end }: EntryFormValues): boolean {
 
 function useLeaveSaved(
   done: 'added' | 'corrected',
-): (entry: TimeEntryDetail) => void {
+): (entry: TimeEntryDetail, typed: Partial<Interval>) => void {
   const t = useEntryTexts();
   const words = useEntryWords();
-  return entry => {
-    toast(t(done), {
-      detail: joinDetails(entry.userName, words.times(entry, true)),
-    });
+  return (entry, typed) => {
+    if (keptItsEnds(entry, typed)) {
+      toast(t('addedAsAdjustment'), { detail: entry.userName });
+    } else {
+      toast(t(done), {
+        detail: joinDetails(entry.userName, words.times(entry, true)),
+      });
+    }
     goBack();
   };
 }
 
-export function useNewEntryForm(
-  given: Pick<EntryFormValues, 'userId' | 'siteId' | 'start' | 'end'>,
-): EntryForm {
-  const t = useEntryTexts();
-  const { timezone } = useCalendar();
-  const [id] = useState(newRecordId);
+type Save = (asAdjustment?: true) => Promise<TimeEntryDetail>;
 
-  async function add(
-    body: BodyOf<typeof timeReviewRoutes.addTimeEntry>,
-  ): Promise<TimeEntryDetail> {
+/** Saves, and where a lock is in the way, offers to pay the time in the next period. */
+function useSaveOrAdjust(): (save: Save) => Promise<TimeEntryDetail> {
+  const t = useEntryTexts();
+  return async save => {
     try {
-      return await timeReviewApi.add({ body });
+      return await save();
     } catch (error) {
-      const asAdjustment =
+      const agrees =
         isApiError(error, 'period_locked') &&
         (await confirm({
           title: t('adjustTitle'),
@@ -61,13 +62,21 @@ export function useNewEntryForm(
           icon: 'lock-outline',
           tone: 'green',
         }));
-      if (!asAdjustment) {
+      if (!agrees) {
         throw error;
       }
-      return timeReviewApi.add({ body: { ...body, asAdjustment } });
+      return save(true);
     }
-  }
+  };
+}
 
+export function useNewEntryForm(
+  given: Pick<EntryFormValues, 'userId' | 'siteId' | 'start' | 'end'>,
+): EntryForm {
+  const { timezone } = useCalendar();
+  const [id] = useState(newRecordId);
+  const saveOrAdjust = useSaveOrAdjust();
+  const leave = useLeaveSaved('added');
   const values: EntryFormValues = {
     ...given,
     breaks: [],
@@ -78,8 +87,11 @@ export function useNewEntryForm(
     schema: timeReviewRoutes.addTimeEntry.body,
     values,
     toBody: typed => ({ ...typed, id, breaks: breaksOf(typed, timezone) }),
-    onSubmit: add,
-    onSaved: useLeaveSaved('added'),
+    onSubmit: body =>
+      saveOrAdjust(asAdjustment =>
+        timeReviewApi.add({ body: { ...body, asAdjustment } }),
+      ),
+    onSaved: saved => leave(saved, {}),
   });
 }
 
@@ -94,6 +106,7 @@ interface Correction {
 export function useCorrectionForm(latest: TimeEntryDetail): Correction {
   const { timezone } = useCalendar();
   const [base, setBase] = useState(latest);
+  const saveOrAdjust = useSaveOrAdjust();
   const leave = useLeaveSaved('corrected');
   const opened = typedEntryOf(base, timezone);
   const values: EntryFormValues = {
@@ -118,10 +131,18 @@ export function useCorrectionForm(latest: TimeEntryDetail): Correction {
         version: base.version,
       };
     },
-    onSubmit: body => timeReviewApi.correct({ params: { id: base.id }, body }),
-    onSaved(saved) {
+    async onSubmit(body) {
+      const save: Save = asAdjustment =>
+        timeReviewApi.correct({
+          params: { id: base.id },
+          body: { ...body, asAdjustment },
+        });
+      const saved = await (addsTime(base, body) ? saveOrAdjust(save) : save());
+      return { saved, body };
+    },
+    onSaved({ saved, body }) {
       setBase(saved);
-      leave(saved);
+      leave(saved, body);
     },
   });
 

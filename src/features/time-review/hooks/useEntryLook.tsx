@@ -65,7 +65,7 @@ export function useEntryLook(): EntryLook {
       },
       {
         title: t('fence'),
-        width: 132,
+        width: 156,
         cell: entry => <StatusTag {...words.fence(entry)} />,
       },
 

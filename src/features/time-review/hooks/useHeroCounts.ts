@@ -13,8 +13,16 @@ export function useHeroCounts(today: ManagerToday | undefined): HeroCount[] {
       value: today?.onSiteCount ?? UNKNOWN,
       onPress: () => openScreen('OnSite'),
     },
-    { label: t('late'), value: today?.lateCount ?? UNKNOWN },
-    { label: t('missing'), value: today?.missingCount ?? UNKNOWN },
+    {
+      label: t('late'),
+      value: today?.lateCount ?? UNKNOWN,
+      onPress: () => openScreen('Absences'),
+    },
+    {
+      label: t('missing'),
+      value: today?.missingCount ?? UNKNOWN,
+      onPress: () => openScreen('Absences'),
+    },
     {
       label: t('toReview'),
       value: today?.reviewCount ?? UNKNOWN,

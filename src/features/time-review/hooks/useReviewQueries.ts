@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { QueryOf } from '../../../../core/contract/route';
 import type {
   EntryTotals,
+  ExpectedShift,
   ManagerToday,
   ReviewItem,
   TimeEntryDetail,
@@ -50,4 +51,11 @@ export function useLastPayPeriod(): DateRange | undefined {
 /** Someone becomes late by doing nothing, so no event says when to ask again. */
 export function useManagerToday(): QueryLike<ManagerToday> {
   return useQuery({ ...timeReviewApi.today(), refetchInterval: MINUTE_MS });
+}
+
+export function useAbsences(): ListQuery<ExpectedShift> {
+  return useInfiniteQuery({
+    ...timeReviewApi.absences({ query: {} }),
+    refetchInterval: MINUTE_MS,
+  });
 }

@@ -24,9 +24,8 @@ import { EntryCase } from '../components/queue/EntryCase';
 import { MissedShiftCase } from '../components/queue/MissedShiftCase';
 import { TimeViews, WhoAndWhereFilters } from '../components/TimeViews';
 import { suitsBulkApproval } from '../entry-facts';
-import { useBulkApproval } from '../hooks/useBulkApproval';
-import { useMayDecide } from '../hooks/useDecisions';
 import { unbroken, useEntryWords } from '../hooks/useEntryWords';
+import { useQueueBulk } from '../hooks/useQueueBulk';
 import { useReviewCounts } from '../hooks/useReviewCounts';
 import { useReviewQueue } from '../hooks/useReviewQueries';
 import { TapGuardContext, useNewTapGuard } from '../hooks/useTapGuard';
@@ -81,8 +80,6 @@ export function ReviewQueueScreen(): ReactElement {
   const { userId, siteId, kind: wanted } = useScreenParams<'ReviewQueue'>();
   const setFilter = useSetScreenParams<'ReviewQueue'>();
   const counts = useReviewCounts({ userId, siteId });
-  const mayDecide = useMayDecide();
-  const { approveSelected } = useBulkApproval();
 
   const kind = reviewKinds.find(each => each === wanted);
   const optionOf = (id: ReviewKind): Picked => ({
@@ -136,17 +133,7 @@ export function ReviewQueueScreen(): ReactElement {
         }}
         groupOf={item => flagText(`kind_${item.kind}`)}
         card={useCaseCard()}
-        bulk={{
-          label: count => t('approveSelected', { count }),
-          canSelect: item =>
-            'entry' in item &&
-            suitsBulkApproval(item.entry) &&
-            mayDecide(item.entry),
-          onPress: items =>
-            approveSelected(
-              items.flatMap(item => ('entry' in item ? [item.entry] : [])),
-            ),
-        }}
+        bulk={useQueueBulk(kind)}
       />
     </TapGuardContext>
   );

@@ -26,7 +26,8 @@ export function DayCell({ day, caption }: DayCellProps): ReactElement {
           variant="caption"
           ink={tone ?? 'muted'}
           maxFontSizeMultiplier={1.2}
-          numberOfLines={1}
+          numberOfLines={2}
+          align="center"
         >
           {caption}
         </AppText>

@@ -60,7 +60,7 @@ export const SheetCard = memo(function PersonCard({
                 ) : (
                   <DayCell
                     key={date}
-                    caption={`${format.weekday(date)} ${Number(date.slice(8))}`}
+                    caption={`${format.weekday(date)}\n${Number(date.slice(8))}`}
                     day={sheet.days.find(day => day.date === date)}
                   />
                 ),

@@ -8,6 +8,7 @@ const afterChange: Topic[] = ['time', 'shifts'];
 export const timeReviewApi = {
   today: read('time', routes.getManagerToday, { keepOffline: true }),
   onSite: pagedRead('time', routes.listOnSite),
+  absences: pagedRead('time', routes.listAbsences),
   queue: pagedRead('time', routes.listReviewQueue),
   counts: read('time', routes.getReviewCounts),
   entries: pagedRead('time', timeclockRoutes.listTimeEntries),

@@ -40,14 +40,20 @@ export function TimeInput(props: MomentInputProps): ReactElement {
   return <LabelledWallInput mode="time" {...props} />;
 }
 
-const UNTYPED = { date: '', time: '', instant: '' };
+interface DateGuess {
+  /** The date of a time that is given without one, or `''`. */
+  likelyDate?: (time: string) => string;
+}
+
+const UNTYPED = { date: '', time: '', instant: '', isGuess: false };
 
 /** Edits an ISO instant as the company's date and time. It is empty until both are given. */
 export function DateTimeInput({
   value,
   onChange,
+  likelyDate,
   ...label
-}: MomentInputProps): ReactElement {
+}: MomentInputProps & DateGuess): ReactElement {
   const t = useKitTexts();
   const { timezone } = useCalendar();
   // Half an answer is not an instant, so it is kept here.
@@ -57,9 +63,12 @@ export function DateTimeInput({
   const isHalf = !wall.date !== !wall.time;
 
   function change(part: Partial<typeof wall>): void {
-    const { date, time } = { ...wall, ...part };
+    const { time, date: chosen } = { ...wall, ...part };
+    const isGuess =
+      part.date === undefined && (!chosen || (wall === typed && typed.isGuess));
+    const date = (isGuess && time && likelyDate?.(time)) || chosen;
     const instant = date && time ? toIso(instantAt(date, time, timezone)) : '';
-    setTyped({ date, time, instant });
+    setTyped({ date, time, instant, isGuess });
     onChange(instant);
   }
 
@@ -111,7 +120,7 @@ export function TimeField<Values extends FieldValues>(
 }
 
 export function DateTimeField<Values extends FieldValues>(
-  props: FieldProps<Values>,
+  props: FieldProps<Values> & DateGuess,
 ): ReactElement {
   return <MomentField input={DateTimeInput} {...props} />;
 }

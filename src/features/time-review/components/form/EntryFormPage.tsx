@@ -13,7 +13,7 @@ import { DateTimeField } from '../../../../shared/components/pickers';
 import { useCalendar, useFormat } from '../../../../shared/hooks';
 import { EmployeeField } from '../../../people';
 import { SiteField } from '../../../sites';
-import { paidSecondsOf } from '../../entry-values';
+import { dateAfter, dateBefore, paidSecondsOf } from '../../entry-values';
 import { willApprove, type EntryForm } from '../../hooks/useEntryForms';
 import { BreaksField } from './BreaksField';
 
@@ -37,7 +37,8 @@ export function EntryFormPage({
   const own = useHoursTexts();
   const format = useFormat();
   const typed = form.watch();
-  const paid = paidSecondsOf(typed, useCalendar().timezone);
+  const { timezone } = useCalendar();
+  const paid = paidSecondsOf(typed, timezone);
 
   function recorded(side: 'start' | 'end'): string | undefined {
     const time = original?.[side];
@@ -62,12 +63,18 @@ export function EntryFormPage({
           name="start"
           label={own('start')}
           hint={recorded('start')}
+          likelyDate={time =>
+            typed.end && dateBefore(typed.end, time, timezone)
+          }
         />
         <DateTimeField
           form={form}
           name="end"
           label={own('end')}
           hint={recorded('end')}
+          likelyDate={time =>
+            typed.start && dateAfter(typed.start, time, timezone)
+          }
         />
         {proposal}
         <BreaksField form={form} />

@@ -61,8 +61,9 @@ function FixButton({
 
 function Remedies({ entry }: EntryCaseProps): ReactElement {
   const t = useEntryTexts();
-  const { askToDecline } = useDecisions(entry);
+  const { askToDecline, askToVoid } = useDecisions(entry);
   const { id, fix } = entry;
+  const isProposal = fix?.kind === 'correct' && fix.basis !== 'claim';
   // Declining any other claim would also void the end that was really punched.
   const declinable = pendingClaims(entry)
     .filter(({ kind }) => kind === 'dispute' || kind === 'not_punched')
@@ -76,7 +77,10 @@ function Remedies({ entry }: EntryCaseProps): ReactElement {
           onPress={() => askToDecline(declinable)}
         />
       )}
-      {!fix && (
+      {!fix && !declinable && (
+        <Button variant="danger" label={t('void')} onPress={askToVoid} />
+      )}
+      {(!fix || isProposal) && (
         <Button
           variant="secondary"
           icon="pencil-outline"

@@ -1,56 +1,28 @@
 import type { ReactElement } from 'react';
-import type {
-  ExpectedShift,
-  ManagerToday,
-} from '../../../../../core/contract/time-review.contract';
-import { toIso } from '../../../../../core/rules/durations';
-import { useTimeReviewTexts } from '../../../../i18n/texts/time-review.texts';
+import type { ManagerToday } from '../../../../../core/contract/time-review.contract';
+import { useClockTitles } from '../../../../i18n/texts/clock-titles.texts';
 import { openScreen } from '../../../../services/navigation';
-import { RecordCard } from '../../../../shared/components/list';
-import { Avatar } from '../../../../shared/components/ui';
-import { useFormat, useNow } from '../../../../shared/hooks';
-import { secondsBetween } from '../../entry-facts';
-import { CoverButton } from '../CoverButton';
+import { AbsenceCard } from './AbsenceCard';
 import { ShortList } from './ShortList';
-
-interface AbsenceCardProps {
-  shift: ExpectedShift;
-  isMissing: boolean;
-}
-
-function AbsenceCard({ shift, isMissing }: AbsenceCardProps): ReactElement {
-  const t = useTimeReviewTexts();
-  const format = useFormat();
-  const length = format.durationInWords(
-    secondsBetween(shift.start, toIso(useNow())),
-  );
-  const tone = isMissing ? 'red' : 'amber';
-  return (
-    <RecordCard
-      leading={<Avatar name={shift.userName} tone={tone} />}
-      title={shift.userName}
-      details={[shift.siteName, format.timeRange(shift.start, shift.end)]}
-      status={{
-        tone,
-        label: t(isMissing ? 'missingFor' : 'lateBy', { length }),
-      }}
-      onPress={() => openScreen('Shift', { shiftId: shift.id })}
-      actions={isMissing && <CoverButton grow shift={shift} />}
-    />
-  );
-}
 
 interface LateOrMissingProps {
   today: ManagerToday;
 }
 
 export function LateOrMissing({
-  today: { missing, late },
+  today: { missing, late, missingCount, lateCount },
 }: LateOrMissingProps): ReactElement | null {
-  const t = useTimeReviewTexts();
+  const titles = useClockTitles();
   const shifts = [...missing, ...late];
   return shifts.length === 0 ? null : (
-    <ShortList title={t('lateOrMissing')} items={shifts}>
+    <ShortList
+      title={titles('lateOrMissing')}
+      items={shifts}
+      whole={{
+        count: missingCount + lateCount,
+        open: () => openScreen('Absences'),
+      }}
+    >
       {shown =>
         shown.map(shift => (
           <AbsenceCard
