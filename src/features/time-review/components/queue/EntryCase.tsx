@@ -83,7 +83,6 @@ function Remedies({ entry }: EntryCaseProps): ReactElement {
       {(!fix || isProposal) && (
         <Button
           variant="secondary"
-          icon="pencil-outline"
           label={t('setTimes')}
           onPress={() => openScreen('CorrectTimeEntry', { entryId: id })}
         />
