@@ -55,6 +55,8 @@ export interface FreeCleaner {
   knowsSite: boolean;
   /** Scheduled in the week of the shift to cover. */
   weekSeconds: number;
+  /** By the schedule and the company's rule, covering would add overtime to their week. */
+  addsOvertime: boolean;
 }
 
 export interface ShiftCount {

@@ -167,3 +167,29 @@ test('time that could not be punched is reported offline, and waits in view', as
       },
     ]);
 });
+
+test('a missed shift is reported as worked without typing its site or hours', async ({
+  server,
+  company,
+  openAs,
+}) => {
+  server.clock.set(chicago('02-09 09:00'));
+  const shift = await company.addShift(
+    chicago('02-09 18:00'),
+    chicago('02-09 22:00'),
+  );
+  server.clock.set(chicago('02-10 09:00'));
+  const page = await openAs(company.staff, { path: `shifts/${shift.id}` });
+
+  await button(page, "I worked but couldn't punch").click();
+  await page.getByLabel('What happened').fill('I left my phone at home');
+  await screenshot(page, 'missed-shift-claim');
+  await button(page, 'Send report').click();
+
+  await expect
+    .poll(() => claimsOf(company))
+    .toMatchObject([
+      { siteId: shift.siteId, start: shift.start, end: shift.end },
+    ]);
+  await expect(shown(page, /^Missed$/)).toHaveCount(0);
+});

@@ -5,12 +5,16 @@ import type {
   scheduleRoutes,
   ShiftDetail,
 } from '../../../core/contract/schedule.contract';
+import type { Hours } from '../../../core/contract/timesheets.contract';
 import { addDays, firstDayOfWeek } from '../../../core/rules/dates';
 import { MINUTE_MS, SECOND_MS } from '../../../core/rules/durations';
+import { splitOvertime, sumHours, totalSeconds } from '../../../core/rules/hours/overtime';
 import { spanOfWorkdays, workdayOf } from '../../../core/rules/workdays';
 import { announce } from '../../services/happenings';
 import { found, type Caller } from '../../services/work';
+import { withSpan } from './repeats';
 import { selectFreeRoster } from './roster.queries';
+import type { ShiftRow } from './schedule.tables';
 import { getShift } from './shift-reads.service';
 import { insertCover } from './shift-writes.queries';
 import { selectDetailedShift, selectShiftsStarting } from './shifts.queries';
@@ -18,6 +22,25 @@ import { addShift, lockShift, requireOffRecord } from './shifts.service';
 
 function thisMinute({ now }: Caller): number {
   return now - (now % MINUTE_MS);
+}
+
+/** What these shifts of one week add up to, each counted on the workday that it starts in. */
+function plannedHours(
+  { company }: Caller,
+  shifts: readonly Pick<ShiftRow, 'startAt' | 'endAt'>[],
+): Hours {
+  const byDate = new Map<string, number>();
+  for (const { startAt, endAt } of shifts) {
+    const date = workdayOf(startAt, company);
+    const seconds = Math.round((endAt - startAt) / SECOND_MS);
+    byDate.set(date, (byDate.get(date) ?? 0) + seconds);
+  }
+  const days = [...byDate].sort().map(([date, seconds]) => ({ date, seconds }));
+  return sumHours(splitOvertime(days, company));
+}
+
+function premiumSeconds({ overtimeSeconds, doubleSeconds }: Hours): number {
+  return overtimeSeconds + doubleSeconds;
 }
 
 export async function listFreeCleaners(
@@ -52,19 +75,21 @@ export async function listFreeCleaners(
     roster.map(({ id }) => id),
     spanOfWorkdays({ from, to: addDays(from, 6) }, company),
   );
+  const cover = left.start < left.end ? [withSpan({}, left)] : [];
   return {
-    items: roster.map(({ id, name, phone }, at) => ({
-      userId: id,
-      name,
-      phone,
-      knowsSite: at < pinned.length,
-      weekSeconds: thatWeek
-        .filter(({ userId }) => userId === id)
-        .reduce(
-          (sum, row) => sum + Math.round((row.endAt - row.startAt) / SECOND_MS),
-          0,
-        ),
-    })),
+    items: roster.map(({ id, name, phone }, at) => {
+      const own = thatWeek.filter(({ userId }) => userId === id);
+      const planned = plannedHours(caller, own);
+      const covering = plannedHours(caller, [...own, ...cover]);
+      return {
+        userId: id,
+        name,
+        phone,
+        knowsSite: at < pinned.length,
+        weekSeconds: totalSeconds(planned),
+        addsOvertime: premiumSeconds(covering) > premiumSeconds(planned),
+      };
+    }),
     nextCursor,
   };
 }

@@ -10,6 +10,7 @@ declare global {
       kind: string;
       entryId?: string;
       shiftId?: string;
+      siteId?: string;
       site?: string;
       start?: string;
       end?: string;

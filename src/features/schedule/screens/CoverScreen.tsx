@@ -75,6 +75,9 @@ function FreeCleaners({ shift }: ShiftProps): ReactElement {
           status: cleaner.knowsSite
             ? { label: t('knowsSite'), tone: 'green' }
             : undefined,
+          tags: cleaner.addsOvertime
+            ? [{ label: t('addsOvertime'), tone: 'amber' }]
+            : [],
           trailing: (
             <>
               {!!phone && (

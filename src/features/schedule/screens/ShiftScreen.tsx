@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ShiftDetail } from '../../../../core/contract/schedule.contract';
 import { useCommonTexts } from '../../../i18n';
+import { useClockTexts } from '../../../i18n/texts/clock.texts';
 import { useScheduleTexts } from '../../../i18n/texts/schedule.texts';
 import {
   openScreen,
@@ -83,11 +84,27 @@ function ManagerActions({ shift }: ShiftProps): ReactElement {
   );
 }
 
+function ReportWorked({ shift }: ShiftProps): ReactElement {
+  const clock = useClockTexts();
+  const { siteId, siteName: site, start, end } = shift;
+  return (
+    <Button
+      variant="secondary"
+      icon="clock-plus-outline"
+      label={clock('claim_not_punched')}
+      onPress={() =>
+        openScreen('TimeClaim', { kind: 'not_punched', siteId, site, start, end })
+      }
+    />
+  );
+}
+
 function ShiftPage({ shift }: ShiftProps): ReactElement {
   const t = useScheduleTexts();
   const format = useFormat();
-  const isManager = useMe().role === 'manager';
+  const me = useMe();
   const { userId, siteId, templateName } = shift;
+  const hasEnded = useNow() >= Date.parse(shift.end);
   return (
     <Page width="form">
       <ShiftCard shift={shift} showsDay />
@@ -120,7 +137,8 @@ function ShiftPage({ shift }: ShiftProps): ReactElement {
           />
         )}
       </RowGroup>
-      {isManager && <ManagerActions shift={shift} />}
+      {userId === me.id && shift.status === 'missed' && hasEnded && <ReportWorked shift={shift} />}
+      {me.role === 'manager' && <ManagerActions shift={shift} />}
     </Page>
   );
 }

@@ -53,6 +53,15 @@ function nextPunch(): ClaimedPunch {
   };
 }
 
+/** The site that the form was opened for, or else the only one that the person has shifts at. */
+function likelySite({ siteId, site }: ClaimSubject): Picked | null {
+  if (siteId && site) {
+    return { id: siteId, label: site };
+  }
+  const [only, other] = currentClock()?.sites ?? [];
+  return only && !other ? { id: only.id, label: only.name } : null;
+}
+
 function needed<Value>(value: Value | null, field: string): Value {
   if (!value) {
     throw new Refusal('required', { field });
@@ -98,7 +107,7 @@ export function useClaimForm(subject: ClaimSubject): {
   const [id] = useState(newRecordId);
   const [punch] = useState(nextPunch);
   const values: ClaimValues = {
-    siteId: kind === 'no_location' ? punch.site : null,
+    siteId: (kind === 'no_location' && punch.site) || likelySite(subject),
     start: subject.start ?? '',
     end: subject.end ?? '',
     reason:
@@ -114,7 +123,7 @@ export function useClaimForm(subject: ClaimSubject): {
       ...{ id, kind, reason: typed.reason },
     }),
     async onSubmit(body, { siteId }) {
-      const title = siteId?.label ?? subject.site ?? '';
+      const title = (body.siteId ? siteId?.label : subject.site) ?? '';
       const { outcome } = await claimWrites.enqueue(
         { body },
         { lane: PUNCH_LANE, display: { title } },
