@@ -8,7 +8,11 @@ import type {
 import type { Hours } from '../../../core/contract/timesheets.contract';
 import { addDays, firstDayOfWeek } from '../../../core/rules/dates';
 import { MINUTE_MS, SECOND_MS } from '../../../core/rules/durations';
-import { splitOvertime, sumHours, totalSeconds } from '../../../core/rules/hours/overtime';
+import {
+  splitOvertime,
+  sumHours,
+  totalSeconds,
+} from '../../../core/rules/hours/overtime';
 import { spanOfWorkdays, workdayOf } from '../../../core/rules/workdays';
 import { announce } from '../../services/happenings';
 import { found, type Caller } from '../../services/work';

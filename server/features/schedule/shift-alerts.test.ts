@@ -193,19 +193,22 @@ describe('a missed shift', () => {
   test.each([
     ['19:40', false],
     ['19:41', true],
-  ])('marks overtime for one whose last shift that week ends at %s', async (end, addsOvertime) => {
-    const { id } = await tonight();
-    const { id: userId } = await co.addPerson('staff', { name: 'Busy Bee' });
-    await add('2027-02-09 06:00', '2027-02-09 18:00', { userId });
-    await add('2027-02-10 06:00', '2027-02-10 18:00', { userId });
-    await add('2027-02-11 08:00', `2027-02-11 ${end}`, { userId });
-    await dueAt('18:40');
-    const { items } = await co.admin.call(routes.listFreeCleaners, {
-      params: { id },
-      query: { search: 'Busy' },
-    });
-    expect(items).toMatchObject([{ userId, addsOvertime }]);
-  });
+  ])(
+    'marks overtime for one whose last shift that week ends at %s',
+    async (end, addsOvertime) => {
+      const { id } = await tonight();
+      const { id: userId } = await co.addPerson('staff', { name: 'Busy Bee' });
+      await add('2027-02-09 06:00', '2027-02-09 18:00', { userId });
+      await add('2027-02-10 06:00', '2027-02-10 18:00', { userId });
+      await add('2027-02-11 08:00', `2027-02-11 ${end}`, { userId });
+      await dueAt('18:40');
+      const { items } = await co.admin.call(routes.listFreeCleaners, {
+        params: { id },
+        query: { search: 'Busy' },
+      });
+      expect(items).toMatchObject([{ userId, addsOvertime }]);
+    },
+  );
 
   test('is covered by a new shift, whose person is told, and stays on record', async () => {
     const shift = await tonight({ repeatWeekly: true });

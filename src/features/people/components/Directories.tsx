@@ -9,6 +9,7 @@ import { FilterPills, RecordList } from '../../../shared/components/list';
 import { Avatar } from '../../../shared/components/ui';
 import { useDebounced } from '../../../shared/hooks';
 import { joinDetails } from '../../../shared/utils/join-details';
+import { unbroken } from '../../../shared/utils/join-details';
 import { useCustomers, usePeople } from '../hooks/usePeople';
 import { phoneText } from '../phone-text';
 
@@ -74,7 +75,7 @@ export function PeopleDirectory({
       card={person => ({
         leading: <Avatar name={person.name} />,
         title: person.name,
-        details: [standingOf(person), phoneText(person.phone)],
+        details: [standingOf(person), unbroken(phoneText(person.phone))],
       })}
       columns={[
         { title: t('name'), flex: 3, cell: person => person.name },

@@ -93,7 +93,13 @@ function ReportWorked({ shift }: ShiftProps): ReactElement {
       icon="clock-plus-outline"
       label={clock('claim_not_punched')}
       onPress={() =>
-        openScreen('TimeClaim', { kind: 'not_punched', siteId, site, start, end })
+        openScreen('TimeClaim', {
+          kind: 'not_punched',
+          siteId,
+          site,
+          start,
+          end,
+        })
       }
     />
   );
@@ -137,7 +143,9 @@ function ShiftPage({ shift }: ShiftProps): ReactElement {
           />
         )}
       </RowGroup>
-      {userId === me.id && shift.status === 'missed' && hasEnded && <ReportWorked shift={shift} />}
+      {userId === me.id && shift.status === 'missed' && hasEnded && (
+        <ReportWorked shift={shift} />
+      )}
       {me.role === 'manager' && <ManagerActions shift={shift} />}
     </Page>
   );

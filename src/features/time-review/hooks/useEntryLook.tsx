@@ -7,7 +7,8 @@ import type {
   TableColumn,
 } from '../../../shared/components/list';
 import { AppText, Avatar, StatusTag } from '../../../shared/components/ui';
-import { unbroken, useEntryWords } from './useEntryWords';
+import { unbroken } from '../../../shared/utils/join-details';
+import { useEntryWords } from './useEntryWords';
 
 interface EntryLook {
   card: (entry: TimeEntry) => RecordCardProps;

@@ -21,11 +21,6 @@ interface EntryWords {
   tags: (entry: TimeEntry) => StatusTagProps[];
 }
 
-/** A card's details then wrap at a dot, and never inside a time. */
-export function unbroken(detail: string): string {
-  return detail.replace(/–/g, '–\u2060').replace(/ /g, '\u00a0');
-}
-
 export function useEntryWords(): EntryWords {
   const t = useTimeReviewTexts();
   const own = useHoursTexts();

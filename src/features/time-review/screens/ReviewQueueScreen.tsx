@@ -19,12 +19,13 @@ import {
 } from '../../../shared/components/list';
 import { PickFilter, type Picked } from '../../../shared/components/pickers';
 import { useFormat } from '../../../shared/hooks';
+import { unbroken } from '../../../shared/utils/join-details';
 import { useSpanWords } from '../../timeclock';
 import { EntryCase } from '../components/queue/EntryCase';
 import { MissedShiftCase } from '../components/queue/MissedShiftCase';
 import { TimeViews, WhoAndWhereFilters } from '../components/TimeViews';
 import { suitsBulkApproval } from '../entry-facts';
-import { unbroken, useEntryWords } from '../hooks/useEntryWords';
+import { useEntryWords } from '../hooks/useEntryWords';
 import { useQueueBulk } from '../hooks/useQueueBulk';
 import { useReviewCounts } from '../hooks/useReviewCounts';
 import { useReviewQueue } from '../hooks/useReviewQueries';
