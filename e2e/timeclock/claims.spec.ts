@@ -1,5 +1,6 @@
 import { timeReviewRoutes } from '../../core/contract/time-review.contract';
 import { timeclockRoutes } from '../../core/contract/timeclock.contract';
+import { HOUR_MS } from '../../core/rules/durations';
 import {
   chicago,
   chicagoIso,
@@ -169,16 +170,11 @@ test('time that could not be punched is reported offline, and waits in view', as
 });
 
 test('a missed shift is reported as worked without typing its site or hours', async ({
-  server,
   company,
   openAs,
 }) => {
-  server.clock.set(chicago('02-09 09:00'));
-  const shift = await company.addShift(
-    chicago('02-09 18:00'),
-    chicago('02-09 22:00'),
-  );
-  server.clock.set(chicago('02-10 09:00'));
+  const end = Math.floor(Date.now() / HOUR_MS) * HOUR_MS - HOUR_MS;
+  const shift = await company.addShift(end - 4 * HOUR_MS, end);
   const page = await openAs(company.staff, { path: `shifts/${shift.id}` });
 
   await button(page, "I worked but couldn't punch").click();
