@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type {
   CompanySettings,
   SubscriptionStatus,
@@ -72,6 +73,20 @@ export async function inTransaction<Scope extends Work, Result>(
       if (!isDeadlock(error) || retries === MOST_DEADLOCK_RETRIES) {
         throw error;
       }
+    }
+  }
+}
+
+/** One commit for each item. SQLite's calls block, so requests get a turn between them. */
+export async function commitEach<Scope extends Work, Item>(
+  scope: Scope,
+  items: Iterable<Item>,
+  write: (scope: Scope, item: Item) => Promise<void>,
+): Promise<void> {
+  for (const item of items) {
+    await inTransaction(scope, writing => write(writing, item));
+    if (!scope.db.isTransaction) {
+      await nextTurn();
     }
   }
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../core/rules/durations';
-import { inTransaction, type CompanyScope } from '../../services/work';
+import { commitEach, type CompanyScope } from '../../services/work';
 import { lockSite } from '../areas';
 import { withAttendance } from './attendance';
 import {
@@ -52,10 +52,9 @@ async function recordShift(
 /** A shift with no checklist becomes a visit once it is over, so that its punches pay nothing for it. */
 export async function recordPlainVisits(company: CompanyScope): Promise<void> {
   const since = company.now - LOOKS_BACK_MS;
-  for (const { id, siteId } of await selectWorkedWithoutVisit(company, since)) {
-    await inTransaction(company, async scope => {
-      await lockSite(scope, siteId);
-      await recordShift(scope, id);
-    });
-  }
+  const shifts = await selectWorkedWithoutVisit(company, since);
+  await commitEach(company, shifts, async (scope, { id, siteId }) => {
+    await lockSite(scope, siteId);
+    await recordShift(scope, id);
+  });
 }

@@ -7,8 +7,8 @@ import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
 import { workdayOf } from '../../../core/rules/workdays';
 import { toBit } from '../../services/database/tables';
 import {
+  commitEach,
   found,
-  inTransaction,
   sideBySide,
   type CompanyScope,
 } from '../../services/work';
@@ -243,10 +243,9 @@ export function endVisits(
 
 /** For visits that no clock-out will end: it was forgotten or early, or a crewmate never came. */
 export async function endAbandonedVisits(scope: CompanyScope): Promise<void> {
-  for (const { id, siteId } of await selectOpenVisits(scope)) {
-    await inTransaction(scope, async writing => {
-      await lockSite(writing, siteId);
-      await endIfOver(writing, found(await selectVisit(writing, id)));
-    });
-  }
+  const open = await selectOpenVisits(scope);
+  await commitEach(scope, open, async (writing, { id, siteId }) => {
+    await lockSite(writing, siteId);
+    await endIfOver(writing, found(await selectVisit(writing, id)));
+  });
 }

@@ -15,8 +15,8 @@ import {
 import { forEachActiveCompany } from '../../services/company-scope';
 import { emit } from '../../services/events/audience';
 import {
+  commitEach,
   found,
-  inTransaction,
   type CompanyScope,
   type Work,
 } from '../../services/work';
@@ -158,9 +158,7 @@ async function mailIfStillUnread(
 }
 
 export function mailUnreadMessages(work: Work): Promise<void> {
-  return forEachActiveCompany(work, async scope => {
-    for (const seat of await selectSeatsDueMail(scope)) {
-      await inTransaction(scope, writing => mailIfStillUnread(writing, seat));
-    }
-  });
+  return forEachActiveCompany(work, async scope =>
+    commitEach(scope, await selectSeatsDueMail(scope), mailIfStillUnread),
+  );
 }

@@ -6,8 +6,8 @@ import {
   markChanged,
 } from '../../services/events/audience';
 import {
+  commitEach,
   found,
-  inTransaction,
   type CompanyScope,
   type Work,
 } from '../../services/work';
@@ -36,14 +36,13 @@ export async function settleCrews(
   scope: CompanyScope,
   siteIds: readonly string[],
 ): Promise<void> {
-  for (const siteId of [...new Set(siteIds)].sort()) {
-    await inTransaction(scope, async writing => {
-      const crew = await lockThreadByKey(writing, crewKeyOf(siteId));
-      if (crew && (await settleSeats(writing, crew))) {
-        await publishThread(writing, crew);
-      }
-    });
-  }
+  const inLockOrder = [...new Set(siteIds)].sort();
+  await commitEach(scope, inLockOrder, async (writing, siteId) => {
+    const crew = await lockThreadByKey(writing, crewKeyOf(siteId));
+    if (crew && (await settleSeats(writing, crew))) {
+      await publishThread(writing, crew);
+    }
+  });
 }
 
 /** A site stops being someone's 30 days after their last shift there, which nothing announces. */

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '../../../core/contract/refusal';
 import type { ShiftCount } from '../../../core/contract/schedule.contract';
 import { addDays } from '../../../core/rules/dates';
@@ -6,8 +5,8 @@ import { MISSED_AFTER_MS } from '../../../core/rules/shift-status';
 import { managers, markChanged } from '../../services/events/audience';
 import type { Happenings } from '../../services/happenings';
 import {
+  commitEach,
   found,
-  inTransaction,
   type Caller,
   type CompanyScope,
 } from '../../services/work';
@@ -130,11 +129,7 @@ export async function extendRepeats(company: CompanyScope): Promise<void> {
     company,
     addDays(today, LEAST_DAYS_PLANNED),
   );
-  for (const { id } of due) {
-    await inTransaction(company, async scope =>
-      extend(scope, await lockSeries(scope, id), today),
-    );
-    // SQLite's calls block, so requests get a turn between repeats.
-    await setImmediate();
-  }
+  await commitEach(company, due, async (scope, { id }) =>
+    extend(scope, await lockSeries(scope, id), today),
+  );
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../../core/rules/durations';
 import { markChanged } from '../../services/events/audience';
-import { inTransaction, type CompanyScope } from '../../services/work';
+import { commitEach, type CompanyScope } from '../../services/work';
 import { lockSite } from '../areas';
 import { alertCarriedOver, cancelOneOff, nextShiftStart } from '../checklists';
 import type { SiteFacts } from '../sites';
@@ -33,9 +33,8 @@ async function followScheduleAt(
 /** Keeps the time that a client was promised true when its shift is added, moved, removed or missed. */
 export async function followSchedule(company: CompanyScope): Promise<void> {
   const waiting = await selectWaitingComplaints(company);
-  for (const siteId of new Set(waiting.map(complaint => complaint.siteId))) {
-    await inTransaction(company, scope => followScheduleAt(scope, siteId));
-  }
+  const siteIds = new Set(waiting.map(({ siteId }) => siteId));
+  await commitEach(company, siteIds, followScheduleAt);
 }
 
 /** No photo of a site may reach a customer who no longer has it. */

@@ -10,7 +10,7 @@ import { EARLIEST_ARRIVAL_MS } from '../../../core/rules/shift-match';
 import { offsetAt, workdayOf } from '../../../core/rules/workdays';
 import { mapPage } from '../../services/database/paging';
 import {
-  inTransaction,
+  commitEach,
   type Caller,
   type CompanyFacts,
   type CompanyScope,
@@ -84,12 +84,10 @@ export async function rejudge(
       end: Math.max(end, listedAt),
     });
   }
-  for (const [userId, span] of spans) {
-    await inTransaction(scope, async writing => {
-      await lockUser(writing, userId);
-      await revise(writing, await readTimeline(writing, userId, span));
-    });
-  }
+  await commitEach(scope, spans, async (writing, [userId, span]) => {
+    await lockUser(writing, userId);
+    await revise(writing, await readTimeline(writing, userId, span));
+  });
 }
 
 /** Flags entries that have been open for 16 hours. Every read calls it first, so none waits for due work. */

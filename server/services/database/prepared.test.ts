@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { closePlatform, openPlatform } from '../../app/open-platform';
 import { createTestStorage } from '../../testing/test-database';
 import { readSettings } from '../settings';
-import { beginWork, inTransaction } from '../work';
+import { beginWork, commitEach, inTransaction } from '../work';
 import { isDuplicateKey } from './faults';
 import { prepared, preparedWrite } from './prepared';
 
@@ -80,3 +80,17 @@ test.each([
     ).toEqual([job(3)]);
   },
 );
+
+test('a job of many commits lets other work in between them, and keeps those before a failure', async () => {
+  const names = ['a', 'b', 'c'];
+  const steps = [];
+  const running = commitEach(work, [...names, 'a'], async (writing, name) => {
+    steps.push(name);
+    setImmediate(() => steps.push('request'));
+    await insert(writing, { rows: [{ name, nextRunAt: steps.length }] });
+  });
+
+  expect(isDuplicateKey(await running.catch(error => error))).toBe(true);
+  expect(steps.slice(0, 5)).toEqual(['a', 'request', 'b', 'request', 'c']);
+  expect(await select(work, { names })).toHaveLength(3);
+});
