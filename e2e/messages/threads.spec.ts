@@ -57,6 +57,9 @@ test('a group is started, renamed, added to and left, and closes on someone who 
   await expect(page.getByText('3 members')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'details');
+  await button(page, 'Phone and email of Sam Cleaner').click();
+  await expect(page.getByText(company.staff.email)).toBeVisible();
+  await button(page, 'Back').click();
 
   await button(page, 'Remove Sam Cleaner').click();
   await button(page, 'Remove').click();

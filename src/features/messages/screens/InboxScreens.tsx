@@ -12,7 +12,7 @@ import { colors, contentWidths } from '../../../theme';
 import { ConversationPane } from '../components/conversation/ConversationPane';
 import { ThreadList } from '../components/list/ThreadList';
 
-const LIST_WIDTH = 380;
+const LIST_WIDTH = 400;
 
 interface InboxProps {
   /** What shows where there is no room for both. */

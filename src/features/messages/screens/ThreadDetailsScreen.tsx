@@ -5,7 +5,7 @@ import type {
 } from '../../../../core/contract/threads.contract';
 import { useCommonTexts } from '../../../i18n';
 import { useThreadTexts } from '../../../i18n/texts/threads.texts';
-import { useScreenParams } from '../../../services/navigation';
+import { openScreen, useScreenParams } from '../../../services/navigation';
 import { useMe } from '../../../services/session';
 import { Column, Page, Row, Section } from '../../../shared/components/layout';
 import {
@@ -48,13 +48,23 @@ function MemberRow({ member, onRemove }: MemberRowProps): ReactElement {
       detail={joinDetails(common(`role_${role}`), id === me.id && t('you'))}
       leading={<Avatar name={name} size={36} />}
       trailing={
-        onRemove &&
         id !== me.id && (
-          <IconButton
-            icon="account-minus-outline"
-            label={t('removeNamed', { name })}
-            onPress={() => onRemove(member)}
-          />
+          <Row gap="xs">
+            {me.role !== 'client' && (
+              <IconButton
+                icon="card-account-phone-outline"
+                label={t('contactNamed', { name })}
+                onPress={() => openScreen('Person', { userId: id })}
+              />
+            )}
+            {onRemove && (
+              <IconButton
+                icon="account-minus-outline"
+                label={t('removeNamed', { name })}
+                onPress={() => onRemove(member)}
+              />
+            )}
+          </Row>
         )
       }
     />

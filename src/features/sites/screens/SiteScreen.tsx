@@ -79,21 +79,27 @@ function SitePage({ site }: { site: Site }): ReactElement {
           />
         </Row>
       )}
-      {isCrewMember && (
-        <Button
-          variant="secondary"
-          icon="message-outline"
-          label={t('messageCrew')}
-          onPress={() => openThreadWith({ siteId, name: site.name })}
-        />
-      )}
-      {isManager && (
-        <Button
-          variant="secondary"
-          icon="chart-bar"
-          label={checklistTitles('siteHistory')}
-          onPress={() => openScreen('SiteHistory', { siteId })}
-        />
+      {(isCrewMember || isManager) && (
+        <Row>
+          {isCrewMember && (
+            <Button
+              grow
+              variant="secondary"
+              icon="message-outline"
+              label={t('messageCrew')}
+              onPress={() => openThreadWith({ siteId, name: site.name })}
+            />
+          )}
+          {isManager && (
+            <Button
+              grow
+              variant="secondary"
+              icon="chart-bar"
+              label={checklistTitles('siteHistory')}
+              onPress={() => openScreen('SiteHistory', { siteId })}
+            />
+          )}
+        </Row>
       )}
       <Section title={t('sop')}>
         <Card>
