@@ -106,7 +106,14 @@ async function fillSlot(
   };
   const row = toMessageRow(message);
   await insertMessage(scope, row);
-  const audience = { userIds: idsOf(addressees) };
+  // The sender's copy is only a receipt, so it goes last.
+  const ids = idsOf(addressees);
+  const audience = {
+    userIds: [
+      ...ids.filter(id => id !== sender.id),
+      ...ids.filter(id => id === sender.id),
+    ],
+  };
   emit(scope, audience, { type: 'message.new', message });
   if (row.asksAcknowledgement && thread.kind === 'crew') {
     markChanged(scope, audience, 'notices');
