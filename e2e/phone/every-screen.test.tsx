@@ -139,7 +139,7 @@ test.each([
   ['web-only style', <View style={{ whiteSpace: 'pre' }} />],
   ['Android drops', <Image source={{ uri: 'photo', headers: {} }} />],
   [
-    'list inside',
+    'scroll view inside',
     <ScrollView>
       <FlatList data={[]} />
     </ScrollView>,

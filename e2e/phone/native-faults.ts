@@ -7,9 +7,6 @@ const WEB_VALUE =
   /^(fixed|sticky|grid|block|inline.*|inherit|.*\d(r?em|vh|vw|px)|calc\(.*)$/;
 const TAKES_CSS = ['boxShadow', 'filter'];
 
-const isList = ({ type, props }) =>
-  type === 'RCTScrollView' && 'getItemCount' in props;
-
 function styleFaults({ style, contentContainerStyle }) {
   return Object.entries(StyleSheet.flatten([style, contentContainerStyle]))
     .filter(
@@ -35,8 +32,8 @@ function faultsOf(node, above) {
     'a browser element': /^[a-z]/.test(type),
     'headers that Android drops, since they are not in an array':
       type === 'Image' && !!props.source?.headers,
-    'a list inside a scroll view':
-      isList(node) &&
+    'a scroll view inside another that runs the same way':
+      type === 'RCTScrollView' &&
       scrollers(inWindow).some(
         parent => !parent.props.horizontal === !props.horizontal,
       ),
