@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { areasRoutes } from '../../../core/contract/areas.contract';
 import type { Page, QueryOf } from '../../../core/contract/route';
 import { readPage } from '../../services/database/paging';
@@ -10,8 +10,12 @@ import type { AreaRow } from './areas.tables';
 
 type AreaQuery = SelectQueryBuilder<Tables, 'areas', AreaRow>;
 
+/** The company is checked but not searched by, or SQLite would walk all its areas to find one site's. */
 function companyAreas({ db, companyId }: CompanyScope): AreaQuery {
-  return db.selectFrom('areas').selectAll().where('companyId', '=', companyId);
+  return db
+    .selectFrom('areas')
+    .selectAll()
+    .where(sql`"companyId" || ''`, '=', companyId);
 }
 
 function visibleAreas(caller: Caller): AreaQuery {
@@ -62,7 +66,10 @@ export function selectAreaPage(
 ): Promise<Page<AreaRow>> {
   const { siteId } = filter;
   const areas = visibleAreas(caller).where('removed', '=', 0);
-  return readPage(siteId ? areas.where('siteId', '=', siteId) : areas, filter, {
+  const searched = siteId
+    ? areas.where('siteId', '=', siteId)
+    : areas.where('companyId', '=', caller.companyId);
+  return readPage(searched, filter, {
     by: { 'areas.sortName': 'text', 'areas.id': 'text' },
   });
 }

@@ -36,19 +36,23 @@ const visitsStarting = prepared(
     companyVisits({ db, companyId: args.companyId })
       .where('siteId', 'in', args.siteIds)
       .where('startAt', '>=', args.start)
-      .where('startAt', '<', args.end)
-      // By start alone, SQLite would walk every site's visits to save a sort.
-      .orderBy('siteId')
-      .orderBy('startAt'),
+      .where('startAt', '<', args.end),
 );
 
-export function selectVisitsStarting(
+/** Earliest first. Asked to sort them, SQLite would walk every site's visits to save the sort. */
+export async function selectVisitsStarting(
   scope: CompanyScope,
   siteIds: readonly string[],
   { start, end }: Span,
 ): Promise<VisitRow[]> {
   const { companyId } = scope;
-  return visitsStarting(scope, { companyId, siteIds, start, end });
+  const visits = await visitsStarting(scope, {
+    companyId,
+    siteIds,
+    start,
+    end,
+  });
+  return visits.sort((a, b) => a.startAt - b.startAt);
 }
 
 export function selectOpenVisits(scope: CompanyScope): Promise<VisitRow[]> {
