@@ -41,13 +41,22 @@ const joinLine = createLines<Arrival, Punch | undefined>({
   serve: commitBatch,
 });
 
+/**
+ * With two lines, the server works on one batch while PostgreSQL works on the other.
+ * A site keeps to one line, so the two never wait for each other's checklists.
+ */
+function lineOf({ companyId, platform }: Caller, siteId: string): string {
+  const lines = platform.settings.databaseUrl ? 2 : 1;
+  return `${companyId}/${siteId.charCodeAt(0) % lines}`;
+}
+
 export async function createPunch(
   caller: Caller,
   input: Arrival['input'],
 ): Promise<Outcome<Punch>> {
   const mayShare = !input.body.queued && !caller.db.isTransaction;
   const punch = mayShare
-    ? await joinLine(caller.companyId, { caller, input })
+    ? await joinLine(lineOf(caller, input.body.siteId), { caller, input })
     : undefined;
   if (punch) {
     return { value: punch };
