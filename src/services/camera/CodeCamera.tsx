@@ -34,7 +34,15 @@ export function CodeCamera({
   const [isInFront, setInFront] = useState(true);
   const [isRunning, setRunning] = useState(false);
   const output = useCodeOutput(onCodes);
-  const onError = useCallback(() => onProblem('failed'), [onProblem]);
+  const onError = useCallback(
+    (error: unknown) => {
+      // Android reports a flashlight request that a newer one, or a pause, overtook.
+      if (!String(error).includes('OperationCanceledException')) {
+        onProblem('failed');
+      }
+    },
+    [onProblem],
+  );
 
   useEffect(() => {
     findCamera().then(

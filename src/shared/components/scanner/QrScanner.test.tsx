@@ -1,4 +1,9 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { device } from '../../../testing/device';
 import { QrScanner } from '.';
@@ -17,6 +22,17 @@ test('the flashlight button lights the torch', async () => {
   render(<QrScanner onCode={jest.fn()} />);
   await userEvent.press(await screen.findByLabelText('Turn the flashlight on'));
   expect(screen.getByTestId('camera')).toHaveProp('torchMode', 'on');
+});
+
+test('an overtaken flashlight request leaves the camera on, and a real fault does not', async () => {
+  render(<QrScanner onCode={jest.fn()} />);
+  const camera = await screen.findByTestId('camera');
+  const overtaken =
+    'androidx.camera.core.CameraControl$OperationCanceledException: Camera is not active.';
+  fireEvent(camera, 'error', new Error(overtaken));
+  expect(screen.getByTestId('camera')).toBeOnTheScreen();
+  fireEvent(camera, 'error', new Error('Camera is in use'));
+  expect(screen.queryByTestId('camera')).toBeNull();
 });
 
 test('a refused camera is explained, with a way to Settings', async () => {
