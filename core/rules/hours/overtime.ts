@@ -111,3 +111,10 @@ export function subtractHours(from: Hours, taken: Hours): Hours {
 export function totalSeconds(hours: Hours): number {
   return hours.regularSeconds + hours.overtimeSeconds + hours.doubleSeconds;
 }
+
+export function premiumSeconds({
+  overtimeSeconds,
+  doubleSeconds,
+}: Hours): number {
+  return overtimeSeconds + doubleSeconds;
+}

@@ -9,6 +9,7 @@ import type { Hours } from '../../../core/contract/timesheets.contract';
 import { addDays, firstDayOfWeek } from '../../../core/rules/dates';
 import { MINUTE_MS, SECOND_MS } from '../../../core/rules/durations';
 import {
+  premiumSeconds,
   splitOvertime,
   sumHours,
   totalSeconds,
@@ -41,10 +42,6 @@ function plannedHours(
   }
   const days = [...byDate].sort().map(([date, seconds]) => ({ date, seconds }));
   return sumHours(splitOvertime(days, company));
-}
-
-function premiumSeconds({ overtimeSeconds, doubleSeconds }: Hours): number {
-  return overtimeSeconds + doubleSeconds;
 }
 
 export async function listFreeCleaners(

@@ -12,7 +12,11 @@ import {
   secondsIn,
   workedSeconds,
 } from '../../../core/rules/entries/entry';
-import { sumHours, totalSeconds } from '../../../core/rules/hours/overtime';
+import {
+  premiumSeconds,
+  sumHours,
+  totalSeconds,
+} from '../../../core/rules/hours/overtime';
 import type { Stint } from '../../../core/rules/hours/pay-calendar';
 import { shiftStatusOf } from '../../../core/rules/shift-status';
 import { workdayOf } from '../../../core/rules/workdays';
@@ -110,7 +114,7 @@ function warningFor(
   const soFar = workOutHours(worked, week, company);
   const forecast = workOutHours([...worked, ...remaining], week, company);
   const premiumOf = (days: typeof soFar): number =>
-    totalSeconds(sumHours(days)) - sumHours(days).regularSeconds;
+    premiumSeconds(sumHours(days));
   const crossing = forecast.find(
     day =>
       premiumOf([day]) >

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Timesheet } from '../../../../../core/contract/timesheets.contract';
+import { totalSeconds } from '../../../../../core/rules/hours/overtime';
 import { useHoursTexts } from '../../../../i18n/texts/hours.texts';
 import { Row } from '../../../../shared/components/layout';
 import { AppText, Card, Divider, Fact } from '../../../../shared/components/ui';
@@ -37,9 +38,7 @@ export function WeekTotals({ sheet }: WeekTotalsProps): ReactElement {
               label={t('adjustment', {
                 period: format.dayRange(each.periodFrom, each.periodTo),
               })}
-              value={format.duration(
-                each.regularSeconds + each.overtimeSeconds + each.doubleSeconds,
-              )}
+              value={format.duration(totalSeconds(each))}
             />
           ))}
         </>
